@@ -1,1 +1,3 @@
-export {};
+export { deleteReplacedDeviceTokens } from './deleteReplacedDeviceTokens.js';
+export { markAllAlertsRead } from './markAllAlertsRead.js';
+export { sendAlertPush } from './sendAlertPush.js';

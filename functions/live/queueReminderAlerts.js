@@ -1,0 +1,34 @@
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+
+import { defineSchedule } from '../core/defineTrigger.js';
+import { readDocument, runTransaction } from '../core/documents.js';
+import { REMINDER_LEAD_MS } from '../shared/liveSessions.js';
+import { toMillis } from '../shared/time.js';
+import { reminderAlertJob } from './reminderAlertJob.js';
+
+const SESSION_MAX_COUNT = 50;
+
+function queueSessionOnce(sessionReference) {
+  return runTransaction(async (transaction) => {
+    const session = await readDocument(sessionReference, transaction);
+    // The marker holds a start time, so a session that moves gets a reminder for its new time.
+    if (!session || toMillis(session.remindedStartsAt) === toMillis(session.startsAt)) return;
+
+    transaction.update(sessionReference, { remindedStartsAt: session.startsAt });
+    reminderAlertJob.startJob({ sessionId: session.id }, transaction);
+  });
+}
+
+export const queueReminderAlerts = defineSchedule({
+  schedule: 'every 5 minutes',
+  async handler({ nowMs }) {
+    const { docs } = await getFirestore()
+      .collection('liveSessions')
+      .where('startsAt', '>', Timestamp.fromMillis(nowMs))
+      .where('startsAt', '<=', Timestamp.fromMillis(nowMs + REMINDER_LEAD_MS))
+      .select()
+      .limit(SESSION_MAX_COUNT)
+      .get();
+    await Promise.all(docs.map((snapshot) => queueSessionOnce(snapshot.ref)));
+  },
+});
