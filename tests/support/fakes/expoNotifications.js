@@ -34,7 +34,8 @@ export function createFakeNotifications({
 
   function getPermissionResponse() {
     const granted = permissionStatus === 'granted';
-    return { status: permissionStatus, granted, canAskAgain: permissionStatus !== 'denied' };
+    const status = platform === 'android' && !granted ? 'denied' : permissionStatus;
+    return { status, granted, canAskAgain: permissionStatus !== 'denied' };
   }
 
   async function deliverRequest(request, { isForeground }) {
