@@ -1,1 +1,1 @@
-export {};
+export { activateSubscription } from './activateSubscription.js';

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import { FieldValue } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { defineCallable } from '../core/defineCallable.js';
+import { getReference, readDocument, runTransaction } from '../core/documents.js';
+import { createRefusal } from '../core/refusal.js';
+import { localeSchema } from '../core/schemas.js';
+import { getLevel } from '../shared/level.js';
+import { readTokensValidAfterSec } from './revokeAccess.js';
+import { displayNameSchema } from './schemas.js';
+
+/** Creates the caller's `users` document, as a free member. A repeated call changes nothing. */
+export const registerMember = defineCallable({
+  access: 'signedIn',
+  schema: z.object({ displayName: displayNameSchema, locale: localeSchema, acceptsTerms: z.literal(true) }),
+  async handler({ input: { displayName, locale }, request: { auth }, dependencies }) {
+    const tokensValidAfterSec = await readTokensValidAfterSec(auth.uid);
+    if (auth.token.auth_time < tokensValidAfterSec) {
+      throw createRefusal(
+        'sessionRevoked',
+        `auth_time ${auth.token.auth_time} precedes ${tokensValidAfterSec}`,
+      );
+    }
+
+    const reference = getReference('users', auth.uid);
+    await runTransaction(async (transaction) => {
+      if (await readDocument(reference, transaction)) return;
+      transaction.create(reference, {
+        displayName,
+        avatarUrl: null,
+        locale,
+        role: 'member',
+        tier: 'free',
+        proUntil: null,
+        status: 'active',
+        xp: 0,
+        level: getLevel(0),
+        counters: {},
+        badgeIds: [],
+        streakWeeks: 0,
+        practiceWeeks: [],
+        hiddenUserIds: [],
+        notificationSettings: {},
+        mediaUrlPrefix: dependencies.mediaBucket.getUrlPrefix(randomUUID()),
+        tokensValidAfterSec,
+        termsAcceptedAt: FieldValue.serverTimestamp(),
+        createdAt: FieldValue.serverTimestamp(),
+      });
+    });
+  },
+});
