@@ -1,0 +1,86 @@
+import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time';
+import { createFakeNotifications } from '../../../tests/support/fakes/expoNotifications';
+import { createReminderScheduler, getReminderTimeMs, REMINDER_MAX_COUNT } from '../reminders';
+
+function buildContent(session) {
+  return { title: session.id, body: 'Starts soon' };
+}
+
+function createPhone(platform = 'ios') {
+  const notifications = createFakeNotifications({ platform, permission: 'granted' });
+  return { notifications, system: notifications.system, scheduler: createReminderScheduler(notifications) };
+}
+
+function createSession(id, startsInMs) {
+  return { id, startsAt: Date.now() + startsInMs };
+}
+
+test('a reminder is scheduled 60 minutes before the start, on the reminders channel', async () => {
+  const { scheduler, system } = createPhone('android');
+  const session = createSession('palette', 3 * HOUR_MS);
+
+  await scheduler.setReminders([session], buildContent);
+
+  expect(system.getScheduledRequests()).toMatchObject([
+    { identifier: 'rsvp:palette', timeMs: session.startsAt - HOUR_MS, trigger: { channelId: 'reminders' } },
+  ]);
+});
+
+test('a session that starts within the hour gets no reminder, and later sessions still do', async () => {
+  const { scheduler, system } = createPhone();
+  const sessions = [createSession('soon', 30 * MINUTE_MS), createSession('later', 2 * HOUR_MS)];
+
+  await scheduler.setReminders(sessions, buildContent);
+
+  expect(system.getScheduledRequests()).toMatchObject([{ identifier: 'rsvp:later' }]);
+});
+
+test('a moved session has one reminder, at its new time', async () => {
+  const { scheduler, system } = createPhone();
+  const movedSession = createSession('palette', 5 * HOUR_MS);
+
+  await scheduler.setReminders([createSession('palette', 3 * HOUR_MS)], buildContent);
+  await scheduler.setReminders([movedSession], buildContent);
+
+  expect(system.getScheduledRequests()).toMatchObject([{ timeMs: movedSession.startsAt - HOUR_MS }]);
+});
+
+test('a session that moves into the next hour loses its reminder', async () => {
+  const { scheduler, system } = createPhone();
+
+  await scheduler.setReminders([createSession('palette', 3 * HOUR_MS)], buildContent);
+  await scheduler.setReminders([createSession('palette', 20 * MINUTE_MS)], buildContent);
+
+  expect(system.getScheduledRequests()).toEqual([]);
+});
+
+test('with more RSVPs than iOS can hold, the soonest reminders are kept', async () => {
+  const { scheduler, system } = createPhone();
+  const sessions = Array.from({ length: 70 }, (_, index) => createSession(`s${index}`, (index + 2) * HOUR_MS));
+
+  await scheduler.setReminders([...sessions].reverse(), buildContent);
+
+  expect(system.getScheduledRequests().map((request) => request.content.title)).toEqual(
+    sessions.slice(0, REMINDER_MAX_COUNT).map((session) => session.id),
+  );
+});
+
+test('clearing wins over a schedule that is still running', async () => {
+  const { scheduler, system } = createPhone();
+
+  await Promise.all([
+    scheduler.setReminders([createSession('palette', 3 * HOUR_MS)], buildContent),
+    scheduler.clearReminders(),
+  ]);
+
+  expect(system.getScheduledRequests()).toEqual([]);
+});
+
+test.each(['2027-04-28', '2027-05-05'])(
+  'a session at 17:00Z on %s has its reminder at 16:00Z, on either side of a clock change',
+  (date) => {
+    const session = { startsAt: Date.parse(`${date}T17:00Z`) };
+
+    expect(getReminderTimeMs(session)).toBe(Date.parse(`${date}T16:00Z`));
+  },
+);
