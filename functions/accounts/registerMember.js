@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getAuth } from 'firebase-admin/auth';
 import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -8,7 +9,7 @@ import { getReference, readDocument, runTransaction } from '../core/documents.js
 import { createRefusal } from '../core/refusal.js';
 import { localeSchema } from '../core/schemas.js';
 import { getLevel } from '../shared/level.js';
-import { readTokensValidAfterSec } from './revokeAccess.js';
+import { getTokensValidAfterSec } from './revokeAccess.js';
 import { displayNameSchema } from './schemas.js';
 
 /** Creates the caller's `users` document, as a free member. A repeated call changes nothing. */
@@ -16,7 +17,9 @@ export const registerMember = defineCallable({
   access: 'signedIn',
   schema: z.object({ displayName: displayNameSchema, locale: localeSchema, acceptsTerms: z.literal(true) }),
   async handler({ input: { displayName, locale }, request: { auth }, dependencies }) {
-    const tokensValidAfterSec = await readTokensValidAfterSec(auth.uid);
+    // Verifying the address may have revoked earlier sessions while there was no document to record it in.
+    const account = await getAuth().getUser(auth.uid);
+    const tokensValidAfterSec = account.emailVerified ? getTokensValidAfterSec(account) : 0;
     if (auth.token.auth_time < tokensValidAfterSec) {
       throw createRefusal(
         'sessionRevoked',

@@ -9,9 +9,8 @@ import { SECOND_MS } from '../shared/time.js';
 
 const DEVICE_TOKEN_MAX_COUNT = 400;
 
-/** Returns the `auth_time` below which Auth considers the ID tokens of `userId` revoked. */
-export async function readTokensValidAfterSec(userId) {
-  const { tokensValidAfterTime } = await getAuth().getUser(userId);
+/** Returns the `auth_time` below which the ID tokens of `account`, an Auth user record, are revoked. */
+export function getTokensValidAfterSec({ tokensValidAfterTime }) {
   return tokensValidAfterTime ? Date.parse(tokensValidAfterTime) / SECOND_MS : 0;
 }
 
@@ -26,7 +25,7 @@ export async function revokeAccess(userId) {
   // `auth_time` counts whole seconds, so a revocation spares the sessions that began in its own second.
   await delay(SECOND_MS);
   await getAuth().revokeRefreshTokens(userId);
-  const tokensValidAfterSec = await readTokensValidAfterSec(userId);
+  const tokensValidAfterSec = getTokensValidAfterSec(await getAuth().getUser(userId));
 
   const userReference = getReference('users', userId);
   const deviceTokensQuery = getFirestore()
