@@ -1,0 +1,25 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { getReference } from '../core/documents.js';
+import { releaseMedia } from '../media/releaseMedia.js';
+import { getPostFileUrls } from '../shared/posts.js';
+import { getLikeAlertId } from './likeAlert.js';
+
+/**
+ * Empties `post` and releases its files. The id stays taken, so a repeated create cannot bring it back.
+ * `status` is 'deleted' (by its author) or 'removed' (by moderators).
+ */
+export function blankPost(transaction, post, status) {
+  transaction.update(getReference('posts', post.id), {
+    status,
+    title: '',
+    body: '',
+    imageUrls: [],
+    imageDetails: [],
+    feedbackTopics: [],
+    versionNote: FieldValue.delete(),
+    previousVersions: FieldValue.delete(),
+  });
+  transaction.delete(getReference('alerts', getLikeAlertId(post.id)));
+  releaseMedia(transaction, getPostFileUrls(post));
+}
