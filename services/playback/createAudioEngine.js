@@ -6,7 +6,10 @@ const STATUS_INTERVAL_MS = 500;
 /** Adapts the one expo-audio player to the engine interface of createPlaybackChannel. */
 export function createAudioEngine(listener) {
   // Without keepAudioSessionActive, iOS deactivates the session after a pause and stops a starting video.
-  const player = createAudioPlayer(null, { updateInterval: STATUS_INTERVAL_MS, keepAudioSessionActive: true });
+  const player = createAudioPlayer(null, {
+    updateInterval: STATUS_INTERVAL_MS,
+    keepAudioSessionActive: true,
+  });
 
   let isLoading = false;
   let isOnLockScreen = false;

@@ -23,7 +23,13 @@ export function isRunning(status) {
  * @param {(move: { positionSec, playedFromSec? }) => void} options.onMove reports each tick and seek
  */
 export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput, onMove }) {
-  const store = createStore(() => ({ medium: null, status: 'idle', positionSec: 0, durationSec: 0, rate: 1 }));
+  const store = createStore(() => ({
+    medium: null,
+    status: 'idle',
+    positionSec: 0,
+    durationSec: 0,
+    rate: 1,
+  }));
   const { getState, setState } = store;
   const rateByKind = {};
   let engine = null;
@@ -95,7 +101,8 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
     isFirstTickAfterSeek = false;
     if (predatesSeek) return;
 
-    setState({ positionSec });
+    // A short stall can end without a play event.
+    setState({ positionSec, status: status === 'loading' && !engine.isPlaying() ? 'loading' : 'playing' });
     onMove({ positionSec, playedFromSec: isContinuous ? previousSec : undefined });
     if (medium.endSec && positionSec >= medium.endSec) handleEnd();
   }

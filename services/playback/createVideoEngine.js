@@ -18,11 +18,7 @@ export function createVideoEngine(listener) {
   function handleStatusChange({ status }) {
     if (status === 'error') listener.onError();
     else if (status === 'loading') listener.onStall();
-    else if (status === 'readyToPlay' && !isReplacing) {
-      listener.onReady(player.duration);
-      // A short stall can end without a playingChange.
-      if (player.playing) listener.onPlay();
-    }
+    else if (status === 'readyToPlay' && !isReplacing) listener.onReady(player.duration);
   }
 
   const subscriptions = [
