@@ -1,0 +1,31 @@
+import { createSmtpSender } from '../../functions/adapters/createSmtpSender.js';
+import { appendRecord } from '../emulators/records.mjs';
+
+const FAKE_RECEIPT_PATTERN = /^dev-receipt:([^:]+):(\d+)$/;
+
+/** `MASHQ_SMTP_URL` and `MASHQ_SUITE_DIRECTORY` come from dev/emulators/suiteEnvironment.mjs. */
+export const fakeDependencies = {
+  sendEmail(email) {
+    const from = 'Mashq <no-reply@mashq.test>';
+    return createSmtpSender({ smtpUrl: process.env.MASHQ_SMTP_URL, from })(email);
+  },
+
+  async sendPush(push) {
+    console.info(`Push to ${push.tokens.length} device(s): ${push.title} — ${push.body}`);
+    appendRecord(process.env.MASHQ_SUITE_DIRECTORY, 'pushes', push);
+  },
+
+  async verifyReceipt(receipt) {
+    const match = FAKE_RECEIPT_PATTERN.exec(receipt);
+    return match && { subscriptionId: match[1], expiresAtMs: Number(match[2]) };
+  },
+
+  // The fake MediaStore keeps its files on the phone, so this bucket holds none.
+  mediaBucket: {
+    getUrlPrefix: () => 'file://',
+    createUploadUrl: async ({ url }) => url,
+    async deleteFile(url) {
+      appendRecord(process.env.MASHQ_SUITE_DIRECTORY, 'deletedFiles', url);
+    },
+  },
+};

@@ -1,0 +1,10 @@
+import { initializeApp } from 'firebase-admin/app';
+
+import { createFunctions } from '../../functions/createFunctions.js';
+import { fakeDependencies } from './fakeDependencies.js';
+import { answerQueueMarker, countInvocations } from './queueMarker.js';
+
+initializeApp();
+
+export const api = countInvocations(createFunctions(fakeDependencies));
+export const dev = { answerQueueMarker };

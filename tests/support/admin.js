@@ -1,0 +1,64 @@
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { PROJECT_ID } from '../../dev/emulators/suiteEnvironment.mjs';
+import { waitForTriggers as waitForSuiteTriggers } from '../../dev/emulators/waitForTriggers.mjs';
+import { waitUntil } from './waitUntil.js';
+
+if (!process.env.FIRESTORE_EMULATOR_HOST) {
+  throw new Error('FIRESTORE_EMULATOR_HOST is not set. Run this test through `npm test`.');
+}
+
+// The default app, so that code imported from functions/ uses it too.
+const adminApp = initializeApp({ projectId: PROJECT_ID });
+
+export const adminAuth = getAuth(adminApp);
+export const adminFirestore = getFirestore(adminApp);
+// The phone presets define `window`, which would make the SDK choose its browser transport.
+adminFirestore.settings({ fallback: false });
+
+/** Returns `{ id, ...fields }`, or null when the document does not exist. */
+export async function getDocument(documentPath) {
+  const snapshot = await adminFirestore.doc(documentPath).get();
+  return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+/** Returns the documents of `collectionPath` whose fields equal `filters`. */
+export async function findDocuments(collectionPath, filters = {}) {
+  const query = Object.entries(filters).reduce(
+    (partialQuery, [field, value]) => partialQuery.where(field, '==', value),
+    adminFirestore.collection(collectionPath),
+  );
+  return (await query.get()).docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+}
+
+/** Waits until the document exists and matches `expectedFields` as in toMatchObject, then returns it. */
+export function waitForDocument(documentPath, expectedFields = {}) {
+  return waitUntil(async () => {
+    const document = await getDocument(documentPath);
+    if (!document) throw new Error(`document ${documentPath} does not exist`);
+    expect(document).toMatchObject(expectedFields);
+    return document;
+  });
+}
+
+/** Waits until no trigger is queued, so that a test can assert that something did not happen. */
+export function waitForTriggers() {
+  return waitForSuiteTriggers(adminFirestore);
+}
+
+/** Deletes every Firestore document of this worker's suite. Call it before creating members. */
+export async function wipeDatabase() {
+  await waitForTriggers();
+  await fetch(
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
+    { method: 'DELETE' },
+  );
+  await waitForTriggers();
+}
+
+export async function closeAdmin() {
+  await adminFirestore.terminate();
+  await deleteApp(adminApp);
+}

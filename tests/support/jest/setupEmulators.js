@@ -1,0 +1,7 @@
+import { closeAdmin } from '../admin.js';
+import { closeClients } from '../clients.js';
+
+afterAll(async () => {
+  await closeClients();
+  await closeAdmin();
+});

@@ -1,0 +1,38 @@
+import { signInWithEmailAndPassword } from 'firebase/auth';
+
+import { buildMemberDocuments } from '../../dev/seed/buildMemberDocuments.mjs';
+import { adminAuth, adminFirestore } from './admin.js';
+import { createClient } from './clients.js';
+import { createId } from './createId.js';
+
+const PASSWORD = 'test-password';
+
+/** Returns a signed-in client for a new Auth account that has not registered as a member. */
+export async function createAccount({
+  email = `${createId('member')}@mashq.test`,
+  emailVerified = true,
+} = {}) {
+  const { uid } = await adminAuth.createUser({ email, emailVerified, password: PASSWORD });
+  const client = createClient();
+  await signInWithEmailAndPassword(client.auth, email, PASSWORD);
+  return { ...client, uid, email, password: PASSWORD };
+}
+
+/**
+ * Returns a signed-in client for a new member: free, active and English unless the options, which are
+ * fields of the `users` document, say otherwise. `tier: 'pro'` alone gives a current subscription.
+ */
+export async function createMember({
+  email,
+  emailVerified,
+  displayName = createId('Member '),
+  ...fields
+} = {}) {
+  const account = await createAccount({ email, emailVerified });
+  const { user, profile } = buildMemberDocuments({ displayName, ...fields });
+
+  const batch = adminFirestore.batch().set(adminFirestore.doc(`users/${account.uid}`), user);
+  if (user.status !== 'deleted') batch.set(adminFirestore.doc(`profiles/${account.uid}`), profile);
+  await batch.commit();
+  return { ...account, displayName, locale: user.locale };
+}
