@@ -2,6 +2,8 @@
 import { applyAudioMode, audioSession } from './audioSession';
 import { FakeMediaPlayer, getMediaResponse } from './FakeMediaPlayer';
 
+export * from './expoAudioRecorder';
+
 const INEXACT_SEEK_STEP_SEC = 5;
 
 let latestPlayer = null;
