@@ -1,4 +1,5 @@
 import { readRecords } from '../../dev/emulators/records.mjs';
+import { waitUntil } from './waitUntil.js';
 
 function getRecords(kind) {
   return readRecords(process.env.MASHQ_SUITE_DIRECTORY, kind);
@@ -7,6 +8,10 @@ function getRecords(kind) {
 /** Returns `{ to, subject, text }` for each email that the SMTP server received for `address`, oldest first. */
 export function getSentEmails(address) {
   return getRecords('emails').filter((email) => email.to === address);
+}
+
+export function waitForEmail(address) {
+  return waitUntil(() => getSentEmails(address).at(-1) ?? null);
 }
 
 /** Returns the arguments of each `sendPush` call that named the device `token`, oldest first. */
