@@ -1,0 +1,60 @@
+import { MINUTE_MS } from '../../functions/shared/time';
+import { applyRequestTimeout } from '../firebase/requestTimeout';
+import { deleteAttachmentFiles, getAttachmentFiles, toUploadedMedia } from './attachments';
+
+const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
+
+/** Returns the two functions through which the outbox of account `uid` reaches the outside. */
+export function createDelivery({ services, uid, queryClient, handlers }) {
+  const { firebase, mediaStore, device } = services;
+
+  // An attempt can outlive its account's session, and must never continue as the next account.
+  async function assertAttemptIsCurrent(isCancelled) {
+    await firebase.auth.authStateReady();
+    if (isCancelled() || firebase.auth.currentUser?.uid !== uid) {
+      throw new Error(`the outbox attempt of uid ${uid} is no longer current`);
+    }
+  }
+
+  async function uploadAttachments(item, { isCancelled, onProgress, onUpload }) {
+    const files = getAttachmentFiles(item.attachments);
+    let { attachments } = item;
+
+    for (const [fileIndex, { attachmentIndex, urlField, kind, fileName, url }] of files.entries()) {
+      if (url) continue;
+
+      await assertAttemptIsCurrent(isCancelled);
+      const upload = mediaStore.upload(device.attachmentFiles.getFileUri(fileName), kind, {
+        onProgress: (fraction) => onProgress((fileIndex + fraction) / files.length),
+      });
+      const result = await applyRequestTimeout(upload, UPLOAD_TIMEOUT_MS);
+      attachments = attachments.with(attachmentIndex, {
+        ...attachments[attachmentIndex],
+        [urlField]: result.url,
+      });
+      await onUpload(attachments);
+    }
+    return attachments;
+  }
+
+  /** Makes one attempt: uploads the files that are still missing, then runs the item's handler. */
+  async function deliverItem(item, attempt) {
+    const media = (await uploadAttachments(item, attempt)).map(toUploadedMedia);
+    const context = { id: item.id, payload: item.payload, media, firebase, uid, queryClient };
+
+    await assertAttemptIsCurrent(attempt.isCancelled);
+    const result = await applyRequestTimeout(handlers[item.type].sendItem(context));
+    handlers[item.type].onSent?.({ ...context, result });
+  }
+
+  function releaseItemFiles(item) {
+    deleteAttachmentFiles(device.attachmentFiles, item.attachments);
+    // Only a refusal proves that no document on the server points at the uploaded copies.
+    if (item.status !== 'refused') return;
+    getAttachmentFiles(item.attachments)
+      .filter(({ url }) => url)
+      .forEach(({ url }) => mediaStore.remove(url).catch(console.warn));
+  }
+
+  return { deliverItem, releaseItemFiles };
+}
