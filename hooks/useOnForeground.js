@@ -1,0 +1,14 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+/** Calls `callback` on mount and each time that the app returns to the foreground. */
+export function useOnForeground(callback) {
+  const handleForeground = useEffectEvent(callback);
+
+  useEffect(() => {
+    handleForeground();
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) handleForeground();
+    });
+  }, []);
+}
