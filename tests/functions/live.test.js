@@ -1,0 +1,175 @@
+import { queueReminderAlerts } from '../../functions/live/queueReminderAlerts.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/shared/time.js';
+import { createDeviceToken } from '../support/alerts.js';
+import {
+  adminFirestore,
+  createDocument,
+  createMember,
+  expectRefusal,
+  findDocuments,
+  getDocument,
+  getSentPushes,
+  Timestamp,
+  waitForTriggers,
+} from '../support/index.js';
+import { createLiveSession, getRsvpPath, setRsvp } from '../support/live.js';
+
+let member;
+
+beforeAll(async () => {
+  member = await createMember();
+});
+
+function getPreview(session) {
+  return getDocument(`liveSessionPreviews/${session.id}`);
+}
+
+function updateSession(session, fields) {
+  return adminFirestore.doc(`liveSessions/${session.id}`).update(fields);
+}
+
+describe('previews', () => {
+  test('a preview has the schedule and never the stream link', async () => {
+    const session = await createLiveSession({ durationMin: 90, proOnly: true });
+
+    const preview = await getPreview(session);
+
+    expect(preview).toMatchObject({ title: session.title, proOnly: true, rsvpCount: 0 });
+    expect(preview.endsAt.toMillis()).toBe(session.startsAt.getTime() + 90 * MINUTE_MS);
+    expect(preview).not.toHaveProperty('streamUrl');
+  });
+
+  test('a session without a start time is not listed', async () => {
+    const session = await createDocument('liveSessions', { title: 'Half typed' });
+
+    await waitForTriggers();
+
+    expect(await getPreview(session)).toBeNull();
+  });
+});
+
+describe('RSVPs', () => {
+  test('a repeated RSVP counts once', async () => {
+    const session = await createLiveSession();
+
+    await setRsvp(member, session, true);
+    await setRsvp(member, session, true);
+
+    expect(await getPreview(session)).toMatchObject({ rsvpCount: 1 });
+  });
+
+  test('a repeated cancellation subtracts once', async () => {
+    const session = await createLiveSession({ rsvpCount: 41 });
+    await setRsvp(member, session, true);
+
+    await setRsvp(member, session, false);
+    await setRsvp(member, session, false);
+
+    expect(await getPreview(session)).toMatchObject({ rsvpCount: 41 });
+  });
+
+  test('a free member cannot RSVP to a Pro session', async () => {
+    const session = await createLiveSession({ proOnly: true });
+
+    await expectRefusal(setRsvp(member, session, true), 'proRequired');
+  });
+
+  test('a session that has ended takes no RSVP', async () => {
+    const session = await createLiveSession({ startsInMs: -2 * HOUR_MS });
+
+    await expectRefusal(setRsvp(member, session, true), 'sessionEnded');
+  });
+
+  test('a member without Pro can cancel an RSVP to a Pro session', async () => {
+    const session = await createLiveSession();
+    await setRsvp(member, session, true);
+    await updateSession(session, { proOnly: true });
+
+    await setRsvp(member, session, false);
+
+    expect(await getDocument(getRsvpPath(member, session))).toBeNull();
+  });
+
+  test('cancelling after the session is deleted does not bring the session back', async () => {
+    const session = await createLiveSession();
+    await setRsvp(member, session, true);
+    await adminFirestore.doc(`liveSessions/${session.id}`).delete();
+
+    await setRsvp(member, session, false);
+
+    expect(await getDocument(`liveSessions/${session.id}`)).toBeNull();
+  });
+});
+
+describe('reminder alerts', () => {
+  async function createSessionWithRsvp() {
+    const session = await createLiveSession({ startsInMs: 30 * DAY_MS });
+    await setRsvp(member, session, true);
+    return session;
+  }
+
+  async function runScheduleBefore(startsAt, leadMinutes) {
+    await queueReminderAlerts.handler({ nowMs: startsAt.getTime() - leadMinutes * MINUTE_MS });
+    await waitForTriggers();
+  }
+
+  function findReminders(session) {
+    return findDocuments('alerts', { refId: session.id });
+  }
+
+  test('no alert is added more than an hour ahead', async () => {
+    const session = await createSessionWithRsvp();
+
+    await runScheduleBefore(session.startsAt, 61);
+
+    expect(await findReminders(session)).toEqual([]);
+  });
+
+  test('an hour ahead, the alert is added without a push', async () => {
+    const token = await createDeviceToken(member);
+    const session = await createSessionWithRsvp();
+
+    await runScheduleBefore(session.startsAt, 60);
+
+    expect(await findReminders(session)).toMatchObject([
+      { userId: member.uid, type: 'reminder', title: session.title },
+    ]);
+    expect(getSentPushes(token)).toEqual([]);
+  });
+
+  test('a later run leaves a read alert read', async () => {
+    const session = await createSessionWithRsvp();
+    await runScheduleBefore(session.startsAt, 60);
+    const [alert] = await findReminders(session);
+    await adminFirestore.doc(`alerts/${alert.id}`).update({ read: true });
+
+    await runScheduleBefore(session.startsAt, 55);
+
+    expect(await findReminders(session)).toMatchObject([{ read: true }]);
+  });
+
+  test('a moved session has one alert, with its new time', async () => {
+    const session = await createSessionWithRsvp();
+    await runScheduleBefore(session.startsAt, 60);
+    const startsAt = new Date(session.startsAt.getTime() + 2 * HOUR_MS);
+    await updateSession(session, { startsAt });
+
+    await runScheduleBefore(startsAt, 60);
+
+    expect(await findReminders(session)).toMatchObject([{ startsAt: Timestamp.fromDate(startsAt) }]);
+  });
+
+  test('every RSVP gets an alert when they fill more than one page', async () => {
+    const session = await createLiveSession({ startsInMs: 30 * DAY_MS });
+    const batch = adminFirestore.batch();
+    for (let index = 0; index < 250; index += 1) {
+      const uid = `attendee${index}`;
+      batch.set(adminFirestore.doc(getRsvpPath({ uid }, session)), { sessionId: session.id, userId: uid });
+    }
+    await batch.commit();
+
+    await runScheduleBefore(session.startsAt, 60);
+
+    expect(await findReminders(session)).toHaveLength(250);
+  });
+});

@@ -1,0 +1,28 @@
+import { getRsvpId } from '../../functions/shared/liveSessions.js';
+import { HOUR_MS } from '../../functions/shared/time.js';
+import { waitForDocument } from './admin.js';
+import { createId } from './createId.js';
+import { createDocument } from './factories.js';
+
+/** Creates a free session of one hour, and waits for its preview. */
+export async function createLiveSession({ startsInMs = 3 * HOUR_MS, ...fields } = {}) {
+  const session = await createDocument('liveSessions', {
+    title: createId('Session '),
+    hostId: createId('host'),
+    startsAt: new Date(Date.now() + startsInMs),
+    durationMin: 60,
+    streamUrl: `https://stream.mashq.test/${createId()}`,
+    proOnly: false,
+    ...fields,
+  });
+  await waitForDocument(`liveSessionPreviews/${session.id}`);
+  return session;
+}
+
+export function setRsvp(member, session, isGoing) {
+  return member.callFunction('setRsvp', { sessionId: session.id, isGoing });
+}
+
+export function getRsvpPath(member, session) {
+  return `rsvps/${getRsvpId(session.id, member.uid)}`;
+}
