@@ -51,7 +51,7 @@
 </p>
 <p>
   Choose one set of numerals throughout. Eastern Arabic digits are familiar in Egypt and much of the Mashriq,
-  while the Maghreb uses the digits in this lesson. Mixing them makes comparison harder.
+  while the Maghreb uses 1, 2 and 3. Mixing them makes comparison harder.
 </p>
 <blockquote>
   <p>Mirror what expresses reading order. Leave what depicts something in the world.</p>
