@@ -1,5 +1,6 @@
+import { WEEK_MS } from '../shared/time.js';
+
 const LESSON_XP = 20;
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const IMAGE_SOURCE_PATTERN = /(<img\b[^>]*?\ssrc=")([^":]+)"/g;
 
 function getMediaUrl(mediaBaseUrl, fileName) {
