@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions/v2';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { defineCallable } from '../core/defineCallable.js';

@@ -7,12 +7,18 @@ test.each(['lessons >= 10', 'lessons>=10', '  lessons  >=  10 '])('"%s" is a val
   expect(parseBadgeRule(rule)).toEqual({ metricName: 'lessons', threshold: 10 });
 });
 
-test.each(['lesons >= 10', 'lessons > 10', 'lessons >= ten', 'lessons >= 0', 'constructor >= 1', '', 10, undefined])(
-  '%p is not a rule',
-  (rule) => {
-    expect(parseBadgeRule(rule)).toBeNull();
-  },
-);
+test.each([
+  'lesons >= 10',
+  'lessons > 10',
+  'lessons >= ten',
+  'lessons >= 0',
+  'constructor >= 1',
+  '',
+  10,
+  undefined,
+])('%p is not a rule', (rule) => {
+  expect(parseBadgeRule(rule)).toBeNull();
+});
 
 test.each([
   ['posts >= 5', 3],
