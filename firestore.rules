@@ -132,8 +132,9 @@ service cloud.firestore {
       allow get: if isCaller(userId) && (resource == null || isTokenCurrent(resource.data));
       allow update: if isOwner(userId) && isValidUserUpdate(request.resource.data, getChangedKeys());
 
-      match /hiddenTargets/{targetKey} {
-        allow read: if isOwner(userId);
+      match /hiddenTargets/{hiddenTargetId} {
+        // Deleting shows a reported member again; the report stays open.
+        allow read, delete: if isOwner(userId);
       }
     }
 

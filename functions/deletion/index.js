@@ -1,1 +1,5 @@
-export {};
+import { accountDeletionJob } from './accountDeletionJob.js';
+
+export { deleteAccount } from './deleteAccount.js';
+
+export const deleteAccountData = accountDeletionJob.trigger;
