@@ -1,10 +1,56 @@
-import { createId, createMember, createPost, findDocuments, getDocument, waitUntil } from '../support/index.js';
+import { countLike } from '../../functions/posts/countLike.js';
+import { recordNewPost } from '../../functions/posts/recordNewPost.js';
+import {
+  createId,
+  createMember,
+  createPost,
+  findDocuments,
+  getDocument,
+  waitForDocument,
+  waitUntil,
+} from '../support/index.js';
 import { createLike } from '../support/posts.js';
 
 const LIKE_COUNT = 200;
 
+let author;
+
+beforeEach(async () => {
+  author = await createMember();
+});
+
+test('a like event delivered again changes neither the count nor the alert', async () => {
+  const post = await createPost({ authorId: author.uid });
+  const like = await createLike(createId('member'), post.id);
+  const alert = await waitForDocument(`alerts/like_${post.id}`);
+  const event = { params: { likeId: like.id }, before: null, after: like };
+
+  await Promise.all([countLike.handler(event), countLike.handler(event)]);
+
+  expect(await getDocument(`posts/${post.id}`)).toMatchObject({ likeCount: 1 });
+  expect(await getDocument(`alerts/${alert.id}`)).toEqual(alert);
+});
+
+test('an unlike event that arrives after a newer like leaves that like counted', async () => {
+  const post = await createPost({ authorId: author.uid });
+  const like = await createLike(createId('member'), post.id);
+  await waitForDocument(`countedLikes/${like.id}`);
+
+  await countLike.handler({ params: { likeId: like.id }, before: like, after: null });
+
+  expect(await getDocument(`posts/${post.id}`)).toMatchObject({ likeCount: 1 });
+});
+
+test('a new-post event delivered again counts the post once', async () => {
+  const post = await createPost({ authorId: author.uid });
+  await waitForDocument(`users/${author.uid}`, { counters: { posts: 1 } });
+
+  await Promise.all([recordNewPost.handler({ after: post }), recordNewPost.handler({ after: post })]);
+
+  expect(await getDocument(`users/${author.uid}`)).toMatchObject({ counters: { posts: 1 } });
+});
+
 test('200 concurrent likes count 200', async () => {
-  const author = await createMember();
   const post = await createPost({ authorId: author.uid });
 
   await Promise.all(Array.from({ length: LIKE_COUNT }, () => createLike(createId('member'), post.id)));
