@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineCallable } from '../core/defineCallable.js';
+import { getReference, readDocument } from '../core/documents.js';
 import { idSchema } from '../core/schemas.js';
 import { MINUTE_MS } from '../shared/time.js';
 import { liveSessionPreview } from './liveSessionPreview.js';
@@ -14,7 +15,9 @@ export const setRsvp = defineCallable({
     if (isGoing) await createRsvp({ sessionId, caller });
     else await deleteRsvp({ sessionId, userId: caller.id });
 
-    // The app reloads the count as soon as this call returns, which can be before the preview trigger runs.
+    // The app can reload the preview as soon as this call returns, which is before the preview trigger runs.
     await liveSessionPreview.publishPreview(sessionId);
+    const session = await readDocument(getReference('liveSessions', sessionId));
+    return { rsvpCount: session?.rsvpCount ?? 0 };
   },
 });

@@ -6,6 +6,8 @@ export const REMINDER_MAX_COUNT = 60;
 
 const IDENTIFIER_PREFIX = 'rsvp:';
 
+let lastRun = Promise.resolve();
+
 function getIdentifier(session) {
   return `${IDENTIFIER_PREFIX}${session.id}`;
 }
@@ -45,17 +47,17 @@ async function replaceReminders(notifications, sessions, buildContent) {
   }
 }
 
-/** Owns the phone's session reminders. Calls run one after another, so the last one decides. */
-export function createReminderScheduler(notifications) {
-  let lastRun = Promise.resolve();
+/**
+ * Leaves one reminder for each of `sessions`, with the `{ title, body }` of `buildContent(session)`.
+ * Calls run one after another, so the last one decides.
+ */
+export function setReminders(notifications, sessions, buildContent) {
+  lastRun = lastRun
+    .then(() => replaceReminders(notifications, sessions, buildContent))
+    .catch((error) => console.warn(`scheduling ${sessions.length} reminders failed: ${error.message}`));
+  return lastRun;
+}
 
-  /** Leaves one reminder for each of `sessions`, with the `{ title, body }` of `buildContent(session)`. */
-  function setReminders(sessions, buildContent) {
-    lastRun = lastRun
-      .then(() => replaceReminders(notifications, sessions, buildContent))
-      .catch((error) => console.warn(`scheduling ${sessions.length} reminders failed: ${error.message}`));
-    return lastRun;
-  }
-
-  return { setReminders, clearReminders: () => setReminders([]) };
+export function clearReminders(notifications) {
+  return setReminders(notifications, []);
 }

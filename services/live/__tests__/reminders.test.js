@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time';
 import { createFakeNotifications } from '../../../tests/support/fakes/expoNotifications';
-import { createReminderScheduler, getReminderTimeMs, REMINDER_MAX_COUNT } from '../reminders';
+import { clearReminders, getReminderTimeMs, REMINDER_MAX_COUNT, setReminders } from '../reminders';
 
 function buildContent(session) {
   return { title: session.id, body: 'Starts soon' };
@@ -8,7 +8,7 @@ function buildContent(session) {
 
 function createPhone(platform = 'ios') {
   const notifications = createFakeNotifications({ platform, permission: 'granted' });
-  return { notifications, system: notifications.system, scheduler: createReminderScheduler(notifications) };
+  return { notifications, system: notifications.system };
 }
 
 function createSession(id, startsInMs) {
@@ -16,10 +16,10 @@ function createSession(id, startsInMs) {
 }
 
 test('a reminder is scheduled 60 minutes before the start, on the reminders channel', async () => {
-  const { scheduler, system } = createPhone('android');
+  const { notifications, system } = createPhone('android');
   const session = createSession('palette', 3 * HOUR_MS);
 
-  await scheduler.setReminders([session], buildContent);
+  await setReminders(notifications, [session], buildContent);
 
   expect(system.getScheduledRequests()).toMatchObject([
     { identifier: 'rsvp:palette', timeMs: session.startsAt - HOUR_MS, trigger: { channelId: 'reminders' } },
@@ -27,38 +27,38 @@ test('a reminder is scheduled 60 minutes before the start, on the reminders chan
 });
 
 test('a session that starts within the hour gets no reminder, and later sessions still do', async () => {
-  const { scheduler, system } = createPhone();
+  const { notifications, system } = createPhone();
   const sessions = [createSession('soon', 30 * MINUTE_MS), createSession('later', 2 * HOUR_MS)];
 
-  await scheduler.setReminders(sessions, buildContent);
+  await setReminders(notifications, sessions, buildContent);
 
   expect(system.getScheduledRequests()).toMatchObject([{ identifier: 'rsvp:later' }]);
 });
 
 test('a moved session has one reminder, at its new time', async () => {
-  const { scheduler, system } = createPhone();
+  const { notifications, system } = createPhone();
   const movedSession = createSession('palette', 5 * HOUR_MS);
 
-  await scheduler.setReminders([createSession('palette', 3 * HOUR_MS)], buildContent);
-  await scheduler.setReminders([movedSession], buildContent);
+  await setReminders(notifications, [createSession('palette', 3 * HOUR_MS)], buildContent);
+  await setReminders(notifications, [movedSession], buildContent);
 
   expect(system.getScheduledRequests()).toMatchObject([{ timeMs: movedSession.startsAt - HOUR_MS }]);
 });
 
 test('a session that moves into the next hour loses its reminder', async () => {
-  const { scheduler, system } = createPhone();
+  const { notifications, system } = createPhone();
 
-  await scheduler.setReminders([createSession('palette', 3 * HOUR_MS)], buildContent);
-  await scheduler.setReminders([createSession('palette', 20 * MINUTE_MS)], buildContent);
+  await setReminders(notifications, [createSession('palette', 3 * HOUR_MS)], buildContent);
+  await setReminders(notifications, [createSession('palette', 20 * MINUTE_MS)], buildContent);
 
   expect(system.getScheduledRequests()).toEqual([]);
 });
 
 test('with more RSVPs than iOS can hold, the soonest reminders are kept', async () => {
-  const { scheduler, system } = createPhone();
+  const { notifications, system } = createPhone();
   const sessions = Array.from({ length: 70 }, (_, index) => createSession(`s${index}`, (index + 2) * HOUR_MS));
 
-  await scheduler.setReminders([...sessions].reverse(), buildContent);
+  await setReminders(notifications, [...sessions].reverse(), buildContent);
 
   expect(system.getScheduledRequests().map((request) => request.content.title)).toEqual(
     sessions.slice(0, REMINDER_MAX_COUNT).map((session) => session.id),
@@ -66,11 +66,11 @@ test('with more RSVPs than iOS can hold, the soonest reminders are kept', async 
 });
 
 test('clearing wins over a schedule that is still running', async () => {
-  const { scheduler, system } = createPhone();
+  const { notifications, system } = createPhone();
 
   await Promise.all([
-    scheduler.setReminders([createSession('palette', 3 * HOUR_MS)], buildContent),
-    scheduler.clearReminders(),
+    setReminders(notifications, [createSession('palette', 3 * HOUR_MS)], buildContent),
+    clearReminders(notifications),
   ]);
 
   expect(system.getScheduledRequests()).toEqual([]);
