@@ -11,7 +11,7 @@ if (!process.env.FIRESTORE_EMULATOR_HOST) {
 }
 
 // The default app, so that code imported from functions/ uses it too.
-const adminApp = initializeApp({ projectId: PROJECT_ID });
+const adminApp = initializeApp();
 
 export const adminAuth = getAuth(adminApp);
 export const adminFirestore = getFirestore(adminApp);

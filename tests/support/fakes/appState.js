@@ -1,0 +1,18 @@
+const listeners = new Set();
+
+const AppState = {
+  currentState: 'active',
+
+  addEventListener(type, listener) {
+    if (type === 'change') listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  },
+};
+
+/** `state` is 'active', 'inactive' or 'background'. */
+export function setAppState(state) {
+  AppState.currentState = state;
+  listeners.forEach((listener) => listener(state));
+}
+
+export default AppState;
