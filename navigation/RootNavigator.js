@@ -3,6 +3,7 @@ import { memo, useState } from 'react';
 import { AccountProvider } from '../context/AccountContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { useSignedOutCleanup } from '../hooks/alerts/useSignedOutCleanup';
 import { createLinkInbox } from '../services/links/deepLinks';
 import GateNavigator from './GateNavigator';
 import MemberNavigator from './MemberNavigator';
@@ -16,6 +17,8 @@ export default function RootNavigator({ navigationRef }) {
   const { storage } = useServices();
   const { status, member } = useSession();
   const [linkInbox] = useState(() => createLinkInbox(storage));
+  useSignedOutCleanup();
+
   const navigator = <SessionNavigator status={status} navigationRef={navigationRef} linkInbox={linkInbox} />;
 
   if (!member) return navigator;

@@ -1,8 +1,10 @@
 import accountHandlers from '../accounts/outboxHandlers';
+import alertHandlers from '../alerts/outboxHandlers';
 import challengeHandlers from '../challenges/outboxHandlers';
 import chatHandlers from '../chat/outboxHandlers';
 import commentHandlers from '../comments/outboxHandlers';
 import learnHandlers from '../learn/outboxHandlers';
+import liveHandlers from '../live/outboxHandlers';
 import postHandlers from '../posts/outboxHandlers';
 
 /**
@@ -19,9 +21,11 @@ import postHandlers from '../posts/outboxHandlers';
  */
 export const OUTBOX_HANDLERS = {
   ...accountHandlers,
+  ...alertHandlers,
   ...challengeHandlers,
   ...chatHandlers,
   ...commentHandlers,
   ...learnHandlers,
+  ...liveHandlers,
   ...postHandlers,
 };

@@ -1,3 +1,4 @@
+import { unregisterDevice } from '../alerts/deviceRegistration';
 import { createDocumentLoader } from '../firebase/documents';
 import { applyRequestTimeout } from '../firebase/requestTimeout';
 import { deleteAttachmentFiles } from '../outbox/attachments';
@@ -21,7 +22,7 @@ export async function openAccount({ services, uid, isPro }) {
   );
   const [queryArea, outboxArea, draftArea, stateArea] = areas;
   const queryClient = createQueryClient();
-  const signOutTasks = new Set();
+  const signOutTasks = new Set([() => unregisterDevice({ services, uid, stateArea })]);
 
   /** Refreshes every result after an upgrade. After a lapse it drops them, since any may be gated. */
   function setEntitlement(hasProNow) {
