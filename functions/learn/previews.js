@@ -9,7 +9,7 @@ const HTML_TAGS = /<[^>]*>/g;
 
 const LESSON_FIELDS = ['moduleId', 'order', 'titleAr', 'titleEn', 'coverUrl', 'proOnly', 'xp'];
 const COURSE_FIELDS = ['title', 'description', 'lang', 'coverUrl', 'sortOrder', 'proOnly'];
-const COURSE_ITEM_FIELDS = ['courseId', 'order', 'type', 'title', 'thumbUrl', 'durationSec', 'slideCount'];
+const COURSE_ITEM_FIELDS = ['order', 'type', 'title', 'thumbUrl', 'durationSec', 'slideCount'];
 
 function countWords(html) {
   return html?.replace(HTML_TAGS, ' ').match(/\S+/g)?.length ?? 0;
@@ -52,7 +52,12 @@ export const courseItemPreview = definePreview({
   async buildPreview(source, transaction) {
     const item = parseCourseItem(source);
     const course = await readCourseOfItem(item, transaction);
-    return { ...pickFields(item, COURSE_ITEM_FIELDS), proOnly: isGated(course) };
+    return {
+      ...pickFields(item, COURSE_ITEM_FIELDS),
+      // An item without a course opens as a course of its own.
+      courseId: item.courseId ?? item.id,
+      proOnly: isGated(course),
+    };
   },
 });
 

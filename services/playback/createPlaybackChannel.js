@@ -26,6 +26,8 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   const store = createStore(() => ({
     medium: null,
     status: 'idle',
+    // Until the source is ready, the player's events can describe the previous source.
+    isReady: false,
     positionSec: 0,
     durationSec: 0,
     rate: 1,
@@ -33,8 +35,6 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   const { getState, setState } = store;
   const rateByKind = {};
   let engine = null;
-  // Until the source is ready, the player's events can describe the previous source.
-  let isReady = false;
   let isFirstTickAfterSeek = false;
   let loadTimer = null;
 
@@ -52,7 +52,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
       if (isRunning(getState().status)) await prepareOutput?.();
 
       const state = getState();
-      if (state.medium !== medium || !isReady) return;
+      if (state.medium !== medium || !state.isReady) return;
       if (isRunning(state.status)) engine.playAtRate(state.rate, medium);
       else engine.pausePlayer();
     } catch {
@@ -66,18 +66,18 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   }
 
   function handleReady(playerDurationSec) {
-    if (isReady || getState().status === 'error') return;
-    isReady = true;
-    if (playerDurationSec > 0) setState({ durationSec: playerDurationSec });
+    const { medium, status, isReady, positionSec } = getState();
+    if (isReady || status === 'error') return;
 
-    const { medium, positionSec, durationSec } = getState();
+    const durationSec = playerDurationSec > 0 ? playerDurationSec : getState().durationSec;
     const isPastEnd = durationSec > 0 && positionSec >= durationSec;
-    if (isPastEnd) setState({ positionSec: Math.min(medium.startSec ?? 0, durationSec) });
-    startEngine(getState().positionSec);
+    const startSec = isPastEnd ? Math.min(medium.startSec ?? 0, durationSec) : positionSec;
+    setState({ isReady: true, durationSec, positionSec: startSec });
+    startEngine(startSec);
   }
 
   function handlePlay() {
-    const { medium, status } = getState();
+    const { medium, status, isReady } = getState();
     if (!isReady || status === 'playing') return;
     if (status === 'loading') return setState({ status: 'playing' });
 
@@ -93,7 +93,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   }
 
   function handleTick(positionSec) {
-    const { medium, status, positionSec: previousSec } = getState();
+    const { medium, status, isReady, positionSec: previousSec } = getState();
     if (!isReady || !isRunning(status) || positionSec === previousSec) return;
 
     const isContinuous = Math.abs(positionSec - previousSec) <= TICK_MAX_GAP_SEC;
@@ -108,16 +108,16 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   }
 
   function handleEnd() {
-    if (!isReady || ['idle', 'error'].includes(getState().status)) return;
+    const { status, isReady } = getState();
+    if (!isReady || status === 'idle') return;
     engine.pausePlayer();
     setState({ status: 'ended' });
   }
 
   function handleError() {
     if (!engine) return;
-    isReady = false;
     engine.pausePlayer();
-    if (getState().status !== 'idle') setState({ status: 'error' });
+    setState(({ status }) => ({ isReady: false, status: status === 'idle' ? 'idle' : 'error' }));
   }
 
   function loadMedium(medium, startSec) {
@@ -130,10 +130,10 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
       onEnd: handleEnd,
       onError: handleError,
     });
-    isReady = false;
     setState({
       medium,
       status: 'loading',
+      isReady: false,
       positionSec: startSec,
       durationSec: medium.durationSec ?? 0,
       rate: rateByKind[medium.kind] ?? 1,
@@ -154,7 +154,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   }
 
   function resumePlayback() {
-    const { medium, status, positionSec } = getState();
+    const { medium, status, isReady, positionSec } = getState();
     if (!medium || isRunning(status) || !claimOutput(medium)) return;
     if (status === 'error') return loadMedium(medium, positionSec);
 
@@ -177,7 +177,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   }
 
   function seekTo(requestedSec) {
-    const { medium, status, durationSec } = getState();
+    const { medium, status, isReady, durationSec } = getState();
     const endSec = medium.endSec ?? (durationSec || Infinity);
     const positionSec = Math.max(medium.startSec ?? 0, Math.min(requestedSec, endSec));
 
@@ -188,7 +188,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   }
 
   function setRate(rate) {
-    const { medium, status } = getState();
+    const { medium, status, isReady } = getState();
     rateByKind[medium.kind] = rate;
     setState({ rate });
     if (isReady && isRunning(status)) startEngine();
@@ -215,8 +215,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
       stopPlayback();
       engine?.releasePlayer();
       engine = null;
-      isReady = false;
-      setState({ medium: null });
+      setState({ medium: null, isReady: false });
     },
   };
 }

@@ -1,0 +1,30 @@
+import { OrientationLock, lockAsync } from 'expo-screen-orientation';
+import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+// A device that refuses to rotate, such as a tablet in split view, still fills its window.
+function lockOrientation(orientation) {
+  lockAsync(orientation).catch(() => {});
+}
+
+/** Rotates the app while the video fills it. It ends on the back button, and once `isAvailable` is false. */
+export function useFullscreen(isAvailable) {
+  const [isFullscreen, setIsFullscreen] = useState(false);
+  if (isFullscreen && !isAvailable) setIsFullscreen(false);
+
+  useEffect(() => {
+    if (!isFullscreen) return undefined;
+
+    lockOrientation(OrientationLock.LANDSCAPE);
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsFullscreen(false);
+      return true;
+    });
+    return () => {
+      backSubscription.remove();
+      lockOrientation(OrientationLock.PORTRAIT_UP);
+    };
+  }, [isFullscreen]);
+
+  return { isFullscreen, toggleFullscreen: () => setIsFullscreen(!isFullscreen) };
+}
