@@ -1,1 +1,3 @@
-export default {};
+import SafetyProvider from '../../components/safety/SafetyProvider';
+
+export default { Provider: SafetyProvider };

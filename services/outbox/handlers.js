@@ -6,6 +6,7 @@ import commentHandlers from '../comments/outboxHandlers';
 import learnHandlers from '../learn/outboxHandlers';
 import liveHandlers from '../live/outboxHandlers';
 import postHandlers from '../posts/outboxHandlers';
+import safetyHandlers from '../safety/outboxHandlers';
 
 /**
  * One handler per item type. Stored items name their type and carry its payload, so changing either
@@ -28,4 +29,5 @@ export const OUTBOX_HANDLERS = {
   ...learnHandlers,
   ...liveHandlers,
   ...postHandlers,
+  ...safetyHandlers,
 };
