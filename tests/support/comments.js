@@ -1,0 +1,36 @@
+import { createId } from './createId.js';
+import { createDocument } from './factories.js';
+
+/** Writes a comment as savePostComment would, without its alerts. The counters follow through a trigger. */
+export function createComment(post, fields) {
+  return createDocument(`posts/${post.id}/comments`, {
+    postId: post.id,
+    authorId: null,
+    parentId: null,
+    kind: 'critique',
+    body: createId('Comment '),
+    status: 'visible',
+    version: post.version,
+    pin: null,
+    isHelpful: false,
+    isByAuthor: fields?.authorId === post.authorId,
+    isByMentor: false,
+    createdAt: new Date(),
+    ...fields,
+  });
+}
+
+/** Calls savePostComment as `member`, and resolves to the stored comment. */
+export function saveComment(member, post, fields) {
+  return member.callFunction('savePostComment', {
+    postId: post.id,
+    commentId: createId('comment'),
+    kind: 'critique',
+    body: createId('Comment '),
+    ...fields,
+  });
+}
+
+export function getCommentPath(comment) {
+  return `posts/${comment.postId}/comments/${comment.id}`;
+}
