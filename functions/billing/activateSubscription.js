@@ -5,7 +5,7 @@ import { hashText } from '../accounts/hashText.js';
 import { defineCallable } from '../core/defineCallable.js';
 import { getReference, readDocument, requireDocument, runTransaction } from '../core/documents.js';
 import { createRefusal } from '../core/refusal.js';
-import { HOUR_MS, toMillis } from '../shared/time.js';
+import { MINUTE_MS, toMillis } from '../shared/time.js';
 
 // An App Store receipt grows with every renewal.
 const RECEIPT_MAX_LENGTH = 200_000;
@@ -25,7 +25,7 @@ async function assertReceiptAvailable(transaction, { receiptReference, userId })
 export const activateSubscription = defineCallable({
   access: 'member',
   schema: z.object({ receipt: z.string().min(1).max(RECEIPT_MAX_LENGTH) }),
-  rateLimit: { maxCount: 30, windowMs: HOUR_MS },
+  rateLimit: { maxCount: 10, windowMs: MINUTE_MS },
   async handler({ input, caller, dependencies }) {
     const subscription = await dependencies.verifyReceipt(input.receipt);
     if (!subscription) throw createRefusal('receiptInvalid', 'verifyReceipt rejected the receipt');

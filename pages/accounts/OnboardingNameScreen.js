@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import DisplayNameField from '../../components/accounts/DisplayNameField';
+import FormFeedback from '../../components/accounts/FormFeedback';
+import OnboardingStep from '../../components/accounts/OnboardingStep';
+import TermsAgreement from '../../components/accounts/TermsAgreement';
+import Button from '../../components/ui/Button';
+import ErrorText from '../../components/ui/ErrorText';
+import { useLocale } from '../../context/LocaleContext';
+import { useServices } from '../../context/ServicesContext';
+import { useFormRequests } from '../../hooks/accounts/useFormRequests';
+import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValidatedInput';
+import { registerMember } from '../../services/accounts/member';
+import { getDisplayNameError, getTermsError } from '../../utils/accountValidation';
+
+export default function OnboardingNameScreen() {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const { locale } = useLocale();
+  const nameInput = useValidatedInput(getDisplayNameError);
+  const termsInput = useValidatedInput(getTermsError, false);
+  const form = useFormRequests({
+    async registerMember() {
+      if (!validateInputs(nameInput, termsInput)) return;
+      await registerMember(firebase, {
+        displayName: nameInput.value,
+        locale,
+        acceptsTerms: termsInput.value,
+      });
+    },
+  });
+
+  return (
+    <OnboardingStep
+      position={2}
+      title={t('accounts.onboarding.nameTitle')}
+      message={t('accounts.onboarding.nameMessage')}
+    >
+      <DisplayNameField {...nameInput.fieldProps} />
+      <TermsAgreement isAccepted={termsInput.value} onChange={termsInput.setValue} />
+      <ErrorText>{termsInput.fieldProps.error}</ErrorText>
+      <FormFeedback {...form.feedbackProps} />
+      <Button
+        label={t('accounts.onboarding.submit')}
+        isLoading={form.runningName === 'registerMember'}
+        onPress={() => form.runRequest('registerMember')}
+      />
+    </OnboardingStep>
+  );
+}

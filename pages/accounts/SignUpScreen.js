@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import CredentialFields from '../../components/accounts/CredentialFields';
+import FormFeedback from '../../components/accounts/FormFeedback';
+import FormScreen from '../../components/accounts/FormScreen';
+import LegalLinks from '../../components/accounts/LegalLinks';
+import RequestCodeButton from '../../components/accounts/RequestCodeButton';
+import Button from '../../components/ui/Button';
+import Text from '../../components/ui/Text';
+import { useServices } from '../../context/ServicesContext';
+import { PASSWORD_MIN_LENGTH } from '../../functions/shared/limits';
+import { useFormRequests } from '../../hooks/accounts/useFormRequests';
+import { useSignInCodeRequest } from '../../hooks/accounts/useSignInCodeRequest';
+import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValidatedInput';
+import { signUpWithPassword } from '../../services/accounts/authentication';
+import { getEmailError, getNewPasswordError } from '../../utils/accountValidation';
+
+export default function SignUpScreen({ route }) {
+  const { t } = useTranslation();
+  const { firebase } = useServices();
+  const emailInput = useValidatedInput(getEmailError, route.params?.email);
+  const passwordInput = useValidatedInput(getNewPasswordError);
+  const form = useFormRequests({
+    async signUp() {
+      if (!validateInputs(emailInput, passwordInput)) return;
+      await signUpWithPassword(firebase, { email: emailInput.value, password: passwordInput.value });
+    },
+    requestCode: useSignInCodeRequest(emailInput),
+  });
+  const submitForm = () => form.runRequest('signUp');
+
+  return (
+    <FormScreen title={t('accounts.signUp.title')} message={t('accounts.signUp.message')}>
+      <CredentialFields
+        emailInput={emailInput}
+        passwordInput={passwordInput}
+        onSubmit={submitForm}
+        autoComplete="new-password"
+        placeholder={t('accounts.signUp.passwordHint', { min: PASSWORD_MIN_LENGTH })}
+      />
+      <FormFeedback {...form.feedbackProps} />
+      <Button
+        label={t('accounts.signUp.submit')}
+        isLoading={form.runningName === 'signUp'}
+        onPress={submitForm}
+      />
+      <Text variant="caption" color="muted" align="center">
+        {t('accounts.signUp.withoutPassword')}
+      </Text>
+      <RequestCodeButton form={form} />
+      <LegalLinks />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,15 @@
+import { doc, updateDoc } from 'firebase/firestore';
+
+import { callFunction } from '../firebase/callFunction';
+import { sendOnlineRequest } from './sendOnlineRequest';
+
+export function registerMember({ functions }, { displayName, locale, acceptsTerms }) {
+  return sendOnlineRequest(() =>
+    callFunction(functions, 'registerMember', { displayName, locale, acceptsTerms }),
+  );
+}
+
+/** `changes` may hold displayName, avatarUrl, locale and `notificationSettings.<key>`. */
+export function updateMember({ firestore }, uid, changes) {
+  return updateDoc(doc(firestore, 'users', uid), changes);
+}

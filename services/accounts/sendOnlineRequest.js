@@ -1,0 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { createRefusal } from '../firebase/errors';
+import { applyRequestTimeout } from '../firebase/requestTimeout';
+
+/** Runs `sendRequest` for a form that waits for the answer. Offline it fails at once instead of timing out. */
+export async function sendOnlineRequest(sendRequest, timeoutMs) {
+  if (!onlineManager.isOnline()) throw createRefusal('network', 'the phone is offline');
+  return applyRequestTimeout(sendRequest(), timeoutMs);
+}
