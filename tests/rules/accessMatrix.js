@@ -77,6 +77,7 @@ export const ACCESS_MATRIX = [
   ]),
   createPlainRow('courseItems', { get: MEMBERS }, { courseId: 'public' }),
   createPlainRow('courseItems', { get: PRO_MEMBERS }, { courseId: 'gated' }),
+  createPlainRow('posts/public/countedComments', {}),
   createPlainRow('reports', readBy(['moderator'])),
   createPlainRow('moderationSettings', { get: ['moderator'] }),
 
