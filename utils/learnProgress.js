@@ -25,6 +25,13 @@ export function getCourseItemFraction(item, progress) {
   return progress?.completed ? 1 : getWatchedRatio(progress?.watchedRanges, getCourseItemLength(item));
 }
 
+export function getCourseFraction(items, progressById) {
+  return items.reduce(
+    (total, item) => total + getCourseItemFraction(item, progressById[item.id]) / items.length,
+    0,
+  );
+}
+
 /**
  * Returns the item to go on with: the most recently used one, or else the first one after it (wrapping
  * around) that is unfinished and passes `isAvailable`. Returns undefined when none is left.

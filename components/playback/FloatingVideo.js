@@ -71,7 +71,11 @@ export default function FloatingVideo({ isMini }) {
     <DirectionView
       direction="ltr"
       aria-modal={isFullscreen}
-      style={[StyleSheet.absoluteFill, isMini ? styles.miniLayer : styles.layer, isFullscreen && styles.backdrop]}
+      style={[
+        StyleSheet.absoluteFill,
+        isMini ? styles.miniLayer : styles.layer,
+        isFullscreen && styles.backdrop,
+      ]}
     >
       {isFullscreen && <StatusBar hidden />}
       <Animated.View style={[styles.frame, frameStyle]}>

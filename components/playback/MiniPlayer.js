@@ -78,7 +78,12 @@ export default function MiniPlayer({ channel, medium }) {
         </Touchable>
         <Row gap="xs" style={styles.buttons}>
           <PlayButton channel={channel} status={status} />
-          <IconButton icon="close" color="secondary" label={t('playback.close')} onPress={channel.stopPlayback} />
+          <IconButton
+            icon="close"
+            color="secondary"
+            label={t('playback.close')}
+            onPress={channel.stopPlayback}
+          />
         </Row>
       </Row>
       <MiniPlayerProgress channel={channel} />

@@ -5,29 +5,28 @@ import { useTheme } from '../../context/ThemeContext';
 import { isRunning } from '../../services/playback/createPlaybackChannel';
 import IconButton from '../ui/IconButton';
 
-const PLAY = { icon: 'play', labelKey: 'playback.play' };
-const PAUSE = { icon: 'pause', labelKey: 'playback.pause' };
-const APPEARANCE_BY_STATUS = {
-  idle: PLAY,
-  paused: PLAY,
-  loading: PAUSE,
-  playing: PAUSE,
-  ended: { icon: 'refresh', labelKey: 'playback.replay' },
-  error: { icon: 'refresh', labelKey: 'common.retry' },
+const ACTION_BY_STATUS = {
+  idle: 'play',
+  paused: 'play',
+  loading: 'pause',
+  playing: 'pause',
+  ended: 'replay',
+  error: 'retry',
 };
+const ICON_BY_ACTION = { play: 'play', pause: 'pause', replay: 'refresh', retry: 'refresh' };
 
 /** Plays or pauses `channel`, whose medium has `status`. Other props go to IconButton. */
 export default function PlayButton({ channel, status, color = 'text', ...props }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { icon, labelKey } = APPEARANCE_BY_STATUS[status];
+  const action = ACTION_BY_STATUS[status];
   const isLoading = status === 'loading';
 
   return (
     <IconButton
-      icon={icon}
+      icon={ICON_BY_ACTION[action]}
       color={isLoading ? 'transparent' : color}
-      label={t(labelKey)}
+      label={t(`playback.actions.${action}`)}
       aria-busy={isLoading}
       onPress={isRunning(status) ? channel.pausePlayback : channel.resumePlayback}
       {...props}

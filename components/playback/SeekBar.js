@@ -10,6 +10,8 @@ import { formatDuration } from '../../utils/format';
 import DirectionView from '../ui/DirectionView';
 import PlayerText from './PlayerText';
 
+const THUMB_SIZE = 14;
+
 /** The elapsed time, the slider and the length. `isOnMedia` gives the colours for use over a video. */
 export default function SeekBar({ channel, isOnMedia = false, onSlidingChange }) {
   const { t } = useTranslation();
@@ -33,8 +35,8 @@ export default function SeekBar({ channel, isOnMedia = false, onSlidingChange })
 
   // A screen reader changes the value without a slide.
   function changeValue(value) {
-    if (draggedFraction === null) channel.seekTo(startSec + value * lengthSec);
-    else setDraggedFraction(value);
+    if (draggedFraction !== null) setDraggedFraction(value);
+    else if (Math.abs(value - fraction) * lengthSec >= 1) channel.seekTo(startSec + value * lengthSec);
   }
 
   return (
@@ -58,8 +60,6 @@ export default function SeekBar({ channel, isOnMedia = false, onSlidingChange })
     </DirectionView>
   );
 }
-
-const THUMB_SIZE = 14;
 
 const styles = StyleSheet.create({
   bar: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -5,7 +5,13 @@ import { useLocale } from '../../context/LocaleContext';
 import { useBottomBarHeight } from '../useBottomLayout';
 
 export const VIDEO_ASPECT_RATIO = 16 / 9;
-export const MINI_PLAYER = { height: 68, margin: SPACING.sm, padding: 6, pictureWidth: 90, pictureHeight: 52 };
+export const MINI_PLAYER = {
+  height: 68,
+  margin: SPACING.sm,
+  padding: 6,
+  pictureWidth: 90,
+  pictureHeight: 52,
+};
 const STAGE_MAX_HEIGHT_RATIO = 0.45;
 
 /** Returns the height of the full-width player at the top of a course. */

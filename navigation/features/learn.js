@@ -1,4 +1,16 @@
 import PlayerOverlay from '../../components/playback/PlayerOverlay';
 import { PlaybackProvider } from '../../context/PlaybackContext';
+import CourseScreen from '../../pages/learn/CourseScreen';
+import LearnScreen from '../../pages/learn/LearnScreen';
+import LessonScreen from '../../pages/learn/LessonScreen';
+import { MODAL_OPTIONS } from '../screenLayout';
 
-export default { Provider: PlaybackProvider, Overlay: PlayerOverlay };
+export default {
+  tab: { name: 'Learn', component: LearnScreen },
+  routes: [
+    { name: 'Lesson', component: LessonScreen },
+    { name: 'Course', component: CourseScreen, options: MODAL_OPTIONS },
+  ],
+  Provider: PlaybackProvider,
+  Overlay: PlayerOverlay,
+};

@@ -12,8 +12,9 @@ export function getProgressQueryKey(itemId) {
   return [...PROGRESS_QUERY_KEY, itemId];
 }
 
-/** Returns a loader whose `load(itemId)` calls in one tick share one query. No progress gives null. */
-export function createProgressLoader(firestore, uid) {
+const loadersByQueryClient = new WeakMap();
+
+function createProgressLoader(firestore, uid) {
   async function fetchProgressOfItems(itemIds) {
     const documents = await fetchDocuments(
       query(
@@ -27,6 +28,18 @@ export function createProgressLoader(firestore, uid) {
   }
 
   return new DataLoader(fetchProgressOfItems, { cache: false, maxBatchSize: IN_FILTER_MAX_COUNT });
+}
+
+/** The queries that start in one tick share one request. An item without progress gives null. */
+export function getProgressQueryOptions(firestore, uid, itemId) {
+  return {
+    queryKey: getProgressQueryKey(itemId),
+    queryFn({ client }) {
+      if (!loadersByQueryClient.has(client))
+        loadersByQueryClient.set(client, createProgressLoader(firestore, uid));
+      return loadersByQueryClient.get(client).load(itemId);
+    },
+  };
 }
 
 /** Merges `change` into the stored progress, so that ranges watched on another phone are kept. */

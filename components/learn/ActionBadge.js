@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+
+import { RADIUS, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
+import Icon from '../ui/Icon';
+
+/** Looks like a filled icon button, inside a card that is itself the control. */
+export default function ActionBadge({ icon }) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.badge}>
+      <Icon name={icon} color="onPrimary" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
+}));

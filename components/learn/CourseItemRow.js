@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { usePlayback } from '../../context/PlaybackContext';
+import { useProgress } from '../../hooks/learn/useProgress';
+import { useMediumStatus } from '../../hooks/playback/useMedium';
+import { formatDuration } from '../../utils/format';
+import { getCourseItemFraction } from '../../utils/learnProgress';
+import Icon from '../ui/Icon';
+import ProgressBar from '../ui/ProgressBar';
+import Row from '../ui/Row';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+import Cover from './Cover';
+import TitleText from './TitleText';
+
+function describeItem(t, item) {
+  if (item.type === 'video')
+    return item.durationSec ? formatDuration(item.durationSec) : t('learn.course.video');
+  const slidesLabel = item.slideCount > 0 && t('learn.course.slides', { count: item.slideCount });
+  return [t('learn.course.deck'), slidesLabel].filter(Boolean).join(' · ');
+}
+
+export default function CourseItemRow({ item, number, isLocked, onPress }) {
+  const { t } = useTranslation();
+  const progress = useProgress(item);
+  const isOpen = useMediumStatus(usePlayback().video, item.id) !== 'idle';
+  const details = [
+    isOpen && t('learn.course.nowPlaying'),
+    progress?.completed && t('learn.completed'),
+    describeItem(t, item),
+  ].filter(Boolean);
+
+  return (
+    <Touchable aria-selected={isOpen} onPress={onPress} style={styles.row}>
+      <Cover url={item.thumbUrl} style={styles.cover} />
+      <View style={styles.labels}>
+        <TitleText
+          document={item}
+          prefix={`${number}. `}
+          variant="label"
+          color={isOpen ? 'accent' : 'text'}
+        />
+        <Row gap="xs">
+          {isLocked && <Icon name="lock-closed" size={12} color="pro" />}
+          <Text variant="caption" color="muted" style={styles.details}>
+            {details.join(' · ')}
+          </Text>
+        </Row>
+        {!isLocked && (
+          <ProgressBar fraction={getCourseItemFraction(item, progress)} style={styles.progress} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+  },
+  cover: { width: 104, height: 62, borderRadius: RADIUS.thumbnail },
+  labels: { flex: 1 },
+  details: { flexShrink: 1 },
+  progress: { marginTop: SPACING.xs },
+});
