@@ -35,8 +35,8 @@ export default function SeekBar({ channel, isOnMedia = false, onSlidingChange })
 
   // A screen reader changes the value without a slide.
   function changeValue(value) {
-    if (draggedFraction !== null) setDraggedFraction(value);
-    else if (Math.abs(value - fraction) * lengthSec >= 1) channel.seekTo(startSec + value * lengthSec);
+    if (draggedFraction === null) channel.seekTo(startSec + value * lengthSec);
+    else setDraggedFraction(value);
   }
 
   return (

@@ -1,5 +1,5 @@
+import PlaybackProvider from '../../components/playback/PlaybackProvider';
 import PlayerOverlay from '../../components/playback/PlayerOverlay';
-import { PlaybackProvider } from '../../context/PlaybackContext';
 import CourseScreen from '../../pages/learn/CourseScreen';
 import LearnScreen from '../../pages/learn/LearnScreen';
 import LessonScreen from '../../pages/learn/LessonScreen';
