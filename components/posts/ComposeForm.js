@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '../../context/LocaleContext';
+import { POST_BODY_MAX_LENGTH, POST_TITLE_MAX_LENGTH } from '../../functions/shared/limits';
+import { POST_KINDS } from '../../functions/shared/posts';
+import { useComposer } from '../../hooks/posts/useComposer';
+import { getDraftLanguage, hasDraftContent, hasFixedImages } from '../../services/posts/postDrafts';
+import AttachmentGrid from '../images/AttachmentGrid';
+import Banner from '../ui/Banner';
+import Button from '../ui/Button';
+import DraftStatus from '../ui/DraftStatus';
+import Field from '../ui/Field';
+import Row from '../ui/Row';
+import Screen from '../ui/Screen';
+import ScrollContent from '../ui/ScrollContent';
+import SegmentedControl from '../ui/SegmentedControl';
+import FeedbackTopicField from './FeedbackTopicField';
+import LanguageField from './LanguageField';
+import SpaceField from './SpaceField';
+
+const BODY_MIN_HEIGHT = 132;
+
+/** Writes a new post, or edits `post`, whose space and kind stay as they are. */
+export default function ComposeForm({ title, spaces, spaceId, post }) {
+  const { t } = useTranslation();
+  const { locale } = useLocale();
+  const composer = useComposer({ spaces, spaceId, post });
+  const { draft, errors, updateDraft } = composer;
+  const [isPreparingImages, setIsPreparingImages] = useState(false);
+
+  function getErrorMessage(field, maxLength) {
+    return errors[field] && t(`posts.compose.errors.${field}.${errors[field]}`, { maxLength });
+  }
+
+  const submitButton = (
+    <Button
+      isCompact
+      label={post ? t('common.save') : t('posts.compose.submit')}
+      disabled={isPreparingImages}
+      isLoading={composer.isSubmitting}
+      onPress={composer.submitDraft}
+    />
+  );
+
+  return (
+    <Screen isModal title={title} actions={submitButton}>
+      <ScrollContent>
+        {!post && (
+          <>
+            <SegmentedControl
+              segments={POST_KINDS.map((kind) => ({ value: kind, label: t(`posts.kinds.${kind}`) }))}
+              value={draft.kind}
+              onChange={(kind) => updateDraft({ kind })}
+            />
+            <SpaceField
+              spaces={spaces}
+              space={composer.space}
+              error={getErrorMessage('space')}
+              onChange={(nextSpaceId) => updateDraft({ spaceId: nextSpaceId })}
+            />
+          </>
+        )}
+        {post && hasFixedImages(post) ? (
+          <Banner icon="images-outline" color="muted" message={t(`posts.compose.fixedImages.${post.kind}`)} />
+        ) : (
+          <AttachmentGrid
+            attachments={draft.attachments}
+            onChange={(attachments) => updateDraft({ attachments })}
+            onPreparingChange={setIsPreparingImages}
+          />
+        )}
+        <Field
+          isLabelHidden
+          multiline
+          variant="heading"
+          submitBehavior="blurAndSubmit"
+          label={t('posts.compose.title')}
+          placeholder={t(`posts.compose.titlePlaceholders.${draft.kind}`)}
+          value={draft.title}
+          characterLimit={POST_TITLE_MAX_LENGTH}
+          error={getErrorMessage('title', POST_TITLE_MAX_LENGTH)}
+          onChangeText={(text) => updateDraft({ title: text.replace(/[\r\n]+/g, ' ') })}
+        />
+        <Field
+          isLabelHidden
+          multiline
+          label={t('posts.compose.body')}
+          placeholder={t(`posts.compose.bodyPlaceholders.${draft.kind}`)}
+          value={draft.body}
+          minHeight={BODY_MIN_HEIGHT}
+          characterLimit={POST_BODY_MAX_LENGTH}
+          error={getErrorMessage('body', POST_BODY_MAX_LENGTH)}
+          onChangeText={(body) => updateDraft({ body })}
+        />
+        {draft.kind === 'work' && (
+          <FeedbackTopicField
+            topics={draft.feedbackTopics}
+            onChange={(feedbackTopics) => updateDraft({ feedbackTopics })}
+          />
+        )}
+        <LanguageField lang={getDraftLanguage(draft, locale)} onChange={(lang) => updateDraft({ lang })} />
+        {composer.saveStatus !== 'empty' && hasDraftContent(draft) && (
+          <Row isSpread isWrapping>
+            <DraftStatus saveStatus={composer.saveStatus} />
+            <Button variant="link" label={t('posts.compose.discard')} onPress={composer.discardDraft} />
+          </Row>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

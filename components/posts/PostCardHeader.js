@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { usePostMenu } from '../../hooks/posts/usePostMenu';
+import { useSpace } from '../../hooks/posts/useSpaces';
+import MemberLine from '../members/MemberLine';
+import IconButton from '../ui/IconButton';
+import ProTag from '../ui/ProTag';
+import Row from '../ui/Row';
+import Tag from '../ui/Tag';
+
+export default function PostCardHeader({ post, isLocked }) {
+  const { t } = useTranslation();
+  const { getLocalizedText, formatAge } = useLocale();
+  const space = useSpace(post.spaceId);
+  const showPostMenu = usePostMenu();
+  const caption = [space && getLocalizedText(space, 'name'), formatAge(post.createdAt)].filter(Boolean);
+
+  return (
+    <MemberLine
+      userId={post.authorId}
+      caption={caption.join(' · ')}
+      style={styles.header}
+      trailing={
+        <Row style={styles.trailing}>
+          {isLocked ? <ProTag /> : <Tag label={t(`posts.languageTags.${post.lang}`)} color="secondary" />}
+          <IconButton
+            icon="ellipsis-horizontal"
+            size={20}
+            color="muted"
+            label={t('common.more')}
+            onPress={() => showPostMenu(post)}
+          />
+        </Row>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingStart: SPACING.md, paddingVertical: SPACING.sm },
+  trailing: { columnGap: 0 },
+});

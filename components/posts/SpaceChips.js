@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useMember } from '../../context/AccountContext';
+import { useLocale } from '../../context/LocaleContext';
+import { canAccess } from '../../functions/shared/entitlement';
+import { useSpaces } from '../../hooks/posts/useSpaces';
+import Chip from '../ui/Chip';
+
+/** One chip for each space, which opens it. The parent lays them out. */
+export default function SpaceChips() {
+  const navigation = useNavigation();
+  const member = useMember();
+  const { getLocalizedText } = useLocale();
+  const { data: spaces = [] } = useSpaces();
+
+  return spaces.map((space) => (
+    <Chip
+      key={space.id}
+      label={getLocalizedText(space, 'name')}
+      icon={canAccess(member, space) ? undefined : 'lock-closed'}
+      onPress={() => navigation.navigate('Space', { spaceId: space.id })}
+    />
+  ));
+}

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useAccount } from '../../context/AccountContext';
+import { useServices } from '../../context/ServicesContext';
+import { FOLLOWS_QUERY_KEY, applyFollow, fetchFollowedSpaceIds } from '../../services/posts/spaces';
+import { useOutboxItems } from '../useOutbox';
+import { useOverlays } from '../useOverlays';
+
+/** `followedSpaceIds` includes queued changes, and is undefined until `query` has data. */
+export function useFollows() {
+  const { firestore } = useServices().firebase;
+  const { uid, outbox } = useAccount();
+  const { showError } = useOverlays();
+  const query = useQuery({ queryKey: FOLLOWS_QUERY_KEY, queryFn: () => fetchFollowedSpaceIds(firestore, uid) });
+  const queuedItems = useOutboxItems((item) => item.type === 'setFollow' && item.status === 'pending');
+
+  const followedSpaceIds = useMemo(
+    () => query.data && queuedItems.reduce((spaceIds, item) => applyFollow(spaceIds, item.payload), query.data),
+    [query.data, queuedItems],
+  );
+
+  function setFollow(spaceId, isOn) {
+    outbox
+      .enqueueItem({ type: 'setFollow', targetKey: `setFollow:${spaceId}`, payload: { spaceId, isOn } })
+      .catch(showError);
+  }
+
+  return { query, followedSpaceIds, setFollow };
+}

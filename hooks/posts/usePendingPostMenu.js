@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../context/AccountContext';
+import { useServices } from '../../context/ServicesContext';
+import { createRefusal } from '../../services/firebase/errors';
+import { deleteAttachmentFiles } from '../../services/outbox/attachments';
+import { getDraftKey, hasDraftContent, toDraftChanges } from '../../services/posts/postDrafts';
+import { useIsOnline } from '../useIsOnline';
+import { useOverlays } from '../useOverlays';
+
+/** Returns the function that opens the menu of the queued post or edit `item`. */
+export function usePendingPostMenu(item) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { attachmentFiles } = useServices().device;
+  const { outbox, draftArea } = useAccount();
+  const { showActions, confirmAction, showError } = useOverlays();
+  const isOnline = useIsOnline();
+  const editedPostId = item.type === 'updatePost' ? item.payload.postId : undefined;
+
+  function confirmLoss(titleKey, messageKey, confirmKey) {
+    const texts = { title: t(titleKey), message: t(messageKey), confirmLabel: t(confirmKey) };
+    return confirmAction({ ...texts, isDestructive: true });
+  }
+
+  async function moveToDraft() {
+    const draftKey = getDraftKey(editedPostId);
+    const currentDraft = { attachments: [], ...draftArea.readValue(draftKey) };
+    const mayReplaceDraft =
+      !hasDraftContent(currentDraft) ||
+      (await confirmLoss('posts.pending.replaceTitle', 'posts.pending.replaceMessage', 'posts.pending.replace'));
+    // The item may have been sent while a sheet was open.
+    if (!mayReplaceDraft || !outbox.store.getState().items.some(({ id }) => id === item.id)) return;
+
+    if (!(await draftArea.writeValue(draftKey, toDraftChanges(item)))) {
+      throw createRefusal('storageFull', `draft ${draftKey} was not stored`);
+    }
+    deleteAttachmentFiles(attachmentFiles, currentDraft.attachments);
+    outbox.discardItem(item.id, { keepsFiles: true });
+    navigation.navigate('Compose', { postId: editedPostId });
+  }
+
+  async function confirmDiscard() {
+    if (await confirmLoss('posts.pending.discardTitle', 'posts.discardMessage', 'posts.discard')) {
+      outbox.discardItem(item.id);
+    }
+  }
+
+  return function showPendingPostMenu() {
+    const hasStopped = item.status !== 'pending';
+    showActions({
+      actions: [
+        hasStopped && { label: t('common.retry'), icon: 'refresh', onPress: () => outbox.retryItem(item.id) },
+        (hasStopped || !isOnline) && {
+          label: t('common.edit'),
+          icon: 'create-outline',
+          onPress: () => moveToDraft().catch(showError),
+        },
+        { label: t('posts.discard'), icon: 'trash-outline', isDestructive: true, onPress: confirmDiscard },
+      ],
+    });
+  };
+}
