@@ -14,6 +14,11 @@ export default function EmptyFeed({ spaceId, ...props }) {
   };
 
   return (
-    <EmptyState title={t('posts.feed.emptyTitle')} message={t('posts.feed.emptyMessage')} action={action} {...props} />
+    <EmptyState
+      title={t('posts.feed.emptyTitle')}
+      message={t('posts.feed.emptyMessage')}
+      action={action}
+      {...props}
+    />
   );
 }

@@ -12,7 +12,9 @@ export default function FeedbackTopicField({ topics, onChange }) {
 
   function toggleTopic(toggledTopic) {
     onChange(
-      FEEDBACK_TOPICS.filter((topic) => (topic === toggledTopic ? !topics.includes(topic) : topics.includes(topic))),
+      FEEDBACK_TOPICS.filter((topic) =>
+        topic === toggledTopic ? !topics.includes(topic) : topics.includes(topic),
+      ),
     );
   }
 

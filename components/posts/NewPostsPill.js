@@ -16,7 +16,13 @@ export default function NewPostsPill({ filter, query, onPress }) {
 
   return (
     <Animated.View entering={ENTERING} exiting={EXITING} style={styles.pill}>
-      <Button isCompact icon="arrow-up" label={t('posts.feed.newPosts')} onPress={onPress} style={styles.button} />
+      <Button
+        isCompact
+        icon="arrow-up"
+        label={t('posts.feed.newPosts')}
+        onPress={onPress}
+        style={styles.button}
+      />
     </Animated.View>
   );
 }

@@ -29,7 +29,9 @@ function getStatusMessage(t, { type, status, reason }, isOnline) {
 
 function UploadProgress({ itemId, style }) {
   const { t } = useTranslation();
-  return <ProgressBar fraction={useUploadProgress(itemId)} label={t('posts.pending.progress')} style={style} />;
+  return (
+    <ProgressBar fraction={useUploadProgress(itemId)} label={t('posts.pending.progress')} style={style} />
+  );
 }
 
 function RecoveryButton({ item, style }) {

@@ -38,7 +38,9 @@ function PostTags({ post }) {
   return (
     <>
       {post.kind === 'question' && <Tag label={t('posts.kinds.question')} />}
-      {post.mentorCritiqueCount > 0 && <Tag label={t('posts.card.mentorCritique')} color="accent" />}
+      {post.mentorCritiqueCount > 0 && (
+        <Tag label={t(`posts.card.mentorAnswered.${post.kind}`)} color="accent" />
+      )}
       {post.version > 1 && <Tag label={t('posts.card.version', { version: post.version })} color="success" />}
     </>
   );

@@ -2,12 +2,13 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { getReference } from '../core/documents.js';
 import { releaseMedia } from '../media/releaseMedia.js';
+import { postAlertsDeletionJob } from '../safety/postAlertsDeletionJob.js';
 import { getPostFileUrls } from '../shared/posts.js';
 import { getLikeAlertId } from './likeAlert.js';
 
 /**
- * Empties `post` and releases its files. The id stays taken, so a repeated create cannot bring it back.
- * `status` is 'deleted' (by its author) or 'removed' (by moderators).
+ * Empties `post`, and deletes its alerts and files. The id stays taken, so a repeated create cannot bring
+ * it back. `status` is 'deleted' (by its author) or 'removed' (by moderators).
  */
 export function blankPost(transaction, post, status) {
   transaction.update(getReference('posts', post.id), {
@@ -21,5 +22,6 @@ export function blankPost(transaction, post, status) {
     previousVersions: FieldValue.delete(),
   });
   transaction.delete(getReference('alerts', getLikeAlertId(post.id)));
+  postAlertsDeletionJob.startJob({ postId: post.id }, transaction);
   releaseMedia(transaction, getPostFileUrls(post));
 }

@@ -12,11 +12,15 @@ export function useFollows() {
   const { firestore } = useServices().firebase;
   const { uid, outbox } = useAccount();
   const { showError } = useOverlays();
-  const query = useQuery({ queryKey: FOLLOWS_QUERY_KEY, queryFn: () => fetchFollowedSpaceIds(firestore, uid) });
+  const query = useQuery({
+    queryKey: FOLLOWS_QUERY_KEY,
+    queryFn: () => fetchFollowedSpaceIds(firestore, uid),
+  });
   const queuedItems = useOutboxItems((item) => item.type === 'setFollow' && item.status === 'pending');
 
   const followedSpaceIds = useMemo(
-    () => query.data && queuedItems.reduce((spaceIds, item) => applyFollow(spaceIds, item.payload), query.data),
+    () =>
+      query.data && queuedItems.reduce((spaceIds, item) => applyFollow(spaceIds, item.payload), query.data),
     [query.data, queuedItems],
   );
 

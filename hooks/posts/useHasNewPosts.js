@@ -30,7 +30,9 @@ export function useHasNewPosts(filter, query) {
   });
 
   const hasNewPosts =
-    Boolean(newestPost && query.data) && !isPostHidden(newestPost) && isMissingFromList(newestPost, query.data);
+    Boolean(newestPost && query.data) &&
+    !isPostHidden(newestPost) &&
+    isMissingFromList(newestPost, query.data);
   const loadsAtOnce = hasNewPosts && (query.data.length === 0 || newestPost.authorId === reader.account.uid);
 
   const refetchList = useEffectEvent(() => query.refetch());

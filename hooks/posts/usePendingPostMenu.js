@@ -19,17 +19,19 @@ export function usePendingPostMenu(item) {
   const isOnline = useIsOnline();
   const editedPostId = item.type === 'updatePost' ? item.payload.postId : undefined;
 
-  function confirmLoss(titleKey, messageKey, confirmKey) {
-    const texts = { title: t(titleKey), message: t(messageKey), confirmLabel: t(confirmKey) };
-    return confirmAction({ ...texts, isDestructive: true });
+  function confirmReplacement() {
+    return confirmAction({
+      title: t('posts.pending.replaceTitle'),
+      message: t('posts.pending.replaceMessage'),
+      confirmLabel: t('posts.pending.replace'),
+      isDestructive: true,
+    });
   }
 
   async function moveToDraft() {
     const draftKey = getDraftKey(editedPostId);
     const currentDraft = { attachments: [], ...draftArea.readValue(draftKey) };
-    const mayReplaceDraft =
-      !hasDraftContent(currentDraft) ||
-      (await confirmLoss('posts.pending.replaceTitle', 'posts.pending.replaceMessage', 'posts.pending.replace'));
+    const mayReplaceDraft = !hasDraftContent(currentDraft) || (await confirmReplacement());
     // The item may have been sent while a sheet was open.
     if (!mayReplaceDraft || !outbox.store.getState().items.some(({ id }) => id === item.id)) return;
 
@@ -42,9 +44,13 @@ export function usePendingPostMenu(item) {
   }
 
   async function confirmDiscard() {
-    if (await confirmLoss('posts.pending.discardTitle', 'posts.discardMessage', 'posts.discard')) {
-      outbox.discardItem(item.id);
-    }
+    const isConfirmed = await confirmAction({
+      title: t('posts.pending.discardTitle'),
+      message: t('posts.discardMessage'),
+      confirmLabel: t('posts.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) outbox.discardItem(item.id);
   }
 
   return function showPendingPostMenu() {

@@ -19,7 +19,9 @@ export function usePostList(filter) {
   // A cached post can stop matching, as when it is deleted. A removed one stays, as a notice.
   const posts = useMemo(
     () =>
-      query.data?.filter((post) => !isPostHidden(post) && (post.status === 'removed' || matchesFilter(post, filter))),
+      query.data?.filter(
+        (post) => !isPostHidden(post) && (post.status === 'removed' || matchesFilter(post, filter)),
+      ),
     [query.data, filter, isPostHidden],
   );
 

@@ -93,7 +93,12 @@ export function usePostMenu() {
       },
       ...(post.authorId === member.id
         ? getAuthorActions(post, options)
-        : getSafetyActions({ targetType: 'post', targetId: post.id, authorId: post.authorId })),
+        : getSafetyActions({
+            targetType: 'post',
+            targetId: post.id,
+            authorId: post.authorId,
+            isReportable: !isLockedFor(member, post),
+          })),
     ];
   }
 

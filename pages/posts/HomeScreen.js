@@ -30,7 +30,10 @@ export default function HomeScreen() {
         <PostFeed
           filter={NEEDS_CRITIQUE_FILTER}
           emptyState={
-            <EmptyFeed title={t('posts.needsCritique.emptyTitle')} message={t('posts.needsCritique.emptyMessage')} />
+            <EmptyFeed
+              title={t('posts.needsCritique.emptyTitle')}
+              message={t('posts.needsCritique.emptyMessage')}
+            />
           }
           composeButton={<ComposeButton />}
         />

@@ -76,7 +76,10 @@ export function isPostItem(item) {
 }
 
 /** Returns the draft fields that the outbox `item` holds. */
-export function toDraftChanges({ payload: { postId, isGated: wasGated, keepsImages, ...fields }, attachments }) {
+export function toDraftChanges({
+  payload: { postId, isGated: wasGated, keepsImages, ...fields },
+  attachments,
+}) {
   // A lost response may have published the uploaded copies, and two posts must never share a file.
   const localAttachments = attachments.map(({ url, thumbUrl, ...attachment }) =>
     attachment.fileName ? attachment : { ...attachment, url, thumbUrl },

@@ -83,7 +83,11 @@ export async function fetchPostsPage(reader, filter, cursor) {
   if (filter.spaceIds?.length === 0) return { items: [], nextCursor: null };
 
   const direction = filter.needsCritique ? 'asc' : 'desc';
-  const page = await fetchPage(createListQuery(reader, filter), { orderField: 'createdAt', direction, cursor });
+  const page = await fetchPage(createListQuery(reader, filter), {
+    orderField: 'createdAt',
+    direction,
+    cursor,
+  });
   return { ...page, items: await completePosts(reader, page.items) };
 }
 

@@ -55,6 +55,8 @@ test('200 concurrent likes count 200', async () => {
 
   await Promise.all(Array.from({ length: LIKE_COUNT }, () => createLike(createId('member'), post.id)));
 
-  await waitUntil(async () => (await findDocuments('countedLikes', { postId: post.id })).length === LIKE_COUNT);
+  await waitUntil(
+    async () => (await findDocuments('countedLikes', { postId: post.id })).length === LIKE_COUNT,
+  );
   expect(await getDocument(`posts/${post.id}`)).toMatchObject({ likeCount: LIKE_COUNT });
 });

@@ -91,7 +91,11 @@ describe('input', () => {
     ['a body of 5,001 characters', { body: 'a'.repeat(5001) }, 'invalidInput'],
     ['a seventh image', { images: Array.from({ length: 7 }, () => buildImage()) }, 'invalidInput'],
     ['an unknown feedback topic', { feedbackTopics: ['price'] }, 'invalidInput'],
-    ["an image outside the member's prefix", { images: [buildImage({ url: 'other/a.jpg' })] }, 'foreignMedia'],
+    [
+      "an image outside the member's prefix",
+      { images: [buildImage({ url: 'other/a.jpg' })] },
+      'foreignMedia',
+    ],
     ['a space that does not exist', { spaceId: createId('space') }, 'notFound'],
   ])('%s is refused', async (_, fields, reason) => {
     await expectRefusal(member.callFunction('createGatedPost', buildInput(fields)), reason);

@@ -65,7 +65,10 @@ test('a removed post cannot be edited', async () => {
 test('an author without Pro cannot edit their post in a Pro space', async () => {
   const space = await createSpace({ proOnly: true });
 
-  await expectRefusal(updatePost(await createPost({ authorId: author.uid, spaceId: space.id })), 'proRequired');
+  await expectRefusal(
+    updatePost(await createPost({ authorId: author.uid, spaceId: space.id })),
+    'proRequired',
+  );
 });
 
 test('replacing an image deletes only the files that the post no longer uses', async () => {
