@@ -2,28 +2,17 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { recordActivity } from '../achievements/recordActivity.js';
-import { assertCanAccess, assertOwnMediaUrls } from '../core/access.js';
+import { assertOwnMediaUrls } from '../core/access.js';
 import { defineCallable } from '../core/defineCallable.js';
 import { getReference, readDocument, requireDocument, runTransaction } from '../core/documents.js';
 import { createRefusal } from '../core/refusal.js';
 import { createOptionalTextSchema, idSchema, imagesSchema } from '../core/schemas.js';
 import { releaseMedia } from '../media/releaseMedia.js';
-import { getChallengePhase, getChallengeXp, getSubmissionId } from '../shared/challenges.js';
+import { getChallengeXp, getSubmissionBlocker, getSubmissionId } from '../shared/challenges.js';
 import { getImageFileUrls, getImages, toImageFields } from '../shared/images.js';
 import { SUBMISSION_NOTE_MAX_LENGTH } from '../shared/limits.js';
 import { HOUR_MS } from '../shared/time.js';
 import { UNCLAIMED_FIELDS } from './claims.js';
-
-function assertSubmittable(challenge, submission) {
-  const phase = getChallengePhase(challenge, Date.now());
-  if (phase !== 'open') {
-    const reason = phase === 'upcoming' ? 'challengeNotOpen' : 'challengeClosed';
-    throw createRefusal(reason, `challenges/${challenge.id} must be open, is ${phase}`);
-  }
-  if (submission && submission.state !== 'submitted') {
-    throw createRefusal('submissionLocked', `state must be submitted, is ${submission.state}`);
-  }
-}
 
 function getReplacedFileUrls(submission, images) {
   const keptUrls = getImageFileUrls(images);
@@ -39,8 +28,8 @@ async function saveSubmission(transaction, { input, caller }) {
   // A retry of a request that was stored succeeds, even after the deadline or a claim.
   if (submission?.requestId === requestId) return challenge;
 
-  assertCanAccess(caller, challenge);
-  assertSubmittable(challenge, submission);
+  const blocker = getSubmissionBlocker({ user: caller, challenge, submission, nowMs: Date.now() });
+  if (blocker) throw createRefusal(blocker, `${reference.path} cannot be written: ${blocker}`);
 
   const workFields = { ...toImageFields(images), note, requestId };
   if (submission) {

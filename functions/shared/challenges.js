@@ -1,3 +1,4 @@
+import { canAccess } from './entitlement.js';
 import { MINUTE_MS, toMillis } from './time.js';
 
 const DEFAULT_CHALLENGE_XP = 50;
@@ -19,6 +20,15 @@ export function getChallengeXp(challenge) {
 export function getChallengePhase(challenge, nowMs) {
   if (nowMs < toMillis(challenge.opensAt)) return 'upcoming';
   return nowMs < toMillis(challenge.closesAt) ? 'open' : 'closed';
+}
+
+/** Returns the refusal reason that keeps `user` from sending or editing their work, or null. */
+export function getSubmissionBlocker({ user, challenge, submission, nowMs }) {
+  const phase = getChallengePhase(challenge, nowMs);
+  if (phase === 'upcoming') return 'challengeNotOpen';
+  if (phase === 'closed') return 'challengeClosed';
+  if (submission && submission.state !== 'submitted') return 'submissionLocked';
+  return canAccess(user, challenge) ? null : 'proRequired';
 }
 
 /** True while a mentor's claim keeps other mentors from reviewing `submission`. */

@@ -1,4 +1,5 @@
 import { isCoveredByReadMark } from '../../utils/alertRows';
+import { mapPageItems } from '../../utils/pagedData';
 import { callFunction } from '../firebase/callFunction';
 import { ALERT_PAGES_KEY, markAlertRead, UNREAD_ALERTS_KEY } from './alerts';
 
@@ -8,13 +9,8 @@ function applyReadMark({ payload: readMark, queryClient }) {
   queryClient.setQueryData(UNREAD_ALERTS_KEY, (alerts) =>
     alerts?.filter((alert) => !isCoveredByReadMark(alert, readMark)),
   );
-  queryClient.setQueryData(
-    ALERT_PAGES_KEY,
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: page.items.map(markIfCovered) })),
-      },
+  queryClient.setQueryData(ALERT_PAGES_KEY, (data) =>
+    mapPageItems(data, (items) => items.map(markIfCovered)),
   );
   // A fetch that is in flight may have read the alerts before this write.
   queryClient.invalidateQueries({ queryKey: ALERT_PAGES_KEY });

@@ -1,3 +1,4 @@
+import { mapPageItems } from '../../utils/pagedData';
 import { callFunction } from '../firebase/callFunction';
 import { getSessionKey, RSVP_SESSIONS_KEY, SESSION_PAGES_KEY } from './sessions';
 
@@ -11,13 +12,8 @@ function storeRsvp({ payload, result: { rsvpCount }, queryClient }) {
   const updateCount = (session) => (session?.id === payload.session.id ? { ...session, rsvpCount } : session);
 
   queryClient.setQueryData(getSessionKey(payload.session.id), updateCount);
-  queryClient.setQueryData(
-    SESSION_PAGES_KEY,
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({ ...page, items: page.items.map(updateCount) })),
-      },
+  queryClient.setQueryData(SESSION_PAGES_KEY, (data) =>
+    mapPageItems(data, (items) => items.map(updateCount)),
   );
   queryClient.setQueryData(RSVP_SESSIONS_KEY, (rsvpSessions = []) => applyRsvpChange(rsvpSessions, payload));
   // A fetch that is in flight may have read the RSVPs before this write.

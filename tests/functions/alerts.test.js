@@ -21,7 +21,13 @@ beforeAll(async () => {
 /** Returns the id of the alert once its push has been handled. */
 async function raiseAlert(member, fields) {
   const id = createId('alert');
-  const alert = { type: 'reply', variant: 'critique', refId: 'post1', actorId: actor.uid, title: 'Oud poster' };
+  const alert = {
+    type: 'reply',
+    variant: 'critique',
+    refId: 'post1',
+    actorId: actor.uid,
+    title: 'Oud poster',
+  };
   await adminFirestore.runTransaction(async (transaction) =>
     setAlert(transaction, { id, userId: member.uid, ...alert, ...fields }),
   );

@@ -22,7 +22,9 @@ function getSubmission(challenge, owner = member) {
 }
 
 function closeChallenge(challenge) {
-  return adminFirestore.doc(`challenges/${challenge.id}`).update({ closesAt: new Date(Date.now() - SECOND_MS) });
+  return adminFirestore
+    .doc(`challenges/${challenge.id}`)
+    .update({ closesAt: new Date(Date.now() - SECOND_MS) });
 }
 
 test('a submission stores its images and note, and waits in the queue', async () => {

@@ -94,7 +94,11 @@ describe('claims', () => {
 describe('reviews', () => {
   test('a review stores its score, text and pins', async () => {
     const submission = await createClaimedSubmission();
-    const input = { score: 3, review: 'Clear idea.', pins: [{ imageIndex: 0, x: 0.7, y: 0.3, text: 'Thin' }] };
+    const input = {
+      score: 3,
+      review: 'Clear idea.',
+      pins: [{ imageIndex: 0, x: 0.7, y: 0.3, text: 'Thin' }],
+    };
 
     await completeReview(mentor, submission.id, input);
 

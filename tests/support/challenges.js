@@ -43,7 +43,12 @@ export function buildClaim(mentor, remainingMs = DAY_MS) {
 }
 
 export function submitChallenge(member, challengeId, input) {
-  const defaults = { challengeId, requestId: createId('request'), images: [buildImage()], note: 'An open fan' };
+  const defaults = {
+    challengeId,
+    requestId: createId('request'),
+    images: [buildImage()],
+    note: 'An open fan',
+  };
   return member.callFunction('submitChallenge', { ...defaults, ...input });
 }
 

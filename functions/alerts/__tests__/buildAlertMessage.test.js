@@ -1,7 +1,11 @@
 import { buildAlertMessage } from '../buildAlertMessage.js';
 
 const ALERTS = [
-  ...['critique', 'reply', 'revision', 'helpful'].map((variant) => ({ type: 'reply', variant, title: 'Oud' })),
+  ...['critique', 'reply', 'revision', 'helpful'].map((variant) => ({
+    type: 'reply',
+    variant,
+    title: 'Oud',
+  })),
   { type: 'like', title: 'Oud' },
   { type: 'review', score: 4 },
   { type: 'badge', nameAr: 'أول درس', nameEn: 'First lesson' },

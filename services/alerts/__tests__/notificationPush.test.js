@@ -6,11 +6,14 @@ function createPush(options) {
   return { notifications, push: createNotificationPush({ notifications }) };
 }
 
-test.each(['ios', 'android'])('on %s, register asks for permission and returns the token', async (platform) => {
-  const { push } = createPush({ platform });
+test.each(['ios', 'android'])(
+  'on %s, register asks for permission and returns the token',
+  async (platform) => {
+    const { push } = createPush({ platform });
 
-  expect(await push.register()).toBe(`${platform}-device-token`);
-});
+    expect(await push.register()).toBe(`${platform}-device-token`);
+  },
+);
 
 test('register returns null when the member refuses the prompt', async () => {
   const { push } = createPush({ promptAnswer: 'denied' });

@@ -56,7 +56,9 @@ test('a session that moves into the next hour loses its reminder', async () => {
 
 test('with more RSVPs than iOS can hold, the soonest reminders are kept', async () => {
   const { notifications, system } = createPhone();
-  const sessions = Array.from({ length: 70 }, (_, index) => createSession(`s${index}`, (index + 2) * HOUR_MS));
+  const sessions = Array.from({ length: 70 }, (_, index) =>
+    createSession(`s${index}`, (index + 2) * HOUR_MS),
+  );
 
   await setReminders(notifications, [...sessions].reverse(), buildContent);
 

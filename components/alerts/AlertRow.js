@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { getAlertRoute } from '../../functions/shared/alerts';
+import { useAlertSentence } from '../../hooks/alerts/useAlertSentence';
+import { useMarkAlertsRead } from '../../hooks/alerts/useMarkAlertsRead';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useProfile } from '../../hooks/useProfile';
+import { isolateText } from '../../utils/bidi';
+import Artwork from '../ui/Artwork';
+import EmphasizedText from '../ui/EmphasizedText';
+import Rhombus from '../ui/Rhombus';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+import AlertIcon from './AlertIcon';
+
+const UNREAD_DOT_SIZE = 10;
+
+function AlertRow({ alert }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAge } = useLocale();
+  const { showError } = useOverlays();
+  const { markAlertRead } = useMarkAlertsRead();
+  const actor = useProfile(alert.actorId);
+  const sentence = useAlertSentence(alert, actor);
+  // A reminder's sentence already holds its title.
+  const postTitle = alert.type !== 'reminder' && alert.title && isolateText(alert.title);
+  const caption = [formatAge(alert.createdAt), postTitle].filter(Boolean).join(' · ');
+
+  function openAlert() {
+    if (!alert.read) markAlertRead(alert).catch(showError);
+    const { routeName, params } = getAlertRoute(alert);
+    navigation.navigate(routeName, params);
+  }
+
+  return (
+    <Touchable
+      label={[!alert.read && t('alerts.unread'), sentence, caption].filter(Boolean).join('. ')}
+      onPress={openAlert}
+      style={styles.row}
+    >
+      <AlertIcon type={alert.type} actor={actor} />
+      <View style={styles.text}>
+        <EmphasizedText variant="label" weight="regular" color={alert.read ? 'secondary' : 'text'}>
+          {sentence}
+        </EmphasizedText>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {caption}
+        </Text>
+      </View>
+      {alert.thumbUrl ? <Artwork url={alert.thumbUrl} style={styles.thumbnail} /> : null}
+      {!alert.read && <Rhombus size={UNREAD_DOT_SIZE} />}
+    </Touchable>
+  );
+}
+
+export default memo(AlertRow);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+  thumbnail: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, borderRadius: SPACING.sm },
+});

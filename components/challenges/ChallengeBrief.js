@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
+import { getTextDirection } from '../../functions/shared/text';
+import { markLineDirection } from '../../utils/bidi';
+import { parseBrief } from '../../utils/parseBrief';
+import DirectionView from '../ui/DirectionView';
+import Rhombus from '../ui/Rhombus';
+import Text from '../ui/Text';
+
+const BULLET_SIZE = 8;
+
+function BriefBlock({ type, text, direction }) {
+  const markedText = markLineDirection(text, direction);
+  const directionStyle = { writingDirection: direction };
+
+  if (type === 'heading') {
+    return (
+      <Text role="heading" weight="semibold" style={[styles.heading, directionStyle]}>
+        {markedText}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.line}>
+      {type === 'bullet' && <Rhombus size={BULLET_SIZE} style={styles.bullet} />}
+      <Text color="secondary" style={[styles.text, directionStyle]}>
+        {markedText}
+      </Text>
+    </View>
+  );
+}
+
+/** The whole brief follows one direction, so a line that quotes the other script stays aligned with it. */
+export default function ChallengeBrief({ challenge }) {
+  const { getLocalizedText, direction: layoutDirection } = useLocale();
+  const brief = getLocalizedText(challenge, 'brief') || String(challenge.brief ?? '');
+  const direction = getTextDirection(brief, layoutDirection);
+
+  return (
+    <DirectionView direction={direction} style={styles.brief}>
+      {parseBrief(brief).map((block, index) => (
+        <BriefBlock key={index} {...block} direction={direction} />
+      ))}
+    </DirectionView>
+  );
+}
+
+const styles = StyleSheet.create({
+  brief: { gap: SPACING.xs },
+  heading: { marginTop: SPACING.sm },
+  line: { flexDirection: 'row', gap: SPACING.sm },
+  bullet: { marginTop: (TYPOGRAPHY.body.lineHeight - BULLET_SIZE) / 2 },
+  text: { flex: 1 },
+});

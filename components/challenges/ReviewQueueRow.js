@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '../../context/LocaleContext';
+import { getImages } from '../../functions/shared/images';
+import { useChallenge } from '../../hooks/challenges/useChallenges';
+import { useProfile } from '../../hooks/useProfile';
+import { isolateText } from '../../utils/bidi';
+import { formatWaitingTime } from '../../utils/challengeText';
+import Icon from '../ui/Icon';
+import Text from '../ui/Text';
+import ThumbnailCard from './ThumbnailCard';
+
+function ReviewQueueRow({ submission, position, total, nowMs }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getLocalizedText } = useLocale();
+  const profile = useProfile(submission.userId);
+  const { data: challenge } = useChallenge(submission.challengeId);
+  const isClaimed = submission.state === 'in_review';
+
+  return (
+    <ThumbnailCard
+      thumbUrl={getImages(submission)[0]?.thumbUrl}
+      onPress={() =>
+        navigation.navigate('SubmissionReview', { submissionId: submission.id, position, total })
+      }
+    >
+      <View style={styles.text}>
+        <Text variant="label" numberOfLines={1}>
+          {profile === null ? t('members.former') : isolateText(profile?.displayName ?? '')}
+        </Text>
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          {isolateText(getLocalizedText(challenge, 'title'))}
+        </Text>
+        <Text variant="caption" color={isClaimed ? 'accent' : 'muted'}>
+          {isClaimed ? t('review.continue') : formatWaitingTime(t, nowMs - submission.submittedAt)}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </ThumbnailCard>
+  );
+}
+
+export default memo(ReviewQueueRow);
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+});

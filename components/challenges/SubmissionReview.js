@@ -1,0 +1,119 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SPACING } from '../../constants/theme';
+import { useAccount } from '../../context/AccountContext';
+import { useLocale } from '../../context/LocaleContext';
+import { hasActiveClaim, isClaimedBy } from '../../functions/shared/challenges';
+import { getImages } from '../../functions/shared/images';
+import { useChallenge } from '../../hooks/challenges/useChallenges';
+import { useReviewActions } from '../../hooks/challenges/useReviewActions';
+import { useReviewForm } from '../../hooks/challenges/useReviewForm';
+import { useNow } from '../../hooks/useNow';
+import { formatWaitingTime } from '../../utils/challengeText';
+import PinnedGallery from '../images/PinnedGallery';
+import MemberLine from '../members/MemberLine';
+import Banner from '../ui/Banner';
+import BottomBar from '../ui/BottomBar';
+import Button from '../ui/Button';
+import Screen from '../ui/Screen';
+import ScrollContent from '../ui/ScrollContent';
+import StaleDataBanner from '../ui/StaleDataBanner';
+import Text from '../ui/Text';
+import UserText from '../ui/UserText';
+import BriefButton from './BriefButton';
+import ReviewFields from './ReviewFields';
+import SubmittedWork from './SubmittedWork';
+
+function ClaimStatus({ submission, isMine, isTaken, onRelease }) {
+  const { t } = useTranslation();
+  const { formatTime } = useLocale();
+
+  if (isTaken) return <Banner icon="lock-closed-outline" message={t('refusals.alreadyClaimed')} />;
+  if (isMine) {
+    return (
+      <Banner
+        icon="time-outline"
+        message={t('review.claimedUntil', { time: formatTime(submission.claimExpiresAt) })}
+        action={{ label: t('review.release'), onPress: onRelease }}
+      />
+    );
+  }
+  return (
+    <Text variant="caption" color="muted">
+      {t('review.startHint')}
+    </Text>
+  );
+}
+
+/** A mentor's view of the submission in `query`: a look, then the claim, the form and the sent review. */
+export default function SubmissionReview({ title, query }) {
+  const { t } = useTranslation();
+  const { uid } = useAccount();
+  const nowMs = useNow();
+  const scrollRef = useRef(null);
+  const submission = query.data;
+  const images = getImages(submission);
+  const { data: challenge } = useChallenge(submission.challengeId);
+  const form = useReviewForm(submission.id, images);
+  const { claim, release, send } = useReviewActions(submission.id, form);
+
+  const isReviewed = submission.state === 'reviewed';
+  const isMine = isClaimedBy(submission, uid);
+  const isTaken = !isMine && hasActiveClaim(submission, nowMs);
+  // A claim can time out in the middle of a sentence, so a started draft stays on screen.
+  const hasForm = isMine || form.saveStatus !== 'empty';
+
+  const footer = !isReviewed && (
+    <BottomBar>
+      {isMine ? (
+        <Button label={t('review.send')} isLoading={send.isRunning} onPress={send.runAction} />
+      ) : (
+        <Button
+          label={t('review.start')}
+          isLoading={claim.isRunning}
+          disabled={isTaken}
+          onPress={claim.runAction}
+        />
+      )}
+    </BottomBar>
+  );
+
+  return (
+    <Screen title={title} actions={challenge && <BriefButton challenge={challenge} />} footer={footer}>
+      <StaleDataBanner query={query} />
+      <ScrollContent ref={scrollRef}>
+        <MemberLine
+          userId={submission.userId}
+          caption={
+            isReviewed
+              ? t('challenges.states.reviewed')
+              : formatWaitingTime(t, nowMs - submission.submittedAt)
+          }
+        />
+        {isReviewed ? (
+          <SubmittedWork submission={submission} onRevealPin={() => scrollRef.current.scrollTo({ y: 0 })} />
+        ) : (
+          <>
+            <PinnedGallery
+              images={images}
+              pins={form.pins}
+              selectedPinId={form.selectedPinId}
+              onSelectPin={form.selectPin}
+              onAddPin={isMine ? form.addPin : undefined}
+              horizontalMargin={SPACING.lg}
+            />
+            {submission.note ? <UserText color="secondary">{submission.note}</UserText> : null}
+            {hasForm && <ReviewFields form={form} />}
+            <ClaimStatus
+              submission={submission}
+              isMine={isMine}
+              isTaken={isTaken}
+              onRelease={release.runAction}
+            />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getImages } from '../../functions/shared/images';
+import { SUBMISSION_NOTE_MAX_LENGTH } from '../../functions/shared/limits';
+import { playSuccessHaptic } from '../../services/device/haptics';
+import { useAction } from '../useAction';
+import { useDraft } from '../useDraft';
+import { useOutbox } from '../useOutbox';
+import { getSubmissionKey } from './useSubmission';
+
+function getErrors(t, { attachments, note }) {
+  return {
+    images: attachments.length === 0 ? t('challenges.imagesRequired') : null,
+    note: note.trim().length > SUBMISSION_NOTE_MAX_LENGTH ? t('challenges.noteTooLong') : null,
+  };
+}
+
+/** The autosaved form of a new submission, or of an edit to `submission`. Sending closes the screen. */
+export function useSubmissionForm(challengeId, submission) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const outbox = useOutbox();
+  const submissionKey = getSubmissionKey(challengeId);
+  const { draft, saveStatus, getDraft, updateDraft, clearDraft } = useDraft(submissionKey, {
+    note: submission?.note ?? '',
+    attachments: getImages(submission),
+  });
+  const [hasTriedToSend, setHasTriedToSend] = useState(false);
+  const [isSent, setIsSent] = useState(false);
+
+  const { runAction: sendSubmission, isRunning } = useAction(async () => {
+    const { note, attachments } = getDraft();
+    const hasErrors = Object.values(getErrors(t, { note, attachments })).some(Boolean);
+    setHasTriedToSend(hasErrors);
+    if (hasErrors) return;
+
+    await outbox.enqueueItem({
+      type: 'submitChallenge',
+      targetKey: submissionKey,
+      payload: { challengeId, note: note.trim() },
+      attachments,
+    });
+    setIsSent(true);
+    playSuccessHaptic();
+    navigation.goBack();
+    await clearDraft();
+  });
+
+  return {
+    draft,
+    saveStatus,
+    updateDraft,
+    errors: hasTriedToSend ? getErrors(t, draft) : {},
+    // The button stays inactive while the screen slides away.
+    isSending: isRunning || isSent,
+    sendSubmission,
+  };
+}
