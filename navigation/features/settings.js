@@ -1,1 +1,9 @@
-export default {};
+import NotificationSettingsScreen from '../../pages/settings/NotificationSettingsScreen';
+import SettingsScreen from '../../pages/settings/SettingsScreen';
+
+export default {
+  routes: [
+    { name: 'Settings', component: SettingsScreen },
+    { name: 'NotificationSettings', component: NotificationSettingsScreen },
+  ],
+};
