@@ -50,6 +50,7 @@ export function buildDocuments(content, { mediaBaseUrl, challengeStartDate }) {
   return {
     spaces: content.spaces,
     badges: content.badges,
+    moderationSettings: [{ id: 'termList', terms: content.moderationTerms }],
     modules: content.modules.map((curriculumModule) => buildModule(curriculumModule, mediaBaseUrl)),
     lessons: content.modules.flatMap((curriculumModule) => buildLessons(curriculumModule, mediaBaseUrl)),
     challenges: challengeStartDate

@@ -38,12 +38,13 @@ async function readModules(curriculumDirectory) {
   return modules.sort((first, second) => first.order - second.order);
 }
 
-/** Returns the spaces, badges, challenges and modules (with lesson bodies) under contentDirectory. */
+/** Returns the spaces, badges, challenges, terms and modules (with lesson bodies) under contentDirectory. */
 export async function readContent(contentDirectory) {
   return {
     spaces: await readJson(path.join(contentDirectory, 'spaces.json')),
     badges: await readJson(path.join(contentDirectory, 'badges.json')),
     challenges: await readJson(path.join(contentDirectory, 'challenges.json')),
+    moderationTerms: await readJson(path.join(contentDirectory, 'moderationTerms.json')),
     modules: await readModules(path.join(contentDirectory, 'curriculum')),
   };
 }

@@ -5,14 +5,14 @@ const ARABIC_PROCLITICS = '[وف]?(?:[بك]?(?:ال)*|لل?)';
 
 /**
  * Returns the `terms` that occur in `text` as whole words, whatever their case, diacritics, tatweel or
- * hamza forms. Entries that staff mistyped in the console (empty, or not strings) match nothing.
+ * hamza forms. A term without a letter or a digit matches nothing.
  */
 export function findListedTerms(text, terms) {
   const normalizedText = normalizeSearchText(text);
 
   return terms.filter((term) => {
     // A normalized term holds only letters, digits and spaces, so it needs no escaping.
-    const normalizedTerm = typeof term === 'string' ? normalizeSearchText(term) : '';
+    const normalizedTerm = normalizeSearchText(term);
     if (!normalizedTerm) return false;
     return new RegExp(`(?:^| )${ARABIC_PROCLITICS}${normalizedTerm}(?: |$)`).test(normalizedText);
   });

@@ -23,3 +23,9 @@ export const RECENT_SIGN_IN_MAX_AGE_MS = 5 * MINUTE_MS;
 export function getHiddenTargetId({ targetType, targetId }) {
   return `${targetType}_${targetId}`;
 }
+
+/** Returns the terms of the `termList` document, without what staff may have mistyped in the console. */
+export function getListedTerms(termList) {
+  const entries = Array.isArray(termList?.terms) ? termList.terms : [];
+  return [...new Set(entries.filter((entry) => typeof entry === 'string'))];
+}

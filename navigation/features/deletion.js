@@ -1,1 +1,5 @@
-export default {};
+import DeleteAccountScreen from '../../pages/deletion/DeleteAccountScreen';
+
+export default {
+  routes: [{ name: 'DeleteAccount', component: DeleteAccountScreen, statuses: ['active', 'restricted'] }],
+};

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useContactSupport } from '../../hooks/accounts/useContactSupport';
+import { useSignOut } from '../../hooks/accounts/useSignOut';
+import Card from '../ui/Card';
+import EmptyState from '../ui/EmptyState';
+import ListRow from '../ui/ListRow';
+import Tag from '../ui/Tag';
+
+/** `reason` is the reason of the report that led to it; a suspension made in the console has none. */
+export default function SuspensionNotice({ reason }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { supportEmail, contactSupport } = useContactSupport();
+  const { signOut } = useSignOut();
+
+  return (
+    <>
+      <EmptyState
+        icon="hand-left-outline"
+        color="danger"
+        title={t('safety.suspension.title')}
+        message={t('safety.suspension.message')}
+      >
+        {reason && (
+          <Tag
+            color="danger"
+            label={t('safety.suspension.reason', { reason: t(`safety.reasons.${reason}`) })}
+          />
+        )}
+      </EmptyState>
+      <Card>
+        <ListRow
+          icon="mail-outline"
+          label={t('safety.suspension.appeal')}
+          description={supportEmail}
+          onPress={contactSupport}
+        />
+        <ListRow
+          icon="document-text-outline"
+          label={t('safety.suspension.terms')}
+          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+        />
+        <ListRow
+          icon="log-out-outline"
+          label={t('accounts.signOut.action')}
+          trailing={null}
+          onPress={signOut}
+        />
+        <ListRow
+          icon="trash-outline"
+          label={t('deletion.title')}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Card>
+    </>
+  );
+}

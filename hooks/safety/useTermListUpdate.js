@@ -1,0 +1,16 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '../../context/ServicesContext';
+import { callModerationFunction } from '../../services/safety/moderation';
+import { MODERATION_QUERY_KEYS } from './useModerationQueries';
+
+/** Returns `updateTermList({ term, isListed })`, which resolves once the list on screen is the server's. */
+export function useTermListUpdate() {
+  const { functions } = useServices().firebase;
+  const queryClient = useQueryClient();
+
+  return async function updateTermList(change) {
+    const { terms } = await callModerationFunction(functions, 'updateTermList', change);
+    queryClient.setQueryData(MODERATION_QUERY_KEYS.terms, terms);
+  };
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+
+import ReauthenticationForm from '../../components/accounts/ReauthenticationForm';
+import DeletionChoice from '../../components/deletion/DeletionChoice';
+import BottomBar from '../../components/ui/BottomBar';
+import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
+import Screen from '../../components/ui/Screen';
+import ScrollContent from '../../components/ui/ScrollContent';
+import Text from '../../components/ui/Text';
+import { useAccountDeletion } from '../../hooks/deletion/useAccountDeletion';
+
+function StepScreen({ footerAction, onBack, children }) {
+  const { t } = useTranslation();
+  const footer = footerAction && (
+    <BottomBar>
+      <Button {...footerAction} />
+    </BottomBar>
+  );
+
+  return (
+    <Screen title={t('deletion.title')} footer={footer} onBack={onBack}>
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}
+
+export default function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const { step, setStep, deletesContent, setDeletesContent, submitDeletion, isDeleting } =
+    useAccountDeletion();
+  const returnToChoice = () => setStep('choice');
+
+  if (step === 'choice') {
+    return (
+      <StepScreen
+        key={step}
+        footerAction={{ label: t('deletion.continue'), onPress: () => setStep('identity') }}
+      >
+        <DeletionChoice deletesContent={deletesContent} onChange={setDeletesContent} />
+      </StepScreen>
+    );
+  }
+
+  if (step === 'identity') {
+    return (
+      <StepScreen key={step} onBack={returnToChoice}>
+        <Text role="heading" variant="title">
+          {t('deletion.identityTitle')}
+        </Text>
+        <Text color="secondary">{t('deletion.identityMessage')}</Text>
+        <ReauthenticationForm onAuthenticated={() => setStep('confirmation')} />
+      </StepScreen>
+    );
+  }
+
+  return (
+    <StepScreen
+      key={step}
+      onBack={returnToChoice}
+      footerAction={{
+        label: t('deletion.confirm'),
+        variant: 'danger',
+        icon: 'trash-outline',
+        isLoading: isDeleting,
+        onPress: submitDeletion,
+      }}
+    >
+      <EmptyState
+        icon="warning-outline"
+        color="danger"
+        title={t('deletion.confirmTitle')}
+        message={t(deletesContent ? 'deletion.confirmDeleteMessage' : 'deletion.confirmKeepMessage')}
+      />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import { sendOnlineRequest } from '../accounts/sendOnlineRequest';
+import { callFunction } from '../firebase/callFunction';
+
+/** Resolves once the account is closed. The server then erases it without the app. */
+export function deleteAccount(functions, { deletesContent }) {
+  return sendOnlineRequest(() => callFunction(functions, 'deleteAccount', { deletesContent }));
+}
