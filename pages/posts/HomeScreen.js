@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import CurrentChallengeCard from '../../components/challenges/CurrentChallengeCard';
 import ComposeButton from '../../components/posts/ComposeButton';
 import EmptyFeed from '../../components/posts/EmptyFeed';
 import FeedChips from '../../components/posts/FeedChips';
@@ -23,7 +24,12 @@ export default function HomeScreen() {
       headerContent={<FeedChips feedName={feedName} onFeedChange={setFeedName} />}
     >
       {feedName === 'all' && (
-        <PostFeed filter={ALL_POSTS_FILTER} emptyState={<EmptyFeed />} composeButton={<ComposeButton />} />
+        <PostFeed
+          filter={ALL_POSTS_FILTER}
+          header={<CurrentChallengeCard />}
+          emptyState={<EmptyFeed />}
+          composeButton={<ComposeButton />}
+        />
       )}
       {feedName === 'following' && <FollowingFeed follows={follows} />}
       {feedName === 'needsCritique' && (
