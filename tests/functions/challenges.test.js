@@ -1,8 +1,13 @@
 import { getSubmissionId } from '../../functions/shared/challenges.js';
-import { DAY_MS, SECOND_MS } from '../../functions/shared/time.js';
-import { buildClaim, createChallenge, createSubmission, submitChallenge } from '../support/challenges.js';
+import { DAY_MS } from '../../functions/shared/time.js';
 import {
-  adminFirestore,
+  buildClaim,
+  closeChallenge,
+  createChallenge,
+  createSubmission,
+  submitChallenge,
+} from '../support/challenges.js';
+import {
   buildImage,
   createMember,
   expectRefusal,
@@ -19,12 +24,6 @@ beforeAll(async () => {
 
 function getSubmission(challenge, owner = member) {
   return getDocument(`submissions/${getSubmissionId(challenge.id, owner.uid)}`);
-}
-
-function closeChallenge(challenge) {
-  return adminFirestore
-    .doc(`challenges/${challenge.id}`)
-    .update({ closesAt: new Date(Date.now() - SECOND_MS) });
 }
 
 test('a submission stores its images and note, and waits in the queue', async () => {
@@ -105,7 +104,7 @@ test('a challenge takes no submission before it opens', async () => {
 
 test('a challenge takes no submission after it closes', async () => {
   const challenge = await createChallenge();
-  await closeChallenge(challenge);
+  await closeChallenge(challenge.id);
 
   await expectRefusal(submitChallenge(member, challenge.id), 'challengeClosed');
 });
@@ -113,7 +112,7 @@ test('a challenge takes no submission after it closes', async () => {
 test('a submission cannot be edited after the deadline', async () => {
   const challenge = await createChallenge();
   await createSubmission({ userId: member.uid, challengeId: challenge.id });
-  await closeChallenge(challenge);
+  await closeChallenge(challenge.id);
 
   await expectRefusal(submitChallenge(member, challenge.id), 'challengeClosed');
 });
@@ -127,7 +126,7 @@ test('a submission cannot be edited once it is in review', async () => {
 test('the retry of a stored request succeeds after the deadline', async () => {
   const challenge = await createChallenge();
   await submitChallenge(member, challenge.id, { requestId: 'first-request' });
-  await closeChallenge(challenge);
+  await closeChallenge(challenge.id);
 
   await expect(submitChallenge(member, challenge.id, { requestId: 'first-request' })).resolves.toBeNull();
 });

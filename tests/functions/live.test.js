@@ -12,7 +12,13 @@ import {
   Timestamp,
   waitForTriggers,
 } from '../support/index.js';
-import { createLiveSession, getRsvpPath, setRsvp } from '../support/live.js';
+import {
+  createLiveSession,
+  deleteLiveSession,
+  getRsvpPath,
+  setRsvp,
+  updateLiveSession,
+} from '../support/live.js';
 
 let member;
 
@@ -22,10 +28,6 @@ beforeAll(async () => {
 
 function getPreview(session) {
   return getDocument(`liveSessionPreviews/${session.id}`);
-}
-
-function updateSession(session, fields) {
-  return adminFirestore.doc(`liveSessions/${session.id}`).update(fields);
 }
 
 describe('previews', () => {
@@ -83,7 +85,7 @@ describe('RSVPs', () => {
   test('a member without Pro can cancel an RSVP to a Pro session', async () => {
     const session = await createLiveSession();
     await setRsvp(member, session, true);
-    await updateSession(session, { proOnly: true });
+    await updateLiveSession(session, { proOnly: true });
 
     await setRsvp(member, session, false);
 
@@ -93,7 +95,7 @@ describe('RSVPs', () => {
   test('cancelling after the session is deleted does not bring the session back', async () => {
     const session = await createLiveSession();
     await setRsvp(member, session, true);
-    await adminFirestore.doc(`liveSessions/${session.id}`).delete();
+    await deleteLiveSession(session);
 
     await setRsvp(member, session, false);
 
@@ -152,7 +154,7 @@ describe('reminder alerts', () => {
     const session = await createSessionWithRsvp();
     await runScheduleBefore(session.startsAt, 60);
     const startsAt = new Date(session.startsAt.getTime() + 2 * HOUR_MS);
-    await updateSession(session, { startsAt });
+    await updateLiveSession(session, { startsAt });
 
     await runScheduleBefore(startsAt, 60);
 

@@ -1,6 +1,7 @@
 import { getSubmissionId } from '../../functions/shared/challenges.js';
 import { toImageFields } from '../../functions/shared/images.js';
-import { DAY_MS } from '../../functions/shared/time.js';
+import { DAY_MS, SECOND_MS } from '../../functions/shared/time.js';
+import { adminFirestore } from './admin.js';
 import { createId } from './createId.js';
 import { buildImage, createDocument } from './factories.js';
 
@@ -59,4 +60,15 @@ export function claimSubmission(mentor, submissionId) {
 export function completeReview(mentor, submissionId, input) {
   const defaults = { submissionId, score: 4, review: 'The pages read at once.', pins: [] };
   return mentor.callFunction('completeSubmissionReview', { ...defaults, ...input });
+}
+
+/** Returns a `submittedAt` that is older on every call, so a test's submission leads the shared queue. */
+export function getQueueFrontDate() {
+  return new Date(-Date.now());
+}
+
+export function closeChallenge(challengeId) {
+  return adminFirestore
+    .doc(`challenges/${challengeId}`)
+    .update({ closesAt: new Date(Date.now() - SECOND_MS) });
 }

@@ -1,6 +1,6 @@
 import { getRsvpId } from '../../functions/shared/liveSessions.js';
 import { HOUR_MS } from '../../functions/shared/time.js';
-import { waitForDocument } from './admin.js';
+import { adminFirestore, waitForDocument, waitForTriggers } from './admin.js';
 import { createId } from './createId.js';
 import { createDocument } from './factories.js';
 
@@ -25,4 +25,22 @@ export function setRsvp(member, session, isGoing) {
 
 export function getRsvpPath(member, session) {
   return `rsvps/${getRsvpId(session.id, member.uid)}`;
+}
+
+/** Applies a change from the console, and waits until the preview follows it. */
+export async function updateLiveSession(session, fields) {
+  await adminFirestore.doc(`liveSessions/${session.id}`).update(fields);
+  await waitForTriggers();
+}
+
+export async function deleteLiveSession(session) {
+  await adminFirestore.doc(`liveSessions/${session.id}`).delete();
+  await waitForTriggers();
+}
+
+/** The Live tab lists the whole community's sessions, so a test of it starts from none. */
+export async function deleteAllLiveSessions() {
+  await adminFirestore.recursiveDelete(adminFirestore.collection('liveSessions'));
+  await waitForTriggers();
+  await adminFirestore.recursiveDelete(adminFirestore.collection('liveSessionPreviews'));
 }
