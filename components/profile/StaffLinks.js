@@ -15,7 +15,7 @@ export default function StaffLinks({ member }) {
     <RowGroup>
       <ListRow
         icon="file-tray-full-outline"
-        label={t('profile.reviewQueue')}
+        label={t('review.queue')}
         onPress={() => navigation.navigate('ReviewQueue')}
       />
       {member.role === 'moderator' && (
