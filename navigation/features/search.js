@@ -1,1 +1,3 @@
-export default {};
+import SearchScreen from '../../pages/search/SearchScreen';
+
+export default { routes: [{ name: 'Search', component: SearchScreen }] };
