@@ -84,6 +84,9 @@ function createPhoneProject(displayName, preset, testMatch, options) {
 }
 
 const emulatorOptions = { setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupEmulators.js`] };
+const screenOptions = {
+  setupFilesAfterEnv: [...emulatorOptions.setupFilesAfterEnv, `${SUPPORT_DIRECTORY}/setupScreens.js`],
+};
 
 module.exports = {
   testTimeout: 120_000,
@@ -95,18 +98,13 @@ module.exports = {
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.js']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.js'], emulatorOptions),
     createNodeProject('concurrency', ['<rootDir>/tests/concurrency/**/*.test.js'], emulatorOptions),
-    createPhoneProject('screens', iosPreset, ['<rootDir>/tests/screens/**/*.test.js'], emulatorOptions),
-    createPhoneProject(
-      'acceptance-ios',
-      iosPreset,
-      ['<rootDir>/tests/acceptance/*.test.js'],
-      emulatorOptions,
-    ),
+    createPhoneProject('screens', iosPreset, ['<rootDir>/tests/screens/**/*.test.js'], screenOptions),
+    createPhoneProject('acceptance-ios', iosPreset, ['<rootDir>/tests/acceptance/*.test.js'], screenOptions),
     createPhoneProject(
       'acceptance-android',
       androidPreset,
       ['<rootDir>/tests/acceptance/*.test.js'],
-      emulatorOptions,
+      screenOptions,
     ),
   ],
 };

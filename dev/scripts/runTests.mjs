@@ -3,12 +3,13 @@ import os from 'node:os';
 import path from 'node:path';
 
 import jestConfig from '../../jest.config.js';
-import { findKeptSuite, startKeptSuite, stopKeptSuite } from '../emulators/keptSuite.mjs';
+import { getKeptSuite, stopKeptSuite } from '../emulators/keptSuite.mjs';
 import { getLogPath, startSuite } from '../emulators/startSuite.mjs';
 import { resolveFromRoot, ROOT_DIRECTORY } from './paths.mjs';
 import { runNode, runScript } from './processes.mjs';
 
 const JEST_PATH = resolveFromRoot('node_modules/jest/bin/jest.js');
+const KEPT_SUITE_NAME = 'kept-suite';
 const SCRIPT_FLAGS = ['--keep-emulators', '--stop-emulators'];
 // Each worker has a suite of its own, which takes about 1.5 GB and a core.
 const WORKER_MAX_COUNT = 3;
@@ -35,8 +36,7 @@ function isConcurrencyTest(testPath) {
 async function getSerialSuites(testCount) {
   if (testCount === 0) return [];
 
-  const keptSuite =
-    (await findKeptSuite()) ?? (flags.includes('--keep-emulators') ? await startKeptSuite() : null);
+  const keptSuite = await getKeptSuite(KEPT_SUITE_NAME, { shouldKeep: flags.includes('--keep-emulators') });
   if (keptSuite) {
     console.log(`Using the kept emulators. Their log is ${getLogPath(keptSuite)}`);
     return [keptSuite];
@@ -63,7 +63,7 @@ async function runJest(suites, ignoredProjects) {
 }
 
 await runScript(async () => {
-  if (flags.includes('--stop-emulators')) return stopKeptSuite();
+  if (flags.includes('--stop-emulators')) return stopKeptSuite(KEPT_SUITE_NAME);
 
   const testPaths = listTestPaths();
   if (testPaths.length === 0) throw new Error(`No test file matches: ${jestArguments.join(' ')}`);

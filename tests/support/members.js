@@ -1,6 +1,7 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
-import { buildMemberDocuments } from '../../dev/seed/buildMemberDocuments.mjs';
+import { buildUser } from '../../dev/seed/buildUser.mjs';
+import { buildProfile } from '../../functions/accounts/profilePreview.js';
 import { adminAuth, adminFirestore } from './admin.js';
 import { createClient } from './clients.js';
 import { createId } from './createId.js';
@@ -29,10 +30,11 @@ export async function createMember({
   ...fields
 } = {}) {
   const account = await createAccount({ email, emailVerified });
-  const { user, profile } = buildMemberDocuments({ displayName, ...fields });
+  const user = buildUser({ displayName, ...fields });
+  const profile = buildProfile(user);
 
   const batch = adminFirestore.batch().set(adminFirestore.doc(`users/${account.uid}`), user);
-  if (user.status !== 'deleted') batch.set(adminFirestore.doc(`profiles/${account.uid}`), profile);
+  if (profile) batch.set(adminFirestore.doc(`profiles/${account.uid}`), profile);
   await batch.commit();
   return { ...account, displayName, locale: user.locale };
 }

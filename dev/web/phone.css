@@ -1,0 +1,24 @@
+/* Makes the browser lay text out as a phone does. */
+
+/* On a phone, `left` and `right` on Text follow the layout direction. On TextInput they stay physical. */
+:not(input, textarea)[style*='text-align: left'] {
+  text-align: start !important;
+}
+
+:not(input, textarea)[style*='text-align: right'] {
+  text-align: end !important;
+}
+
+/* A multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,22 @@
+import { configure } from '@testing-library/react-native';
+
+import { WAIT_TIMEOUT_MS } from '../waitUntil';
+
+// The app wraps names and lines in invisible direction marks, which no test should have to spell out.
+jest.mock('@testing-library/react-native/build/matches', () => {
+  const matchers = jest.requireActual('@testing-library/react-native/build/matches');
+  const removeBidiMarks = (value) =>
+    typeof value === 'string' ? value.replace(/[\u061C\u200E\u200F\u2066-\u2069]/g, '') : value;
+  return {
+    ...matchers,
+    matches: (matcher, text, ...options) =>
+      matchers.matches(removeBidiMarks(matcher), removeBidiMarks(text), ...options),
+  };
+});
+
+configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+
+// Real servers answer at any time, so updates outside act() are expected here.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
