@@ -7,23 +7,23 @@ import { useMember } from '../../context/AccountContext';
 import { useLocale } from '../../context/LocaleContext';
 import { canAccess } from '../../functions/shared/entitlement';
 import { getImages } from '../../functions/shared/images';
+import { useOpenPost } from '../../hooks/posts/useOpenPost';
 import MemberLine from '../members/MemberLine';
 import ContentResult from './ContentResult';
 
 function PostResult({ document: post }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatAge } = useLocale();
-  const member = useMember();
+  const { isLocked, openPost } = useOpenPost(post);
 
   return (
     <ContentResult
       title={post.title}
-      caption={`${t(`search.postKinds.${post.kind}`)} · ${formatAge(post.createdAt)}`}
+      caption={`${t(`posts.kinds.${post.kind}`)} · ${formatAge(post.createdAt)}`}
       pictureUrl={getImages(post)[0]?.thumbUrl}
       icon={post.kind === 'work' ? 'image-outline' : 'help-outline'}
-      isLocked={post.isLocked && !member.isPro && post.authorId !== member.id}
-      onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
+      isLocked={isLocked}
+      onPress={openPost}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import AlertsButton from '../alerts/AlertsButton';
 import HeaderSurface from '../ui/HeaderSurface';
 import IconButton from '../ui/IconButton';
 import Logo from '../ui/Logo';
@@ -20,6 +21,7 @@ function DefaultActions() {
         label={t('search.title')}
         onPress={() => navigation.navigate('Search')}
       />
+      <AlertsButton />
     </>
   );
 }
