@@ -27,7 +27,11 @@ async function assertWritable({ conversation, senderId, transaction }) {
   await assertReachableMembers({ callerId: senderId, userIds: recipientIds, transaction });
 }
 
-/** The app makes `messageId`, so repeating a call whose response was lost stores one message. */
+function toResponse(message) {
+  return { ...message, createdAt: message.createdAt.toMillis() };
+}
+
+/** Returns the stored message. The app makes `messageId`, so repeating a call stores it once. */
 export const createChatMessage = defineCallable({
   access: 'pro',
   schema: z.object({ conversationId: idSchema, messageId: idSchema, content: messageContentSchema }),
@@ -41,7 +45,7 @@ export const createChatMessage = defineCallable({
     return runTransaction(async (transaction) => {
       const conversation = await requireOwnConversation({ conversationId, userId: senderId, transaction });
       const storedMessage = await readDocument(messageReference, transaction);
-      if (storedMessage?.senderId === senderId) return;
+      if (storedMessage?.senderId === senderId) return toResponse(storedMessage);
       if (storedMessage) throw createRefusal('forbidden', `messageId ${messageId} is in use`);
       await assertWritable({ conversation, senderId, transaction });
 
@@ -56,6 +60,7 @@ export const createChatMessage = defineCallable({
         lastSequence: sequence,
         recentMessages: trimRecentMessages(recentMessages, conversation.readSequences),
       });
+      return toResponse({ ...message, id: messageId });
     });
   },
 });

@@ -1,0 +1,64 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+
+import { appendPage, mergeFirstPage } from '../../utils/chat/livePages';
+import { useLiveQuery } from '../useLiveQuery';
+
+/**
+ * A paged list, in the shape of usePagedQuery, whose first page is live. `subscribe(onData, onError)`
+ * gives that page and `fetchPage(cursor)` the older ones. Only the first page is stored on the phone.
+ */
+export function useLivePages({ subscribe, fetchPage, orderField, ...queryOptions }) {
+  // Starts from the first snapshot, never from the stored page, which may be out of date.
+  const [loadedList, setLoadedList] = useState(null);
+  const [nextPageStatus, setNextPageStatus] = useState('idle');
+  const isFetchingRef = useRef(false);
+
+  const firstPageQuery = useLiveQuery({
+    ...queryOptions,
+    subscribe: (onData, onError) =>
+      subscribe((page) => {
+        onData(page);
+        setLoadedList((list) => mergeFirstPage(list, page, orderField));
+      }, onError),
+  });
+  const firstPage = firstPageQuery.data;
+  const items = useMemo(
+    () => firstPage && mergeFirstPage(loadedList, firstPage, orderField).items,
+    [loadedList, firstPage, orderField],
+  );
+  const cursor = loadedList?.nextCursor;
+
+  async function fetchNextPage() {
+    if (!cursor || isFetchingRef.current) return;
+
+    isFetchingRef.current = true;
+    setNextPageStatus('loading');
+    try {
+      const page = await fetchPage(cursor);
+      // The list can start again from a newer first page while this one loads.
+      setLoadedList((list) => (list.nextCursor === cursor ? appendPage(list, page) : list));
+      setNextPageStatus('idle');
+    } catch {
+      setNextPageStatus('error');
+    } finally {
+      isFetchingRef.current = false;
+    }
+  }
+
+  /** For an item that the member has deleted: no listener reports that beyond the first page. */
+  const removeOlderItem = useCallback((id) => {
+    setLoadedList((list) => list && { ...list, items: list.items.filter((item) => item.id !== id) });
+  }, []);
+
+  return {
+    ...firstPageQuery,
+    data: items,
+    // Changes with each page, also when a filter hides all of its items.
+    pageCount: items?.length ?? 0,
+    hasNextPage: Boolean(cursor),
+    isFetchingNextPage: nextPageStatus === 'loading',
+    isFetchNextPageError: nextPageStatus === 'error',
+    fetchNextPage,
+    removeOlderItem,
+  };
+}

@@ -1,0 +1,29 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { useAccount, useMember } from '../../context/AccountContext';
+import { useServices } from '../../context/ServicesContext';
+import { findCachedConversation, openDirectConversation } from '../../services/chat/conversations';
+import { useAction } from '../useAction';
+
+/** Returns an action whose `runAction(userId)` opens the direct conversation with that member. */
+export function useOpenDirectChat({ replacesScreen = false } = {}) {
+  const navigation = useNavigation();
+  const { functions } = useServices().firebase;
+  const { queryClient } = useAccount();
+  const { isPro } = useMember();
+
+  return useAction(async (userId) => {
+    // A conversation that the phone already holds opens offline, and without Pro.
+    const knownConversation = findCachedConversation(
+      queryClient,
+      ({ type, memberIds }) => type === 'direct' && memberIds.includes(userId),
+    );
+    if (!knownConversation && !isPro) return navigation.navigate('Paywall');
+
+    const conversationId = knownConversation?.id ?? (await openDirectConversation(functions, userId));
+    // The member may have left the screen while the call ran.
+    if (!navigation.isFocused()) return undefined;
+    const openScreen = replacesScreen ? StackActions.replace : StackActions.push;
+    return navigation.dispatch(openScreen('Conversation', { conversationId }));
+  });
+}
