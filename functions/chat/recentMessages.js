@@ -22,12 +22,17 @@ export function toRecentMessage({ id, senderId, sequence, status, type, text, du
   };
 }
 
+function isUnreadByAnyone({ senderId, sequence }, readSequences) {
+  return Object.entries(readSequences).some(
+    ([memberId, readSequence]) => memberId !== senderId && readSequence < sequence,
+  );
+}
+
 /**
  * Keeps the preview of each sender's newest messages, so a hidden sender cannot displace the others'.
  * An older entry stays, without its preview, only while a member in `readSequences` has not read it.
  */
 export function trimRecentMessages(recentMessages, readSequences) {
-  const lowestReadSequence = Math.min(...Object.values(readSequences));
   const countBySenderId = new Map();
 
   return recentMessages
@@ -35,7 +40,7 @@ export function trimRecentMessages(recentMessages, readSequences) {
       const newerCount = countBySenderId.get(entry.senderId) ?? 0;
       countBySenderId.set(entry.senderId, newerCount + 1);
       if (preview && newerCount < PREVIEWS_PER_SENDER) return [{ ...entry, preview }];
-      return entry.sequence > lowestReadSequence ? [entry] : [];
+      return isUnreadByAnyone(entry, readSequences) ? [entry] : [];
     })
     .slice(0, RECENT_MESSAGE_MAX_COUNT);
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlayback } from '../../context/PlaybackContext';
 import { isRunning } from '../../services/playback/createPlaybackChannel';
+import { formatDuration } from '../../utils/format';
 import { useMediumStatus } from '../playback/useMedium';
 
 /** Plays `note`, a voice message or a recorded draft, through the one playback controller. */
@@ -15,7 +16,7 @@ export function useVoiceNote({ id, conversationId, mediaUrl, durationSec }) {
 
   return {
     status,
-    toggleLabel: t(isRunning(status) ? 'chat.pauseNote' : 'chat.playNote', { count: durationSec }),
+    toggleLabel: t(isRunning(status) ? 'chat.pauseNote' : 'chat.playNote', { duration: formatDuration(durationSec) }),
     togglePlayback: () => (isRunning(status) ? audio.pausePlayback() : audio.playMedium(medium)),
     playFromFraction: (fraction) => audio.playMedium(medium, fraction * durationSec),
   };

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConversation } from '../../hooks/chat/useConversation';
+import EmptyState from '../ui/EmptyState';
+import QueryPlaceholder from '../ui/QueryPlaceholder';
+import Screen from '../ui/Screen';
+
+/** Renders the screen `children(conversation)`, or a screen with the state that stands in for it. */
+export default function ConversationBoundary({ conversationId, skeleton, children, ...screenProps }) {
+  const { t } = useTranslation();
+  const query = useConversation(conversationId);
+  if (query.data) return children(query.data);
+
+  return (
+    <Screen {...screenProps}>
+      {query.data === null ? (
+        <EmptyState
+          icon="chatbubbles-outline"
+          title={t('chat.unavailableTitle')}
+          message={t('chat.unavailableMessage')}
+        />
+      ) : (
+        <QueryPlaceholder query={query} skeleton={skeleton} />
+      )}
+    </Screen>
+  );
+}

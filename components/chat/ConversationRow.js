@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns/isSameDay';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useAccount } from '../../context/AccountContext';
+import { useLocale } from '../../context/LocaleContext';
+import { useConversationActions } from '../../hooks/chat/useConversationActions';
+import { useUnsentMessages } from '../../hooks/chat/useUnsentMessages';
+import { useNow } from '../../hooks/useNow';
+import { useOverlays } from '../../hooks/useOverlays';
+import { useProfile } from '../../hooks/useProfile';
+import { isolateText } from '../../utils/bidi';
+import { getPeerId } from '../../utils/chat/conversationSummary';
+import Avatar from '../ui/Avatar';
+import CountBadge from '../ui/CountBadge';
+import Icon from '../ui/Icon';
+import Row from '../ui/Row';
+import Skeleton from '../ui/Skeleton';
+import Text from '../ui/Text';
+import Touchable from '../ui/Touchable';
+import GroupAvatar from './GroupAvatar';
+import MessagePreview from './MessagePreview';
+
+export const CONVERSATION_AVATAR_SIZE = 52;
+
+function ActivityTime({ timeMs }) {
+  const { formatDay, formatTime } = useLocale();
+  const nowMs = useNow();
+
+  return (
+    <Text variant="caption" color="muted">
+      {isSameDay(timeMs, nowMs) ? formatTime(timeMs) : formatDay(timeMs, nowMs)}
+    </Text>
+  );
+}
+
+/** `summary` comes from useConversationSummaries. */
+export default function ConversationRow({ summary }) {
+  const { id, type, lastMessage, unreadCount, activityAt, isMuted } = summary;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { uid } = useAccount();
+  const { showActions } = useOverlays();
+  const { muteAction, leaveAction } = useConversationActions(id);
+  const unsentMessage = useUnsentMessages(id).at(-1);
+  const isGroup = type === 'group';
+  const peer = useProfile(isGroup ? null : getPeerId(summary, uid));
+  const title = summary.title ?? (peer === null ? t('members.former') : peer?.displayName);
+
+  return (
+    <Touchable
+      accessibilityHint={unreadCount > 0 ? t('chat.unreadCount', { count: unreadCount }) : undefined}
+      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
+      onLongPress={() => showActions({ title, actions: [muteAction, isGroup && leaveAction] })}
+      style={styles.row}
+    >
+      {isGroup ? (
+        <GroupAvatar conversationId={id} size={CONVERSATION_AVATAR_SIZE} />
+      ) : (
+        <Avatar profile={peer} size={CONVERSATION_AVATAR_SIZE} />
+      )}
+      <View style={styles.fill}>
+        <Row isSpread>
+          {title ? (
+            <Text weight="semibold" numberOfLines={1} style={styles.fill}>
+              {isolateText(title)}
+            </Text>
+          ) : (
+            <Skeleton width={120} style={styles.titleSkeleton} />
+          )}
+          <ActivityTime timeMs={unsentMessage?.createdAt ?? activityAt} />
+        </Row>
+        <Row>
+          <MessagePreview message={unsentMessage ?? lastMessage} isGroup={isGroup} />
+          {isMuted && (
+            <View aria-label={t('chat.muted')}>
+              <Icon name="notifications-off" size={14} color="muted" />
+            </View>
+          )}
+          <CountBadge count={unreadCount} />
+        </Row>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md - 1,
+  },
+  fill: { flex: 1 },
+  titleSkeleton: { marginVertical: 7 },
+});

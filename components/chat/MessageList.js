@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SPACING } from '../../constants/theme';
+import { useAccount } from '../../context/AccountContext';
+import { useMessages } from '../../hooks/chat/useMessages';
+import { useMessageScroll } from '../../hooks/chat/useMessageScroll';
+import { useReadMark } from '../../hooks/chat/useReadMark';
+import { useVoiceNoteCleanup } from '../../hooks/chat/useVoiceNote';
+import { useMiniPlayerHeight } from '../../hooks/useBottomLayout';
+import { buildMessageRows } from '../../utils/chat/messageRows';
+import EmptyState from '../ui/EmptyState';
+import QueryPlaceholder from '../ui/QueryPlaceholder';
+import StaleDataBanner from '../ui/StaleDataBanner';
+import EarlierMessagesButton from './EarlierMessagesButton';
+import JumpToLatestButton from './JumpToLatestButton';
+import MessageRow from './MessageRow';
+import MessageSkeleton from './MessageSkeleton';
+
+// Hidden and deleted messages can leave too few rows to scroll, and then the start is never reached.
+const MIN_ROW_COUNT = 15;
+
+const getRowId = (row) => row.id;
+const getRowType = (row) => row.message.type;
+
+export default function MessageList({ conversationId, isGroup }) {
+  const { t } = useTranslation();
+  const { uid } = useAccount();
+  const { query, messages } = useMessages(conversationId);
+  const rows = useMemo(() => buildMessageRows(messages), [messages]);
+  const { isAtEnd, newMessageCount, scrollToEnd, listProps } = useMessageScroll(messages);
+  const paddingBottom = useMiniPlayerHeight() + SPACING.md;
+  const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
+  const { hasNextPage, pageCount, removeOlderItem } = query;
+
+  const newestReceivedMessage = query.data?.find((message) => message.senderId !== uid);
+  useReadMark({ conversationId, sequence: newestReceivedMessage?.sequence, isAtEnd });
+  useVoiceNoteCleanup(conversationId, messages);
+
+  const loadEarlierMessages = useEffectEvent(() => query.fetchNextPage());
+  const needsMoreRows = hasNextPage && rows.length < MIN_ROW_COUNT;
+  useEffect(() => {
+    if (needsMoreRows) loadEarlierMessages();
+  }, [needsMoreRows, pageCount]);
+
+  const renderRow = useCallback(
+    ({ item }) => <MessageRow row={item} isGroup={isGroup} onDeleted={removeOlderItem} />,
+    [isGroup, removeOlderItem],
+  );
+
+  if (rows.length === 0 && (query.data === undefined || hasNextPage)) {
+    const pendingQuery = query.isFetchNextPageError ? { isError: true, refetch: query.fetchNextPage } : query;
+    return <QueryPlaceholder query={pendingQuery} skeleton={<MessageSkeleton />} />;
+  }
+
+  return (
+    <>
+      <StaleDataBanner query={query} />
+      {rows.length === 0 ? (
+        <EmptyState title={t('chat.noMessages')} />
+      ) : (
+        <FlashList
+          testID="messageList"
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={getRowId}
+          getItemType={getRowType}
+          ListHeaderComponent={hasNextPage ? <EarlierMessagesButton query={query} /> : null}
+          onStartReached={query.fetchNextPage}
+          onStartReachedThreshold={0.5}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={contentStyle}
+          {...listProps}
+        />
+      )}
+      {!isAtEnd && <JumpToLatestButton newMessageCount={newMessageCount} onPress={scrollToEnd} />}
+    </>
+  );
+}

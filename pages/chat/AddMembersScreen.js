@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ConversationBoundary from '../../components/chat/ConversationBoundary';
+import MemberPicker from '../../components/chat/MemberPicker';
+import BottomBar from '../../components/ui/BottomBar';
+import Button from '../../components/ui/Button';
+import Screen from '../../components/ui/Screen';
+import { useServices } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import { addGroupMembers } from '../../services/chat/conversations';
+
+export default function AddMembersScreen({ navigation, route }) {
+  const { conversationId } = route.params;
+  const { t } = useTranslation();
+  const { functions } = useServices().firebase;
+  const [selection, setSelection] = useState([]);
+  const screenProps = { isModal: true, title: t('chat.addMembers') };
+
+  const { runAction: addMembers, isRunning } = useAction(async () => {
+    await addGroupMembers(functions, { conversationId, userIds: selection.map((member) => member.id) });
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  const footer = (
+    <BottomBar>
+      <Button
+        label={t('chat.addToGroup')}
+        disabled={selection.length === 0}
+        isLoading={isRunning}
+        onPress={addMembers}
+      />
+    </BottomBar>
+  );
+
+  return (
+    <ConversationBoundary conversationId={conversationId} {...screenProps}>
+      {({ memberIds }) => (
+        <Screen {...screenProps} footer={footer}>
+          <MemberPicker memberIds={memberIds} selection={selection} onChange={setSelection} />
+        </Screen>
+      )}
+    </ConversationBoundary>
+  );
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import ConversationBoundary from '../../components/chat/ConversationBoundary';
+import GroupDetails from '../../components/chat/GroupDetails';
+import Screen from '../../components/ui/Screen';
+
+export default function GroupDetailsScreen({ route }) {
+  const { t } = useTranslation();
+  const title = t('chat.groupDetails');
+
+  return (
+    <ConversationBoundary conversationId={route.params.conversationId} title={title}>
+      {(conversation) => (
+        <Screen title={title}>
+          <GroupDetails conversation={conversation} />
+        </Screen>
+      )}
+    </ConversationBoundary>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import MemberPicker from '../../components/chat/MemberPicker';
+import BottomBar from '../../components/ui/BottomBar';
+import Button from '../../components/ui/Button';
+import ErrorText from '../../components/ui/ErrorText';
+import Field from '../../components/ui/Field';
+import Screen from '../../components/ui/Screen';
+import { SPACING } from '../../constants/theme';
+import { useAccount } from '../../context/AccountContext';
+import { useNewGroupForm } from '../../hooks/chat/useNewGroupForm';
+
+export default function NewGroupScreen() {
+  const { t } = useTranslation();
+  const { uid } = useAccount();
+  const { draft, updateDraft, submitForm, isSubmitting, titleError, selectionError } = useNewGroupForm();
+
+  const footer = (
+    <BottomBar style={styles.footer}>
+      <ErrorText>{selectionError}</ErrorText>
+      <Button label={t('chat.createGroup')} isLoading={isSubmitting} onPress={submitForm} />
+    </BottomBar>
+  );
+
+  return (
+    <Screen isModal title={t('chat.newGroup')} footer={footer}>
+      <Field
+        label={t('chat.groupTitle')}
+        placeholder={t('chat.groupTitlePlaceholder')}
+        value={draft.title}
+        error={titleError}
+        returnKeyType="done"
+        onChangeText={(title) => updateDraft({ title })}
+        style={styles.field}
+      />
+      <MemberPicker memberIds={[uid]} selection={draft.selection} onChange={(selection) => updateDraft({ selection })} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
+  footer: { gap: SPACING.sm },
+});
