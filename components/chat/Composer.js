@@ -15,7 +15,8 @@ import RecordingBar from './RecordingBar';
 export default function Composer({ conversationId }) {
   const { outbox } = useAccount();
   const { showError } = useOverlays();
-  const { attachments, addAttachments, discardAttachment, takeAttachments } = useAttachmentDraft(conversationId);
+  const { attachments, addAttachments, discardAttachment, takeAttachments } =
+    useAttachmentDraft(conversationId);
 
   /** Queues the messages in order. What the phone cannot store returns to the draft. */
   function sendMessages(messages, restoreText) {
@@ -43,7 +44,9 @@ export default function Composer({ conversationId }) {
         attachButton={<AttachImagesButton attachmentCount={attachments.length} onPick={addAttachments} />}
         recordButton={<RecordButton gesture={gesture} />}
         recordingBar={gesture.mode !== 'idle' && <RecordingBar recording={recording} gesture={gesture} />}
-        onSend={(text, restoreText) => sendMessages(splitDraft({ text, attachments: takeAttachments() }), restoreText)}
+        onSend={(text, restoreText) =>
+          sendMessages(splitDraft({ text, attachments: takeAttachments() }), restoreText)
+        }
       />
     </>
   );

@@ -33,7 +33,10 @@ export default function ComposerRow({
   const excessLength = draft.text.trim().length - MESSAGE_MAX_LENGTH;
   const canSend = !recordingBar && (hasAttachments || !isBlank(draft.text));
 
-  const changeText = useCallback((text) => (text ? updateDraft({ text }) : clearDraft()), [updateDraft, clearDraft]);
+  const changeText = useCallback(
+    (text) => (text ? updateDraft({ text }) : clearDraft()),
+    [updateDraft, clearDraft],
+  );
   const sendDraft = useCallback(() => {
     onSend(getDraft().text, (unsentText) => updateDraft(({ text }) => ({ text: unsentText + text })));
     clearDraft();

@@ -18,15 +18,23 @@ export default function ConversationFooter({ conversation }) {
 
   function renderPeerNotice() {
     const peerId = getPeerId(conversation, member.id);
-    if (!peerId) return <Banner icon="person-outline" color="muted" message={t('chat.readOnlyFormerMember')} />;
+    if (!peerId)
+      return <Banner icon="person-outline" color="muted" message={t('chat.readOnlyFormerMember')} />;
 
     if (isBlocked(peerId)) {
       const unblockAction = { label: t('chat.unblock'), onPress: () => toggleBlock(peerId) };
-      return <Banner icon="ban-outline" color="muted" message={t('chat.readOnlyBlocked')} action={unblockAction} />;
+      return (
+        <Banner icon="ban-outline" color="muted" message={t('chat.readOnlyBlocked')} action={unblockAction} />
+      );
     }
-    return isHidden({ authorId: peerId }) && <Banner icon="ban-outline" color="muted" message={t('chat.readOnly')} />;
+    return (
+      isHidden({ authorId: peerId }) && (
+        <Banner icon="ban-outline" color="muted" message={t('chat.readOnly')} />
+      )
+    );
   }
 
-  const notice = (conversation.type === 'direct' && renderPeerNotice()) || (!member.isPro && <UpgradeBanner />);
+  const notice =
+    (conversation.type === 'direct' && renderPeerNotice()) || (!member.isPro && <UpgradeBanner />);
   return <BottomBar>{notice || <Composer conversationId={conversation.id} />}</BottomBar>;
 }

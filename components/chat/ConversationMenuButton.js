@@ -27,7 +27,9 @@ export default function ConversationMenuButton({ conversation }) {
 
   function getPeerActions() {
     const peerId = getPeerId(conversation, uid);
-    const safetyActions = peerId ? getSafetyActions({ targetType: 'user', targetId: peerId, authorId: peerId }) : [];
+    const safetyActions = peerId
+      ? getSafetyActions({ targetType: 'user', targetId: peerId, authorId: peerId })
+      : [];
     return [muteAction, ...safetyActions];
   }
 
@@ -37,7 +39,9 @@ export default function ConversationMenuButton({ conversation }) {
       size={20}
       color="secondary"
       label={t('common.more')}
-      onPress={() => showActions({ actions: conversation.type === 'group' ? getGroupActions() : getPeerActions() })}
+      onPress={() =>
+        showActions({ actions: conversation.type === 'group' ? getGroupActions() : getPeerActions() })
+      }
     />
   );
 }

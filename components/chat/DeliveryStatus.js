@@ -48,7 +48,9 @@ export default function DeliveryStatus({ message }) {
   }
 
   const onlineText =
-    uploadedFraction < 1 ? t('chat.uploading', { percent: Math.round(uploadedFraction * 100) }) : t('chat.sending');
+    uploadedFraction < 1
+      ? t('chat.uploading', { percent: Math.round(uploadedFraction * 100) })
+      : t('chat.sending');
   return (
     <StatusLine icon="time-outline" color="muted">
       {isOnline ? onlineText : t('chat.waitingForConnection')}

@@ -37,7 +37,9 @@ export default function GroupMemberRow({ userId }) {
       onPress={showMemberMenu}
     />
   );
-  return <MemberLine userId={userId} caption={isSelf && t('chat.you')} trailing={menuButton} style={styles.row} />;
+  return (
+    <MemberLine userId={userId} caption={isSelf && t('chat.you')} trailing={menuButton} style={styles.row} />
+  );
 }
 
 const styles = StyleSheet.create({

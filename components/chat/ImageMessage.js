@@ -30,7 +30,12 @@ export default function ImageMessage(props) {
     >
       {(showMenu) => (
         <>
-          <Artwork url={thumbUrl} blurhash={blurhash} contentPosition="top" style={[styles.image, { aspectRatio }]} />
+          <Artwork
+            url={thumbUrl}
+            blurhash={blurhash}
+            contentPosition="top"
+            style={[styles.image, { aspectRatio }]}
+          />
           {message.text && <MessageText text={message.text} isOwn={isOwn} onLongPress={showMenu} />}
         </>
       )}

@@ -44,7 +44,12 @@ export default function MemberPicker({ memberIds, selection, onChange }) {
   );
 
   return (
-    <MemberSearchList excludedIds={memberIds} selectedIds={selectedIds} onSelect={toggleMember} header={header} />
+    <MemberSearchList
+      excludedIds={memberIds}
+      selectedIds={selectedIds}
+      onSelect={toggleMember}
+      header={header}
+    />
   );
 }
 

@@ -44,5 +44,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
   },
   own: { borderBottomEndRadius: TAIL_RADIUS, borderColor: colors.primary, backgroundColor: colors.primary },
-  received: { borderBottomStartRadius: TAIL_RADIUS, borderColor: colors.border, backgroundColor: colors.card },
+  received: {
+    borderBottomStartRadius: TAIL_RADIUS,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));

@@ -14,7 +14,9 @@ export default function RecordButton({ gesture: { mode, responderProps, toggleRe
   const { t } = useTranslation();
   const styles = useStyles();
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(mode === 'holding' ? HOLDING_SCALE : 1, { duration: MOTION_DURATION_MS }) }],
+    transform: [
+      { scale: withTiming(mode === 'holding' ? HOLDING_SCALE : 1, { duration: MOTION_DURATION_MS }) },
+    ],
   }));
 
   return (

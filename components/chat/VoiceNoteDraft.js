@@ -25,7 +25,12 @@ export default function VoiceNoteDraft({ note: { fileName, url, durationSec, wav
       <Touchable label={toggleLabel} onPress={togglePlayback} style={styles.player}>
         <VoiceNotePlayer note={note} status={status} onSeek={playFromFraction} />
       </Touchable>
-      <IconButton icon="trash-outline" color="danger" label={t('chat.discardRecording')} onPress={onDiscard} />
+      <IconButton
+        icon="trash-outline"
+        color="danger"
+        label={t('chat.discardRecording')}
+        onPress={onDiscard}
+      />
     </Row>
   );
 }

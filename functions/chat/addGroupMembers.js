@@ -20,7 +20,12 @@ export const addGroupMembers = defineCallable({
         userId: caller.id,
         transaction,
       });
-      const newMemberIds = await requireNewMemberIds({ callerId: caller.id, memberIds, userIds, transaction });
+      const newMemberIds = await requireNewMemberIds({
+        callerId: caller.id,
+        memberIds,
+        userIds,
+        transaction,
+      });
 
       transaction.update(getConversationReference(conversationId), {
         memberIds: [...memberIds, ...newMemberIds],

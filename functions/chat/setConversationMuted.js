@@ -20,7 +20,9 @@ export const setConversationMuted = defineCallable({
       const { mutedConversationIds = [] } = await requireDocument(userReference, transaction);
       const otherIds = mutedConversationIds.filter((id) => id !== conversationId);
       const nextIds = isMuted ? [...otherIds, conversationId] : otherIds;
-      transaction.update(userReference, { mutedConversationIds: nextIds.slice(-MUTED_CONVERSATION_MAX_COUNT) });
+      transaction.update(userReference, {
+        mutedConversationIds: nextIds.slice(-MUTED_CONVERSATION_MAX_COUNT),
+      });
     });
   },
 });

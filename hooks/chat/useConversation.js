@@ -26,7 +26,8 @@ export function useConversation(conversationId) {
         onError,
       ),
     placeholderData: (previousData) =>
-      previousData ?? pickStableFields(findCachedConversation(queryClient, ({ id }) => id === conversationId)),
+      previousData ??
+      pickStableFields(findCachedConversation(queryClient, ({ id }) => id === conversationId)),
   });
 
   return getErrorReason(query.error) === 'forbidden' ? { ...query, data: null } : query;

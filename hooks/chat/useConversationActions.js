@@ -39,6 +39,11 @@ export function useConversationActions(conversationId) {
       icon: isMuted ? 'notifications-outline' : 'notifications-off-outline',
       onPress: toggleMuted,
     },
-    leaveAction: { label: t('chat.leave'), icon: 'exit-outline', isDestructive: true, onPress: confirmAndLeave },
+    leaveAction: {
+      label: t('chat.leave'),
+      icon: 'exit-outline',
+      isDestructive: true,
+      onPress: confirmAndLeave,
+    },
   };
 }

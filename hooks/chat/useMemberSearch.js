@@ -20,7 +20,9 @@ export function useMemberSearch({ text, excludedIds }) {
   const query = usePagedQuery({
     queryKey: ['chatMembers', searchWords],
     fetchPage: (cursor) =>
-      isSearching ? searchProfiles(firestore, { text: searchText, cursor }) : fetchMentorsPage(firestore, { cursor }),
+      isSearching
+        ? searchProfiles(firestore, { text: searchText, cursor })
+        : fetchMentorsPage(firestore, { cursor }),
     ...TRANSIENT_QUERY_OPTIONS,
   });
   const profiles = useMemo(

@@ -39,7 +39,8 @@ export function useNewGroupForm() {
     updateDraft,
     submitForm,
     isSubmitting: isRunning,
-    titleError: hasSubmitted && !isTitleValid && t('chat.titleInvalid', { maxLength: GROUP_TITLE_MAX_LENGTH }),
+    titleError:
+      hasSubmitted && !isTitleValid && t('chat.titleInvalid', { maxLength: GROUP_TITLE_MAX_LENGTH }),
     selectionError: hasSubmitted && userIds.length === 0 && t('chat.selectionEmpty'),
   };
 }

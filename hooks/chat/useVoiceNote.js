@@ -12,11 +12,20 @@ export function useVoiceNote({ id, conversationId, mediaUrl, durationSec }) {
   const { t } = useTranslation();
   const { audio } = usePlayback();
   const status = useMediumStatus(audio, id);
-  const medium = { kind: 'voiceNote', id, conversationId, url: mediaUrl, durationSec, title: t('chat.voiceNote') };
+  const medium = {
+    kind: 'voiceNote',
+    id,
+    conversationId,
+    url: mediaUrl,
+    durationSec,
+    title: t('chat.voiceNote'),
+  };
 
   return {
     status,
-    toggleLabel: t(isRunning(status) ? 'chat.pauseNote' : 'chat.playNote', { duration: formatDuration(durationSec) }),
+    toggleLabel: t(isRunning(status) ? 'chat.pauseNote' : 'chat.playNote', {
+      duration: formatDuration(durationSec),
+    }),
     togglePlayback: () => (isRunning(status) ? audio.pausePlayback() : audio.playMedium(medium)),
     playFromFraction: (fraction) => audio.playMedium(medium, fraction * durationSec),
   };

@@ -11,7 +11,12 @@ export default function ConversationScreen({ route }) {
   const { conversationId } = route.params;
 
   return (
-    <ConversationBoundary key={conversationId} conversationId={conversationId} isCurved skeleton={<MessageSkeleton />}>
+    <ConversationBoundary
+      key={conversationId}
+      conversationId={conversationId}
+      isCurved
+      skeleton={<MessageSkeleton />}
+    >
       {(conversation) => (
         <Screen
           isCurved

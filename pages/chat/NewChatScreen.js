@@ -25,7 +25,11 @@ export default function NewChatScreen({ navigation }) {
         busyId={isRunning ? chosenId : null}
         onSelect={chooseMember}
         header={
-          <ListRow icon="people-outline" label={t('chat.newGroup')} onPress={() => navigation.replace('NewGroup')} />
+          <ListRow
+            icon="people-outline"
+            label={t('chat.newGroup')}
+            onPress={() => navigation.replace('NewGroup')}
+          />
         }
       />
     </Screen>

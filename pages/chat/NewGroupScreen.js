@@ -34,7 +34,11 @@ export default function NewGroupScreen() {
         onChangeText={(title) => updateDraft({ title })}
         style={styles.field}
       />
-      <MemberPicker memberIds={[uid]} selection={draft.selection} onChange={(selection) => updateDraft({ selection })} />
+      <MemberPicker
+        memberIds={[uid]}
+        selection={draft.selection}
+        onChange={(selection) => updateDraft({ selection })}
+      />
     </Screen>
   );
 }

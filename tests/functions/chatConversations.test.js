@@ -169,14 +169,16 @@ describe('leaveGroup', () => {
 });
 
 describe('removeMemberFromConversation', () => {
-  test("nothing in a direct conversation names the member once their messages are deleted", async () => {
+  test('nothing in a direct conversation names the member once their messages are deleted', async () => {
     const conversationId = await openDirectChat(member, peer);
     const messageId = await sendMessage(member, conversationId, 'Personal');
     await adminFirestore.doc(`conversations/${conversationId}/messages/${messageId}`).delete();
 
     await removeMemberFromConversation({ conversationId, userId: member.uid });
 
-    expect(JSON.stringify(await getConversation(conversationId))).not.toMatch(new RegExp(`${member.uid}|Personal`));
+    expect(JSON.stringify(await getConversation(conversationId))).not.toMatch(
+      new RegExp(`${member.uid}|Personal`),
+    );
     expect(await findDocuments('directConversations', { conversationId })).toEqual([]);
   });
 

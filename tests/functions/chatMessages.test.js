@@ -151,7 +151,10 @@ describe('deleteChatMessage', () => {
   test("another member's message is refused", async () => {
     const messageId = await sendMessage(sender, conversationId, 'Mine');
 
-    await expectRefusal(recipient.callFunction('deleteChatMessage', { conversationId, messageId }), 'forbidden');
+    await expectRefusal(
+      recipient.callFunction('deleteChatMessage', { conversationId, messageId }),
+      'forbidden',
+    );
   });
 });
 
@@ -203,7 +206,11 @@ describe('pushes', () => {
 
   test('the recipient gets a push that opens the conversation', async () => {
     expect(await getPushesAfterMessage(await registerDevice(recipient))).toMatchObject([
-      { title: sender.displayName, body: 'Hello', data: { routeName: 'Conversation', params: { conversationId } } },
+      {
+        title: sender.displayName,
+        body: 'Hello',
+        data: { routeName: 'Conversation', params: { conversationId } },
+      },
     ]);
   });
 
