@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+// A pin lower than this fraction of the window would sit behind the keyboard or the critique's panel.
+const PIN_WINDOW_FRACTION = 0.28;
+const COMMENT_VIEW_POSITION = 0.3;
+
+/**
+ * Scrolls the post's list. `scrollToComment(id)` waits until that row exists, and `initialCommentId` is
+ * the first such request. Spread `listProps` on the list.
+ */
+export function useThreadScroll({ rows, images, initialCommentId }) {
+  const { width, height } = useWindowDimensions();
+  const animated = !useReducedMotion();
+  const listRef = useRef(null);
+  const [isListReady, setIsListReady] = useState(false);
+  const [request, setRequest] = useState({ commentId: initialCommentId });
+  const fulfilledRequest = useRef(null);
+
+  useEffect(() => {
+    const index = rows.findIndex(({ id }) => id === request.commentId);
+    if (!isListReady || index < 0 || fulfilledRequest.current === request) return;
+
+    fulfilledRequest.current = request;
+    listRef.current.scrollToIndex({ index, animated, viewPosition: COMMENT_VIEW_POSITION });
+  }, [rows, request, isListReady, animated]);
+
+  const scrollToComment = useCallback((commentId) => setRequest({ commentId }), []);
+
+  const scrollToPin = useCallback(
+    ({ imageIndex, y }) => {
+      const image = images[imageIndex];
+      const pinOffset = (y * width * image.height) / image.width;
+      listRef.current.scrollToOffset({ offset: Math.max(pinOffset - height * PIN_WINDOW_FRACTION, 0), animated });
+    },
+    [images, width, height, animated],
+  );
+
+  /** Stays put while part of the first image is in view, so that a long page can be pinned anywhere. */
+  function scrollToImages() {
+    const imageHeight = (width * images[0].height) / images[0].width;
+    const lastOffset = Math.max(imageHeight - height / 2, 0);
+    if (listRef.current.getAbsoluteLastScrollOffset() > lastOffset) {
+      listRef.current.scrollToOffset({ offset: 0, animated });
+    }
+  }
+
+  return {
+    listProps: { ref: listRef, onLoad: () => setIsListReady(true) },
+    scrollToComment,
+    scrollToPin,
+    scrollToImages,
+  };
+}
