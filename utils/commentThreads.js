@@ -1,6 +1,8 @@
 /** Returns the comments of `lists` once each, oldest first. An earlier list wins when two hold the same id. */
 export function mergeComments(lists) {
-  const commentsById = new Map(lists.toReversed().flatMap((list) => list.map((comment) => [comment.id, comment])));
+  const commentsById = new Map(
+    lists.toReversed().flatMap((list) => list.map((comment) => [comment.id, comment])),
+  );
   return [...commentsById.values()].sort((first, second) => first.createdAt - second.createdAt);
 }
 

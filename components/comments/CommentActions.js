@@ -17,7 +17,12 @@ export default function CommentActions({ comment }) {
   return (
     <Row gap="md">
       {canComment && (
-        <Button variant="link" label={t('comments.reply')} onPress={() => replyToComment(comment)} style={styles.reply} />
+        <Button
+          variant="link"
+          label={t('comments.reply')}
+          onPress={() => replyToComment(comment)}
+          style={styles.reply}
+        />
       )}
       {canMarkHelpful && <HelpfulButton comment={comment} />}
       {!canMarkHelpful && comment.isHelpful && (

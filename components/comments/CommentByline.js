@@ -14,5 +14,7 @@ export default function CommentByline({ comment, ...props }) {
     comment.editedAt && t('comments.edited'),
   ];
 
-  return <MemberLine userId={comment.authorId} caption={captionParts.filter(Boolean).join(' · ')} {...props} />;
+  return (
+    <MemberLine userId={comment.authorId} caption={captionParts.filter(Boolean).join(' · ')} {...props} />
+  );
 }

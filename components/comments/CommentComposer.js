@@ -21,7 +21,9 @@ import TopicPrompt from './TopicPrompt';
 export default function CommentComposer({ post, target, onRequestPin, onQueued }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
-  const { draft, saveStatus, getDraft, updateDraft, clearDraft } = useDraft(`comment:${post.id}`, { body: '' });
+  const { draft, saveStatus, getDraft, updateDraft, clearDraft } = useDraft(`comment:${post.id}`, {
+    body: '',
+  });
   const [isFocused, setIsFocused] = useState(false);
   const { kind, version, pin, parent } = target;
   const excessLength = draft.body.trim().length - COMMENT_MAX_LENGTH;
@@ -40,7 +42,15 @@ export default function CommentComposer({ post, target, onRequestPin, onQueued }
     const commentId = await outbox.enqueueItem({
       type: 'savePostComment',
       targetKey: `comments:${post.id}`,
-      payload: { postId: post.id, kind, body, version, pin, parentId: parent?.id, threadId: parent?.threadId },
+      payload: {
+        postId: post.id,
+        kind,
+        body,
+        version,
+        pin,
+        parentId: parent?.id,
+        threadId: parent?.threadId,
+      },
     });
     clearDraft();
     target.clearTarget();

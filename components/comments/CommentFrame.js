@@ -1,16 +1,23 @@
 import { View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING, getTint } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import Card from '../ui/Card';
 
 /** A card for a comment that starts a thread, and an indented block along the thread's line for a reply. */
-export default function CommentFrame({ isReply, isHighlighted, testID, children }) {
+export default function CommentFrame({ isReply, isAccented, isHighlighted, testID, children }) {
   const styles = useStyles();
   const Container = isReply ? View : Card;
 
   return (
-    <Container testID={testID} style={[isReply ? styles.reply : styles.card, isHighlighted && styles.highlighted]}>
+    <Container
+      testID={testID}
+      style={[
+        isReply ? styles.reply : styles.card,
+        isAccented && styles.accented,
+        isHighlighted && styles.highlighted,
+      ]}
+    >
       {children}
     </Container>
   );
@@ -33,5 +40,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderStartWidth: 2,
     borderColor: colors.border,
   },
-  highlighted: { borderColor: colors.accent },
+  accented: { borderColor: colors.accent },
+  highlighted: { borderColor: colors.primary, backgroundColor: getTint(colors.primary, 0.08) },
 }));

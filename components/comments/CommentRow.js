@@ -25,7 +25,12 @@ function CommentRow({ comment, isReply, isHighlighted }) {
   );
 
   return (
-    <CommentFrame testID={`comment-${comment.id}`} isReply={isReply} isHighlighted={isHighlighted}>
+    <CommentFrame
+      testID={`comment-${comment.id}`}
+      isReply={isReply}
+      isAccented={comment.isByMentor && !isReply}
+      isHighlighted={isHighlighted}
+    >
       <CommentByline comment={comment} avatarSize={isReply ? 30 : 38} trailing={pinButton} />
       <UserText lang={lang} containerStyle={styles.body}>
         {comment.body}

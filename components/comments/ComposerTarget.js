@@ -25,7 +25,13 @@ function ParentLine({ parent, onCancel }) {
           {parent.body}
         </UserText>
       </View>
-      <IconButton icon="close" size={20} color="secondary" label={t('comments.cancelReply')} onPress={onCancel} />
+      <IconButton
+        icon="close"
+        size={20}
+        color="secondary"
+        label={t('comments.cancelReply')}
+        onPress={onCancel}
+      />
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useHelpfulMark } from '../../hooks/comments/useHelpfulMark';
-import { playLightHaptic } from '../../services/device/haptics';
+import { playTapHaptic } from '../../services/device/haptics';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
@@ -14,7 +14,7 @@ export default function HelpfulButton({ comment }) {
   const color = isHelpful ? 'success' : 'secondary';
 
   function handlePress() {
-    playLightHaptic();
+    playTapHaptic();
     toggleHelpful();
   }
 
@@ -35,6 +35,12 @@ export default function HelpfulButton({ comment }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: TOUCH_TARGET_SIZE, flexShrink: 1 },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: TOUCH_TARGET_SIZE,
+    flexShrink: 1,
+  },
   label: { flexShrink: 1 },
 });

@@ -27,20 +27,33 @@ export default function PinnedCritiquePanel({ comment, onStep, onShowThread, onC
       <Row>
         <PinMarker number={comment.pin.number} />
         <CommentByline comment={comment} avatarSize={32} style={styles.fill} />
-        <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} style={styles.edge} />
+        <IconButton
+          icon="close"
+          color="secondary"
+          label={t('common.close')}
+          onPress={onClose}
+          style={styles.edge}
+        />
       </Row>
       <ScrollView key={comment.id} aria-live="polite" style={[styles.body, { maxHeight }]}>
         <UserText lang={lang}>{comment.body}</UserText>
       </ScrollView>
       <Row gap="xs">
         <Row gap="lg" isWrapping style={styles.fill}>
-          {canComment && <Button variant="link" label={t('comments.reply')} onPress={() => replyToComment(comment)} />}
+          {canComment && (
+            <Button variant="link" label={t('comments.reply')} onPress={() => replyToComment(comment)} />
+          )}
           <Button variant="link" label={t('comments.showThread')} onPress={onShowThread} />
         </Row>
         {onStep && (
           <>
             <IconButton icon="chevron-back" label={t('comments.previousPin')} onPress={() => onStep(-1)} />
-            <IconButton icon="chevron-forward" label={t('comments.nextPin')} onPress={() => onStep(1)} style={styles.edge} />
+            <IconButton
+              icon="chevron-forward"
+              label={t('comments.nextPin')}
+              onPress={() => onStep(1)}
+              style={styles.edge}
+            />
           </>
         )}
       </Row>

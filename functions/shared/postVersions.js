@@ -21,3 +21,8 @@ export function findPostVersion(post, versionNumber) {
 export function canAddVersion(post) {
   return post.kind === 'work' && post.version < POST_VERSION_MAX_COUNT;
 }
+
+/** The first version of a work may have no images, and then there is nothing to compare it by. */
+export function getComparableVersions(post) {
+  return getPostVersions(post).filter(({ imageUrls }) => imageUrls.length > 0);
+}

@@ -42,7 +42,12 @@ export function useCommentMenu(comment, { onEdit } = {}) {
       actions: [
         { label: t('comments.copy'), icon: 'copy-outline', onPress: copyText },
         isOwn && onEdit && { label: t('common.edit'), icon: 'create-outline', onPress: onEdit },
-        isOwn && { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
+        isOwn && {
+          label: t('common.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
         ...getSafetyActions({ targetType: 'comment', targetId: id, postId, authorId }),
       ],
     });

@@ -19,7 +19,10 @@ function useCommentPages(postId, version) {
     queryKey: getCommentsKey(postId, 'pages', version),
     async fetchPage(cursor) {
       const page = await fetchCommentsPage(firestore, { postId, version, cursor });
-      await prefetchProfiles(account, page.items.map(({ authorId }) => authorId));
+      await prefetchProfiles(
+        account,
+        page.items.map(({ authorId }) => authorId),
+      );
       return page;
     },
     staleTime: 0,

@@ -10,7 +10,7 @@ const COMMENT_VIEW_POSITION = 0.3;
  * Scrolls the post's list. `scrollToComment(id)` waits until that row exists, and `initialCommentId` is
  * the first such request. Spread `listProps` on the list.
  */
-export function useThreadScroll({ rows, images, initialCommentId }) {
+export function useThreadScroll({ rows, images, initialCommentId, hasFirstPage }) {
   const { width, height } = useWindowDimensions();
   const animated = !useReducedMotion();
   const listRef = useRef(null);
@@ -22,9 +22,10 @@ export function useThreadScroll({ rows, images, initialCommentId }) {
     const index = rows.findIndex(({ id }) => id === request.commentId);
     if (!isListReady || index < 0 || fulfilledRequest.current === request) return;
 
-    fulfilledRequest.current = request;
+    // A row that shows before the first page moves when that page arrives, so the request stays open.
+    if (hasFirstPage) fulfilledRequest.current = request;
     listRef.current.scrollToIndex({ index, animated, viewPosition: COMMENT_VIEW_POSITION });
-  }, [rows, request, isListReady, animated]);
+  }, [rows, request, isListReady, hasFirstPage, animated]);
 
   const scrollToComment = useCallback((commentId) => setRequest({ commentId }), []);
 
@@ -32,7 +33,10 @@ export function useThreadScroll({ rows, images, initialCommentId }) {
     ({ imageIndex, y }) => {
       const image = images[imageIndex];
       const pinOffset = (y * width * image.height) / image.width;
-      listRef.current.scrollToOffset({ offset: Math.max(pinOffset - height * PIN_WINDOW_FRACTION, 0), animated });
+      listRef.current.scrollToOffset({
+        offset: Math.max(pinOffset - height * PIN_WINDOW_FRACTION, 0),
+        animated,
+      });
     },
     [images, width, height, animated],
   );

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useThread } from '../../context/ThreadContext';
+import EmptyState from '../ui/EmptyState';
+import QueryPlaceholder from '../ui/QueryPlaceholder';
+import SkeletonRows from '../ui/SkeletonRows';
+
+/** What stands under the post while `version` has no comment to show. */
+export default function CommentsPlaceholder({ query, post, version, onSelectVersion }) {
+  const { t } = useTranslation();
+  const { isPostAuthor } = useThread();
+  if (query.data === undefined || query.hasNextPage) {
+    return <QueryPlaceholder query={query} skeleton={<SkeletonRows rowCount={3} pictureSize={38} />} />;
+  }
+
+  const previousVersionAction = version > 1 && {
+    variant: 'secondary',
+    label: t('comments.empty.openVersion', { version: version - 1 }),
+    onPress: () => onSelectVersion(version - 1),
+  };
+
+  return (
+    <EmptyState
+      title={
+        post.version > 1
+          ? t('comments.empty.versionTitle', { version })
+          : t(`comments.empty.titles.${post.kind}`)
+      }
+      message={isPostAuthor ? t('comments.empty.authorMessage') : t(`comments.empty.messages.${post.kind}`)}
+      action={previousVersionAction}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useUnsentComments } from '../../hooks/comments/useUnsentComments';
+import { useUnsentVersion } from '../../hooks/comments/useUnsentVersion';
+import { isolateText } from '../../utils/bidi';
+import EmptyState from '../ui/EmptyState';
+import LockedState from '../ui/LockedState';
+import QueryPlaceholder from '../ui/QueryPlaceholder';
+import ScrollContent from '../ui/ScrollContent';
+import PostSkeleton from './PostSkeleton';
+import UnsentCommentRow from './UnsentCommentRow';
+import UnsentVersionCard from './UnsentVersionCard';
+
+const ICONS = {
+  missing: 'help-outline',
+  removed: 'shield-outline',
+  deleted: 'trash-outline',
+  hidden: 'eye-off-outline',
+};
+
+function ReasonState({ reason, postQuery }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (reason === 'loading') return <QueryPlaceholder query={postQuery} skeleton={<PostSkeleton />} />;
+  if (reason === 'locked') {
+    return (
+      <LockedState title={isolateText(postQuery.data.title)} message={t('comments.post.lockedMessage')} />
+    );
+  }
+  return (
+    <EmptyState
+      icon={ICONS[reason]}
+      color="muted"
+      title={reason === 'removed' ? t('common.removedByModerators') : t('comments.post.unavailableTitle')}
+      message={t(`comments.post.unavailable.${reason}`)}
+      action={{ variant: 'secondary', label: t('comments.post.back'), onPress: navigation.goBack }}
+    />
+  );
+}
+
+/** Shows the `reason` of useUnavailableReason. What the member had not sent yet stays within reach. */
+export default function UnavailablePost({ postId, postQuery, reason }) {
+  const unsentComments = useUnsentComments(postId);
+  const unsentVersion = useUnsentVersion(postId);
+
+  return (
+    <ScrollContent contentStyle={styles.content}>
+      <ReasonState reason={reason} postQuery={postQuery} />
+      {unsentVersion && <UnsentVersionCard item={unsentVersion} style={styles.version} />}
+      {unsentComments.map((comment) => (
+        <UnsentCommentRow key={comment.id} comment={comment} />
+      ))}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
+  version: { marginHorizontal: SPACING.lg },
+});

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { getImages } from '../../functions/shared/images';
+import { getComparableVersions } from '../../functions/shared/postVersions';
+import Chip from '../ui/Chip';
+import ScrollContent from '../ui/ScrollContent';
+import Text from '../ui/Text';
+import ChoiceRow from './ChoiceRow';
+import ComparisonSlider from './ComparisonSlider';
+import VersionChips from './VersionChips';
+import VersionNote from './VersionNote';
+
+/** Compares two versions of `post`, at first the newest two. `before` is always the older one. */
+export default function VersionComparison({ post }) {
+  const { t } = useTranslation();
+  const versions = getComparableVersions(post);
+  const versionNumbers = versions.map(({ version }) => version);
+  const [selection, setSelection] = useState({ before: versionNumbers.at(-2), after: versionNumbers.at(-1) });
+  const [requestedImageIndex, setRequestedImageIndex] = useState(0);
+
+  const before = versions.find(({ version }) => version === selection.before);
+  const after = versions.find(({ version }) => version === selection.after);
+  const imageCount = Math.max(before.imageUrls.length, after.imageUrls.length);
+  const imageIndex = Math.min(requestedImageIndex, imageCount - 1);
+
+  /** A version with fewer images shows its last one. */
+  function getSide(postVersion) {
+    const images = getImages(postVersion);
+    const label = t('comments.versions.name', { version: postVersion.version });
+    return { label, image: images[imageIndex] ?? images.at(-1) };
+  }
+
+  return (
+    <ScrollContent contentStyle={styles.content}>
+      <ComparisonSlider before={getSide(before)} after={getSide(after)} />
+      <View style={styles.notes}>
+        <Text variant="caption" color="muted" align="center">
+          {t('comments.compare.hint')}
+        </Text>
+        {versions
+          .filter(({ version }) => version > before.version && version <= after.version)
+          .map((postVersion) => (
+            <VersionNote key={postVersion.version} postVersion={postVersion} lang={post.lang} />
+          ))}
+      </View>
+      {imageCount > 1 && (
+        <ChoiceRow label={t('comments.compare.images')}>
+          {Array.from({ length: imageCount }, (_, index) => (
+            <Chip
+              key={index}
+              label={t('comments.compare.image', { position: index + 1 })}
+              isSelected={index === imageIndex}
+              onPress={() => setRequestedImageIndex(index)}
+            />
+          ))}
+        </ChoiceRow>
+      )}
+      {versions.length > 2 && (
+        <>
+          <ChoiceRow label={t('comments.compare.before')}>
+            <VersionChips
+              versionNumbers={versionNumbers.slice(0, -1)}
+              selectedVersion={before.version}
+              onSelect={(version) =>
+                setSelection({ before: version, after: Math.max(after.version, version + 1) })
+              }
+            />
+          </ChoiceRow>
+          <ChoiceRow label={t('comments.compare.after')}>
+            <VersionChips
+              versionNumbers={versionNumbers.slice(1)}
+              selectedVersion={after.version}
+              onSelect={(version) =>
+                setSelection({ before: Math.min(before.version, version - 1), after: version })
+              }
+            />
+          </ChoiceRow>
+        </>
+      )}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 0, paddingTop: 0 },
+  notes: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,15 @@
+import { doc } from 'firebase/firestore';
+
+import { subscribeToDocument } from '../firebase/documents';
+
+/** Reports the post's fields as they change, except `likeCount`: the Like button keeps its own count. */
+export function subscribeToPost(firestore, postId, onChange) {
+  function handlePost(post) {
+    if (!post) return;
+    const { likeCount, ...fields } = post;
+    onChange(fields);
+  }
+
+  // The listener only adds freshness. A member who has lost access hears of it from the next fetch.
+  return subscribeToDocument(doc(firestore, 'posts', postId), handlePost, () => {});
+}
