@@ -16,7 +16,7 @@ const MEDIA_HOST = 'media.localhost';
 export const MEDIA_BASE_URL = `http://${MEDIA_HOST}`;
 
 export async function buildWebApp() {
-  const exitCode = await runExpo(['export', 'dev', '--platform=web', '--no-minify', '--max-workers=2']);
+  const exitCode = await runExpo(['export', '--platform', 'web', '--no-minify', '--max-workers', '2', 'dev']);
   if (exitCode !== 0) throw new Error(`The web build failed with exit code ${exitCode}.`);
 }
 

@@ -125,7 +125,8 @@ await runScript(async () => {
     [
       'start',
       'dev',
-      `--port=${EXPO_PORT}`,
+      '--port',
+      String(EXPO_PORT),
       flags.localhost ? '--localhost' : '--lan',
       flags['dev-client'] ? '--dev-client' : '--go',
     ],
