@@ -23,11 +23,11 @@ function assertRecentSignIn(token) {
 export const deleteAccount = defineCallable({
   access: 'signedIn',
   schema: z.object({ deletesContent: z.boolean() }),
-  handler({ input: { deletesContent }, request: { auth } }) {
+  async handler({ input: { deletesContent }, request: { auth } }) {
     assertRecentSignIn(auth.token);
     const reference = getReference('users', auth.uid);
 
-    return runTransaction(async (transaction) => {
+    await runTransaction(async (transaction) => {
       const user = await readDocument(reference, transaction);
       if (user?.status === 'deleted') return;
 

@@ -4,7 +4,6 @@ import { removeMemberFromConversation } from '../chat/removeMemberFromConversati
 import { deleteRsvp } from '../live/rsvps.js';
 import { releaseMedia } from '../media/releaseMedia.js';
 import { blankPost } from '../posts/blankPost.js';
-import { postAlertsDeletionJob } from '../safety/postAlertsDeletionJob.js';
 import { BLANK_COMMENT_FIELDS } from '../safety/reportTargets.js';
 import { getImageFileUrls, getImages } from '../shared/images.js';
 import { getMessageFileUrls } from '../shared/messages.js';
@@ -22,10 +21,7 @@ const KEPT_TARGET_TYPES = ['post', 'comment'];
 
 function erasePost(transaction, { reference, document: post, state }) {
   transaction.update(reference, { authorId: null });
-  if (post.status === 'visible' && !state.deletesContent) return;
-
-  if (post.status === 'visible') blankPost(transaction, post, 'deleted');
-  postAlertsDeletionJob.startJob({ postId: post.id }, transaction);
+  if (state.deletesContent && post.status === 'visible') blankPost(transaction, post, 'deleted');
 }
 
 function eraseComment(transaction, { reference, document: comment, state }) {

@@ -4,7 +4,6 @@ import { blankPost } from '../posts/blankPost.js';
 import { requireReadablePost } from '../posts/postAccess.js';
 import { getImageFileUrls, getImages } from '../shared/images.js';
 import { BLANK_MESSAGE_FIELDS, getMessageImages } from '../shared/messages.js';
-import { postAlertsDeletionJob } from './postAlertsDeletionJob.js';
 
 export const BLANK_COMMENT_FIELDS = { body: '', pin: null };
 export const EMPTY_PREVIEW = { title: '', text: '', images: [], audioUrl: null, durationSec: null };
@@ -34,7 +33,6 @@ const POST_TARGET = {
   },
   removeContent(transaction, { target: post }) {
     blankPost(transaction, post, 'removed');
-    postAlertsDeletionJob.startJob({ postId: post.id }, transaction);
   },
 };
 
