@@ -189,6 +189,8 @@ describe("moderators' alert", () => {
   let alertPath;
 
   beforeEach(async () => {
+    // An earlier test's report would alert the new moderator too.
+    await waitForTriggers();
     moderator = await createMember({ role: 'moderator' });
     alertPath = `alerts/report_${moderator.uid}`;
   });

@@ -30,7 +30,7 @@ beforeAll(async () => {
   moderator = await createMember({ role: 'moderator' });
 });
 beforeEach(() => setTerms([TERM]));
-afterAll(() => adminFirestore.doc(TERM_LIST_PATH).delete());
+afterEach(() => adminFirestore.doc(TERM_LIST_PATH).delete());
 
 describe('automatic reports', () => {
   test('a post with a listed term is reported and stays visible', async () => {
