@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/AccountContext';
 import { useSafetyActions } from '../../hooks/safety/useSafetyActions';
 import { useOverlays } from '../../hooks/useOverlays';
+import MessageMemberButton from '../chat/MessageMemberButton';
 import MemberPostGrid from '../posts/MemberPostGrid';
 import IconButton from '../ui/IconButton';
 import Screen from '../ui/Screen';
@@ -16,6 +17,7 @@ export default function MemberProfile({ profile }) {
   const isOwn = profile.id === useAccount().uid;
   const { showActions } = useOverlays();
   const getSafetyActions = useSafetyActions();
+  const canMessage = !isOwn && profile.status === 'active';
 
   function showMenu() {
     showActions({
@@ -24,7 +26,7 @@ export default function MemberProfile({ profile }) {
   }
 
   const header = (
-    <ProfileOverview profile={profile}>
+    <ProfileOverview profile={profile} leading={canMessage && <MessageMemberButton userId={profile.id} />}>
       <SectionTitle variant="label">{t('profile.posts')}</SectionTitle>
     </ProfileOverview>
   );

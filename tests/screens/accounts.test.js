@@ -225,11 +225,11 @@ describe('settings', () => {
     const app = await renderApp({ member: await createMember(), route: ['Settings'] });
     await pressControl(/Theme/);
     await pressControl(t('settings.themes.dark'));
-    await screen.findByRole('button', { name: /Theme.*Dark/ });
+    await screen.findByRole('button', { name: t('settings.themes.dark') });
     await app.restartApp();
     app.navigateTo('Settings');
 
-    expect(await screen.findByRole('button', { name: /Theme.*Dark/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: t('settings.themes.dark') })).toBeOnTheScreen();
   });
 
   test('a notification type turned off offline shows as off and is sent on reconnecting', async () => {
