@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../context/AccountContext';
@@ -8,24 +8,28 @@ import { setNotificationChannels } from '../../services/alerts/notificationChann
 import { useIsOnline } from '../useIsOnline';
 import { useNotificationPermission } from './useNotificationPermission';
 
-/** Registers the phone for pushes at launch, on reconnecting, and when the member allows notifications. */
+/** Asks for the notification permission at launch, and registers the phone for pushes once it has it. */
 export function useDeviceRegistration() {
   const { t } = useTranslation();
   const services = useServices();
   const { uid, stateArea } = useAccount();
   const isOnline = useIsOnline();
-  const { permission } = useNotificationPermission();
+  const { permission, requestPermission } = useNotificationPermission();
+
+  // Android 13 shows its permission prompt only once a channel exists.
+  const prepareNotifications = useEffectEvent(async () => {
+    await setNotificationChannels(services.device.notifications, {
+      alertsName: t('alerts.title'),
+      remindersName: t('live.reminders'),
+    });
+    await requestPermission();
+  });
+  useEffect(() => {
+    prepareNotifications().catch(console.warn);
+  }, []);
 
   useEffect(() => {
-    async function prepareDevice() {
-      // Android 13 shows its permission prompt only once a channel exists.
-      await setNotificationChannels(services.device.notifications, {
-        alertsName: t('alerts.title'),
-        remindersName: t('live.reminders'),
-      });
-      if (isOnline) await registerDevice({ services, uid, stateArea });
-    }
-
-    if (permission !== undefined) prepareDevice().catch(console.warn);
-  }, [services, uid, stateArea, t, isOnline, permission]);
+    if (permission === 'granted' && isOnline)
+      registerDevice({ services, uid, stateArea }).catch(console.warn);
+  }, [services, uid, stateArea, permission, isOnline]);
 }

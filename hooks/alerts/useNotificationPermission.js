@@ -24,6 +24,8 @@ export function useNotificationPermission() {
 
   async function requestPermission() {
     await requestNotificationPermission(notifications);
+    // A first read that is still running would otherwise report the state from before the prompt.
+    await queryClient.cancelQueries({ queryKey: PERMISSION_KEY });
     await queryClient.invalidateQueries({ queryKey: PERMISSION_KEY });
   }
 
