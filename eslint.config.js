@@ -14,7 +14,7 @@ const LAYERS = [
 ];
 const APP_DIRECTORIES = LAYERS.flat();
 const APP_FILES = ['App.js', 'index.js', ...APP_DIRECTORIES.map((directory) => `${directory}/**`)];
-const TEST_FILES = ['tests/**', '**/__tests__/**'];
+const TEST_FILES = ['tests/**', 'dev/benchmark/**', '**/__tests__/**'];
 
 const IMPORT_ZONES = [
   ...LAYERS.slice(1).map((layer, index) => ({

@@ -1,7 +1,17 @@
 import { createSmtpSender } from '../../functions/adapters/createSmtpSender.js';
+import { createReleaseBucket } from '../../functions/adapters/releaseDependencies.js';
 import { appendRecord } from '../emulators/records.mjs';
 
 const FAKE_RECEIPT_PATTERN = /^dev-receipt:([^:]+):(\d+)$/;
+
+// The fake MediaStore keeps its files on the phone, so this bucket holds none.
+const fakeBucket = {
+  getUrlPrefix: () => 'file://',
+  createUploadUrl: async ({ url }) => url,
+  async deleteFile(url) {
+    appendRecord(process.env.MASHQ_SUITE_DIRECTORY, 'deletedFiles', url);
+  },
+};
 
 /** `MASHQ_SMTP_URL` and `MASHQ_SUITE_DIRECTORY` come from dev/emulators/suiteEnvironment.mjs. */
 export const fakeDependencies = {
@@ -20,12 +30,6 @@ export const fakeDependencies = {
     return match && { subscriptionId: match[1], expiresAtMs: Number(match[2]) };
   },
 
-  // The fake MediaStore keeps its files on the phone, so this bucket holds none.
-  mediaBucket: {
-    getUrlPrefix: () => 'file://',
-    createUploadUrl: async ({ url }) => url,
-    async deleteFile(url) {
-      appendRecord(process.env.MASHQ_SUITE_DIRECTORY, 'deletedFiles', url);
-    },
-  },
+  // `npm run test:storage` tests the release adapter.
+  mediaBucket: process.env.MASHQ_USES_RELEASE_BUCKET ? createReleaseBucket(process.env) : fakeBucket,
 };

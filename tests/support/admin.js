@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { PROJECT_ID } from '../../dev/emulators/suiteEnvironment.mjs';
 import { waitForTriggers as waitForSuiteTriggers } from '../../dev/emulators/waitForTriggers.mjs';
+import { toDocument } from '../../functions/core/documents.js';
 import { waitUntil } from './waitUntil.js';
 
 if (!process.env.FIRESTORE_EMULATOR_HOST) {
@@ -20,17 +21,20 @@ adminFirestore.settings({ fallback: false });
 
 /** Returns `{ id, ...fields }`, or null when the document does not exist. */
 export async function getDocument(documentPath) {
-  const snapshot = await adminFirestore.doc(documentPath).get();
-  return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+  return toDocument(await adminFirestore.doc(documentPath).get());
 }
 
 /** Returns the documents of `collectionPath` whose fields equal `filters`. */
 export async function findDocuments(collectionPath, filters = {}) {
-  const query = Object.entries(filters).reduce(
-    (partialQuery, [field, value]) => partialQuery.where(field, '==', value),
-    adminFirestore.collection(collectionPath),
-  );
-  return (await query.get()).docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+  const [firstFilter, ...otherFilters] = Object.entries(filters);
+  const collection = adminFirestore.collection(collectionPath);
+  // A query on several fields would count as one that needs an entry in firestore.indexes.json.
+  const { docs } = await (
+    firstFilter ? collection.where(firstFilter[0], '==', firstFilter[1]) : collection
+  ).get();
+  return docs
+    .filter((snapshot) => otherFilters.every(([field, value]) => snapshot.get(field) === value))
+    .map(toDocument);
 }
 
 /** Waits until the document exists and matches `expectedFields` as in toMatchObject, then returns it. */

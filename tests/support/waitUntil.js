@@ -7,7 +7,7 @@ const POLL_INTERVAL_MS = 50;
 export const WAIT_TIMEOUT_MS = 45_000;
 
 /** Calls `check` until it neither throws nor returns false or null, and returns its result. */
-export async function waitUntil(check, { timeoutMs = WAIT_TIMEOUT_MS } = {}) {
+export async function waitUntil(check, { timeoutMs = WAIT_TIMEOUT_MS, intervalMs = POLL_INTERVAL_MS } = {}) {
   const deadlineMs = performance.now() + timeoutMs;
   for (;;) {
     try {
@@ -17,6 +17,6 @@ export async function waitUntil(check, { timeoutMs = WAIT_TIMEOUT_MS } = {}) {
     } catch (error) {
       if (performance.now() > deadlineMs) throw error;
     }
-    await delay(POLL_INTERVAL_MS);
+    await delay(intervalMs);
   }
 }
