@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+
+import { createMember, renderApp } from '../support/app';
+import { createLesson, createModule, createProgress } from '../support/learnFactories';
+import { matchTitle, openSegment, pressButton } from '../support/learnScreens';
+
+let curriculumModule;
+let firstLesson;
+let secondLesson;
+let gatedLesson;
+
+beforeAll(async () => {
+  curriculumModule = await createModule();
+  const moduleId = curriculumModule.id;
+  [firstLesson, secondLesson, gatedLesson] = await Promise.all([
+    createLesson({ moduleId, order: 1 }),
+    createLesson({ moduleId, order: '2', titleEn: 7, xp: 'many' }),
+    createLesson({ moduleId, order: 3, proOnly: true, bodyEn: '<p>Gated text</p>' }),
+  ]);
+});
+
+async function openCurriculum(member) {
+  const app = await renderApp({ member });
+  await openSegment(app, 'curriculum');
+  return app;
+}
+
+function findContinueCard({ t }, captionName, title) {
+  const caption = t(`learn.curriculum.captions.${captionName}`);
+  return screen.findByRole('button', { name: new RegExp(`${caption}.*${title}`) });
+}
+
+test('a lesson with mistyped fields is listed under the title that it has', async () => {
+  await openCurriculum(await createMember());
+
+  expect(await screen.findByLabelText(`${secondLesson.titleAr}, 1 min, 20 XP`)).toBeOnTheScreen();
+});
+
+test('a free member goes from a locked lesson to the paywall without seeing its text', async () => {
+  const app = await openCurriculum(await createMember());
+
+  await pressButton(`${gatedLesson.titleEn}, 1 min, 20 XP, Pro`);
+  await pressButton(app.t('states.upgrade'));
+
+  expect(app.getCurrentRoute().name).toBe('Paywall');
+  expect(JSON.stringify(await app.services.storage.multiGet(await app.services.storage.getAllKeys()))).not.toContain(
+    'Gated text',
+  );
+});
+
+test('the continue card offers the lesson that was opened last', async () => {
+  const app = await openCurriculum(await createMember());
+  app.navigateTo('Lesson', { lessonId: secondLesson.id });
+  await screen.findByRole('button', { name: app.t('learn.lesson.markDone') });
+
+  app.goBack();
+
+  expect(await findContinueCard(app, 'continue', secondLesson.titleAr)).toBeOnTheScreen();
+});
+
+test('after a completed lesson, the continue card offers the next one', async () => {
+  const member = await createMember();
+  await createProgress(member, firstLesson, { completed: true });
+
+  const app = await openCurriculum(member);
+
+  expect(await findContinueCard(app, 'upNext', secondLesson.titleAr)).toBeOnTheScreen();
+});
+
+test('the list shows a lesson as completed on return from the reader', async () => {
+  const app = await openCurriculum(await createMember());
+  await pressButton(`${firstLesson.titleEn}, 1 min, 20 XP`);
+  await pressButton(app.t('learn.lesson.markDone'));
+
+  app.goBack();
+
+  expect(await screen.findByLabelText(`${firstLesson.titleEn}, 1 min, Completed`)).toBeOnTheScreen();
+});
+
+test('the reader leads on to the next lesson', async () => {
+  const app = await renderApp({ member: await createMember(), route: ['Lesson', { lessonId: firstLesson.id }] });
+
+  await pressButton(matchTitle(app.t('learn.lesson.next')));
+
+  expect(app.getCurrentRoute().params).toEqual({ lessonId: secondLesson.id });
+});
