@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SPACING } from '../../constants/theme';
 import { createMember, renderApp } from '../support/app';
 import { createLesson, createMediaUrl, createVideo } from '../support/learnFactories';
-import { playSeconds, pressButton, startVoiceOver, waitForVideo } from '../support/learnScreens';
+import { openSegment, pressButton, showVideoControls, startVoiceOver, waitForVideo } from '../support/learnScreens';
 
 const BAR_LAYOUT = { nativeEvent: { layout: { height: 83 } } };
-const TIMELINE_COMPONENT_NAMES = ['SeekBar', 'MiniPlayerTime', 'MiniPlayerProgress'];
+const PRIMITIVE_NAMES = ['View', 'Text', 'PlayerText', 'DirectionView', 'ProgressBar'];
 
 async function openVideo() {
   const [member, video] = await Promise.all([createMember(), createVideo()]);
@@ -14,11 +14,28 @@ async function openVideo() {
   return { app, player: await waitForVideo(video) };
 }
 
-/** Returns the outermost components that re-render during a second of playback. */
-async function getTickRenderRoots(player) {
-  const { renderRootNames } = await global.renderProbe.measureRenders(() => playSeconds(player, 1));
-  return [...renderRootNames];
+/** The ticks are synchronous and the first one flushes pending work, so no network response is counted. */
+async function getNamesRenderedByTick(player) {
+  const emitTick = (currentTime) => act(() => player.dispatchEvent('timeUpdate', { currentTime }));
+  emitTick(1);
+  const { rerendersByName } = await global.renderProbe.measureRenders(() => void emitTick(2));
+  return Object.keys(rerendersByName).filter((name) => !PRIMITIVE_NAMES.includes(name));
 }
+
+test('a tick on the course screen re-renders only the seek bar', async () => {
+  const { app, player } = await openVideo();
+  showVideoControls(app);
+
+  expect(await getNamesRenderedByTick(player)).toEqual(['SeekBar']);
+});
+
+test('a tick while browsing re-renders only the time and the bar of the mini player', async () => {
+  const { app, player } = await openVideo();
+
+  await openSegment(app, 'courses');
+
+  expect(await getNamesRenderedByTick(player)).toEqual(['MiniPlayerTime', 'MiniPlayerProgress']);
+});
 
 test('the mini player floats above the tab bar', async () => {
   const { app } = await openVideo();

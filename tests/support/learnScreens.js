@@ -13,10 +13,14 @@ export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
-/** The controls of a playing video hide after a delay, so this shows them first. */
-export function pressVideoControl({ t }, name) {
+/** The controls of a playing video hide after a delay. */
+export function showVideoControls({ t }) {
   const showControlsButton = screen.queryByRole('button', { name: t('playback.showControls') });
   if (showControlsButton) fireEvent.press(showControlsButton);
+}
+
+export function pressVideoControl(app, name) {
+  showVideoControls(app);
   fireEvent.press(screen.getByRole('button', { name }));
 }
 

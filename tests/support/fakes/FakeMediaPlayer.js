@@ -30,12 +30,16 @@ export class FakeMediaPlayer {
     return { remove: () => this.listeners.delete(listener) };
   }
 
-  /** Native events reach JavaScript after the call that caused them has returned. */
-  async emitEvent(eventName, payload) {
-    await Promise.resolve();
+  dispatchEvent(eventName, payload) {
     [...this.listeners]
       .filter((listener) => listener.eventName === eventName)
       .forEach((listener) => listener.callback(payload));
+  }
+
+  /** Native events reach JavaScript after the call that caused them has returned. */
+  async emitEvent(eventName, payload) {
+    await Promise.resolve();
+    this.dispatchEvent(eventName, payload);
   }
 
   assertNotReleased() {
