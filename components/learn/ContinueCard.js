@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useMember } from '../../context/AccountContext';
+import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { useProgressById } from '../../hooks/learn/useProgress';
 import { findItemToContinue } from '../../utils/learnProgress';
 import Row from '../ui/Row';
@@ -22,19 +23,25 @@ function getCaptionName(lesson, progressById) {
 export default function ContinueCard({ modules }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const getTitle = useGetTitle();
   const { isPro } = useMember();
   const lessons = modules.flatMap((curriculumModule) => curriculumModule.lessons);
   const progressById = useProgressById(lessons);
   const lesson = findItemToContinue(lessons, progressById, ({ proOnly }) => isPro || !proOnly);
   if (!lesson) return null;
 
+  const caption = t(`learn.curriculum.captions.${getCaptionName(lesson, progressById)}`);
+
   return (
-    <LearnCard onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}>
+    <LearnCard
+      label={`${caption}, ${getTitle(lesson)}`}
+      onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
+    >
       <Cover url={lesson.coverUrl} style={styles.cover} />
       <Row gap="md" style={styles.summary}>
         <View style={styles.labels}>
           <Text variant="caption" color="accent">
-            {t(`learn.curriculum.captions.${getCaptionName(lesson, progressById)}`)}
+            {caption}
           </Text>
           <TitleText document={lesson} variant="heading" numberOfLines={2} />
         </View>

@@ -14,7 +14,11 @@ test('check 4: a voice-over continues on a locked phone, and the lock-screen con
   player.lockScreen();
   await playSeconds(player, 5);
 
-  expect(player).toMatchObject({ playing: true, currentTime: 5, lockScreenMetadata: { title: lesson.titleEn } });
+  expect(player).toMatchObject({
+    playing: true,
+    currentTime: 5,
+    lockScreenMetadata: { title: lesson.titleEn },
+  });
 
   await act(() => player.pressLockScreenButton('pause'));
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createMember, renderApp } from '../support/app';
 import { createLesson, createModule, createProgress } from '../support/learnFactories';
-import { matchTitle, openSegment, pressButton } from '../support/learnScreens';
+import { openSegment, pressButton } from '../support/learnScreens';
 
 let curriculumModule;
 let firstLesson;
@@ -27,7 +27,7 @@ async function openCurriculum(member) {
 
 function findContinueCard({ t }, captionName, title) {
   const caption = t(`learn.curriculum.captions.${captionName}`);
-  return screen.findByRole('button', { name: new RegExp(`${caption}.*${title}`) });
+  return screen.findByRole('button', { name: `${caption}, ${title}` });
 }
 
 test('a lesson with mistyped fields is listed under the title that it has', async () => {
@@ -43,9 +43,9 @@ test('a free member goes from a locked lesson to the paywall without seeing its 
   await pressButton(app.t('states.upgrade'));
 
   expect(app.getCurrentRoute().name).toBe('Paywall');
-  expect(JSON.stringify(await app.services.storage.multiGet(await app.services.storage.getAllKeys()))).not.toContain(
-    'Gated text',
-  );
+  expect(
+    JSON.stringify(await app.services.storage.multiGet(await app.services.storage.getAllKeys())),
+  ).not.toContain('Gated text');
 });
 
 test('the continue card offers the lesson that was opened last', async () => {
@@ -78,9 +78,12 @@ test('the list shows a lesson as completed on return from the reader', async () 
 });
 
 test('the reader leads on to the next lesson', async () => {
-  const app = await renderApp({ member: await createMember(), route: ['Lesson', { lessonId: firstLesson.id }] });
+  const app = await renderApp({
+    member: await createMember(),
+    route: ['Lesson', { lessonId: firstLesson.id }],
+  });
 
-  await pressButton(matchTitle(app.t('learn.lesson.next')));
+  await pressButton(new RegExp(app.t('learn.lesson.next')));
 
   expect(app.getCurrentRoute().params).toEqual({ lessonId: secondLesson.id });
 });

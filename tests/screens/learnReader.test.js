@@ -1,12 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { FONTS } from '../../constants/theme';
-import { adminFirestore, createId, createMember, renderApp, waitForDocument, waitUntil } from '../support/app';
+import {
+  adminFirestore,
+  createId,
+  createMember,
+  renderApp,
+  waitForDocument,
+  waitUntil,
+} from '../support/app';
 import { setMediaResponse } from '../support/fakes/FakeMediaPlayer';
 import { createLesson, createMediaUrl, createProgress, getProgressPath } from '../support/learnFactories';
-import { matchTitle, playSeconds, pressButton, startVoiceOver } from '../support/learnScreens';
+import { playSeconds, pressButton, startVoiceOver } from '../support/learnScreens';
 
 const LESSON_TEXT = /The lesson text/;
 
@@ -43,7 +49,7 @@ describe('the text', () => {
     await screen.findByText(app.t('refusals.unsupportedLink'));
     fireEvent.press(screen.getByText('the guide'));
 
-    expect(openURL.mock.calls).toEqual([['https://a.test/guide']]);
+    expect(Linking.openURL.mock.calls).toEqual([['https://a.test/guide']]);
   });
 
   test('keeps its chosen size after a restart', async () => {
@@ -98,7 +104,7 @@ describe('marking a lesson as done', () => {
     const { app, member } = await openLesson({}, { tier: 'pro' });
     await screen.findByText(LESSON_TEXT);
     await app.goOffline();
-    await pressButton(matchTitle(app.t('learn.lesson.markDone')));
+    await pressButton(new RegExp(app.t('learn.lesson.markDone')));
     await screen.findByText(app.t('learn.lesson.doneOffline'));
 
     await app.restartApp();
@@ -127,7 +133,10 @@ describe('the voice-over', () => {
   });
 
   test('starts at the saved position', async () => {
-    const [member, lesson] = await Promise.all([createMember(), createLesson({ audioUrl: createMediaUrl('m4a') })]);
+    const [member, lesson] = await Promise.all([
+      createMember(),
+      createLesson({ audioUrl: createMediaUrl('m4a') }),
+    ]);
     await createProgress(member, lesson, { positionSec: 83 });
     const app = await renderApp({ member, route: ['Lesson', { lessonId: lesson.id }] });
 

@@ -4,11 +4,6 @@ import { getAudioPlayer } from './fakes/expoAudio';
 import { getVideoPlayer } from './fakes/expoVideo';
 import { waitUntil } from './waitUntil';
 
-/** Matches a label or text that contains `title`, which may be wrapped in direction marks. */
-export function matchTitle(title) {
-  return new RegExp(title);
-}
-
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
@@ -29,11 +24,11 @@ export async function openSegment(app, segment) {
   fireEvent.press(await screen.findByRole('tab', { name: app.t(`learn.segments.${segment}`) }));
 }
 
-function waitUntilPlaying(getPlayer, url) {
-  return waitUntil(() => {
-    const player = getPlayer();
-    return player?.source?.uri === url && player.playing ? player : null;
-  });
+async function waitUntilPlaying(getPlayer, url) {
+  await waitUntil(() => getPlayer()?.source?.uri === url && getPlayer().playing);
+  // React renders the player's events in a later task.
+  await act(async () => {});
+  return getPlayer();
 }
 
 export function waitForVideo(video) {

@@ -58,7 +58,9 @@ export default [
     route: 'Learn',
     async act(context) {
       await openSegment('clips')(context);
-      await context.pressElement(context.t('learn.course.playItem', { title: 'لماذا يبدو الأصفر أفتح دائمًا؟' }));
+      await context.pressElement(
+        context.t('learn.course.playItem', { title: 'لماذا يبدو الأصفر أفتح دائمًا؟' }),
+      );
       await pausePlayback(context);
     },
   },
@@ -70,7 +72,11 @@ export default [
     route: ['Lesson', { lessonId: 'typography-1' }],
     act: ({ scrollBy }) => scrollBy(END_OF_LESSON_PX),
   },
-  { name: 'lesson-text-size', route: DRAWN_LESSON, act: ({ pressElement, t }) => pressElement(t('learn.lesson.textSize')) },
+  {
+    name: 'lesson-text-size',
+    route: DRAWN_LESSON,
+    act: ({ pressElement, t }) => pressElement(t('learn.lesson.textSize')),
+  },
   { name: 'lesson-listening', route: SPOKEN_LESSON, act: startVoiceOver },
   {
     name: 'lesson-audio-error',
@@ -86,7 +92,8 @@ export default [
     prepare: ({ firestore }) =>
       firestore.doc('lessons/english-only').set({
         titleEn: 'Three checks before you export',
-        bodyEn: '<p>Run them in order.</p><ol><li>Outline the type.</li><li>Check the <strong>bleed</strong>.</li></ol>',
+        bodyEn:
+          '<p>Run them in order.</p><ol><li>Outline the type.</li><li>Check the <strong>bleed</strong>.</li></ol>',
         proOnly: false,
       }),
   },
