@@ -26,12 +26,18 @@ function clampFraction(fraction) {
   return Math.min(Math.max(fraction, 0), 1);
 }
 
-function Side({ side: { image, label }, labelStyle }) {
+function Side({ side: { image, label }, labelStyle, testID }) {
   const styles = useStyles();
 
   return (
     <>
-      <Artwork url={image.url} contentFit="contain" contentPosition="top" style={StyleSheet.absoluteFill} />
+      <Artwork
+        testID={testID}
+        url={image.url}
+        contentFit="contain"
+        contentPosition="top"
+        style={StyleSheet.absoluteFill}
+      />
       <Tag label={label} color="onMedia" style={[styles.label, labelStyle]} />
     </>
   );
@@ -91,10 +97,10 @@ export default function ComparisonSlider({ before, after }) {
         }
         style={[styles.clip, { width, height }]}
       >
-        <Side side={after} labelStyle={styles.afterLabel} />
+        <Side testID="after-image" side={after} labelStyle={styles.afterLabel} />
         <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
-            <Side side={before} labelStyle={styles.beforeLabel} />
+            <Side testID="before-image" side={before} labelStyle={styles.beforeLabel} />
           </Animated.View>
         </Animated.View>
         <Animated.View style={[styles.divider, dividerStyle]}>

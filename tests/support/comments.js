@@ -1,5 +1,7 @@
+import { findDocuments } from './admin.js';
 import { createId } from './createId.js';
 import { createDocument } from './factories.js';
+import { waitUntil } from './waitUntil.js';
 
 /** Writes a comment as savePostComment would, without its alerts. The counters follow through a trigger. */
 export function createComment(post, fields) {
@@ -33,4 +35,18 @@ export function saveComment(member, post, fields) {
 
 export function getCommentPath(comment) {
   return `posts/${comment.postId}/comments/${comment.id}`;
+}
+
+/** Returns the `pin` argument of savePostComment for the first image of `post`. */
+export function buildPin(post, fields) {
+  return { imageIndex: 0, x: 0.25, y: 0.75, imageUrl: post.imageUrls[0], ...fields };
+}
+
+export function findPostAlerts(post, member) {
+  return findDocuments('alerts', { refId: post.id, userId: member.uid });
+}
+
+/** Waits until `post` has a comment with this `body`, and returns it. */
+export function waitForComment(post, body) {
+  return waitUntil(async () => (await findDocuments(`posts/${post.id}/comments`, { body }))[0] ?? null);
 }
