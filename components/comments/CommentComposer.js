@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { isValidCommentBody } from '../../functions/shared/comments';
@@ -17,6 +17,9 @@ import Row from '../ui/Row';
 import ComposerTarget from './ComposerTarget';
 import TopicPrompt from './TopicPrompt';
 
+// On a shorter phone, the keyboard and a growing input leave no room for the prompt.
+const TALL_WINDOW_HEIGHT = 700;
+
 /** Writes a comment on `post` for the `target` of useCommentTarget. Omit `onRequestPin` without images. */
 export default function CommentComposer({ post, target, onRequestPin, onQueued }) {
   const { t } = useTranslation();
@@ -28,6 +31,8 @@ export default function CommentComposer({ post, target, onRequestPin, onQueued }
   const { kind, version, pin, parent } = target;
   const excessLength = draft.body.trim().length - COMMENT_MAX_LENGTH;
   const hasPinMode = target.isPlacingPin || Boolean(pin);
+  const hasRoomForPrompt = useWindowDimensions().height >= TALL_WINDOW_HEIGHT || draft.body === '';
+  const hasPrompt = kind === 'critique' && (isFocused || hasPinMode) && hasRoomForPrompt;
 
   // Choosing a point or a comment opens the keyboard; restoring one from the draft does not.
   const inputRef = useRef(null);
@@ -59,7 +64,7 @@ export default function CommentComposer({ post, target, onRequestPin, onQueued }
 
   return (
     <BottomBar style={styles.bar}>
-      {kind === 'critique' && (isFocused || hasPinMode) && <TopicPrompt topics={post.feedbackTopics} />}
+      {hasPrompt && <TopicPrompt topics={post.feedbackTopics} />}
       <ComposerTarget target={target} hasVersions={post.version > 1} />
       <Row style={styles.inputRow}>
         {onRequestPin && !parent && (

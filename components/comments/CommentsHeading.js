@@ -1,45 +1,43 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
-import { truncateText } from '../../functions/shared/text';
+import { SPACING } from '../../constants/theme';
 import { useOverlays } from '../../hooks/useOverlays';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 import SectionTitle from '../ui/SectionTitle';
+import PinList from './PinList';
 
-const PIN_NOTE_MAX_LENGTH = 90;
+/** The post's count covers every version and no unsent comment, so it does not always fit the list. */
+function getHeading(t, post, version) {
+  if (post.version > 1) return t('comments.versionHeading', { version });
+  return post.commentCount > 0
+    ? t('posts.commentCount', { count: post.commentCount })
+    : t('comments.heading');
+}
 
-/** Heads the comments of `version`, and offers its `pins` as a list, which a screen reader can step through. */
+/** Heads the comments of `version`, and opens its `pins` as a list. */
 export default function CommentsHeading({ post, version, pins, onSelectPin }) {
   const { t } = useTranslation();
-  const { showActions } = useOverlays();
+  const { showSheet } = useOverlays();
 
-  function showPinList() {
-    showActions({
-      title: t('images.pins'),
-      actions: pins.map(({ id, number, note }) => ({
-        icon: 'locate-outline',
-        label: t('images.pin', { number }),
-        description: truncateText(note, PIN_NOTE_MAX_LENGTH),
-        onPress: () => onSelectPin(id),
-      })),
-    });
+  function renderPinList({ closeSheet }) {
+    function selectPin(pinId) {
+      closeSheet();
+      onSelectPin(pinId);
+    }
+    return <PinList pins={pins} onSelectPin={selectPin} />;
   }
 
   return (
-    <Row isSpread isWrapping style={styles.heading}>
-      <SectionTitle>
-        {post.version > 1
-          ? t('comments.versionHeading', { version })
-          : t('posts.commentCount', { count: post.commentCount })}
-      </SectionTitle>
+    <Row style={styles.heading}>
+      <SectionTitle style={styles.title}>{getHeading(t, post, version)}</SectionTitle>
       {pins.length > 0 && (
         <Button
           variant="link"
           icon="list-outline"
           label={t('comments.pinCount', { count: pins.length })}
-          onPress={showPinList}
+          onPress={() => showSheet(renderPinList, { title: t('images.pins') })}
         />
       )}
     </Row>
@@ -47,5 +45,6 @@ export default function CommentsHeading({ post, version, pins, onSelectPin }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: TOUCH_TARGET_SIZE, marginBottom: -SPACING.sm, paddingHorizontal: SPACING.lg },
+  heading: { marginTop: SPACING.sm, marginBottom: -SPACING.sm, paddingHorizontal: SPACING.lg },
+  title: { flex: 1, paddingVertical: SPACING.sm },
 });

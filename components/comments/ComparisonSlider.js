@@ -85,7 +85,8 @@ export default function ComparisonSlider({ before, after }) {
         accessible
         collapsable={false}
         direction="ltr"
-        role="slider"
+        // `role="slider"` does not give the adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label={t('comments.compare.slider', { before: before.label, after: after.label })}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { useThread } from '../../context/ThreadContext';
 import PinMarker from '../images/PinMarker';
 import BottomBar from '../ui/BottomBar';
@@ -19,11 +20,12 @@ const BODY_WINDOW_FRACTION = 0.2;
  */
 export default function PinnedCritiquePanel({ comment, onStep, onShowThread, onClose }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { canComment, lang, replyToComment } = useThread();
   const maxHeight = useWindowDimensions().height * BODY_WINDOW_FRACTION;
 
   return (
-    <BottomBar testID="pinned-critique">
+    <BottomBar testID="pinned-critique" style={styles.panel}>
       <Row>
         <PinMarker number={comment.pin.number} />
         <CommentByline comment={comment} avatarSize={32} style={styles.fill} />
@@ -41,7 +43,12 @@ export default function PinnedCritiquePanel({ comment, onStep, onShowThread, onC
       <Row gap="xs">
         <Row gap="lg" isWrapping style={styles.fill}>
           {canComment && (
-            <Button variant="link" label={t('comments.reply')} onPress={() => replyToComment(comment)} />
+            <Button
+              variant="link"
+              label={t('comments.reply')}
+              onPress={() => replyToComment(comment)}
+              style={styles.link}
+            />
           )}
           <Button variant="link" label={t('comments.showThread')} onPress={onShowThread} />
         </Row>
@@ -61,8 +68,10 @@ export default function PinnedCritiquePanel({ comment, onStep, onShowThread, onC
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  panel: { borderTopColor: colors.accent },
+  link: { justifyContent: 'flex-start' },
   fill: { flex: 1 },
   edge: { marginEnd: -SPACING.sm },
   body: { flexGrow: 0, marginTop: SPACING.xs },
-});
+}));

@@ -29,6 +29,7 @@ export default function PostSummary({ post, postVersion, onCommentPress }) {
       <UserText selectable color="secondary" lang={post.lang}>
         {post.body}
       </UserText>
+      <PostActions post={post} onCommentPress={onCommentPress} style={styles.actions} />
       <VersionNote postVersion={postVersion} lang={post.lang} />
       {post.feedbackTopics.length > 0 && (
         <Row isWrapping style={styles.topics}>
@@ -41,12 +42,12 @@ export default function PostSummary({ post, postVersion, onCommentPress }) {
         </Row>
       )}
       {isPostAuthor && canComment && <NextVersionSlot post={post} />}
-      <PostActions post={post} onCommentPress={onCommentPress} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  actions: { marginVertical: -SPACING.xs },
   topics: { rowGap: SPACING.xs },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE, getTint } from '../../constants/theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
@@ -40,7 +40,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field,
-    backgroundColor: getTint(colors.accent),
+    backgroundColor: colors.input,
   },
   text: { flex: 1, paddingVertical: SPACING.xs },
 }));

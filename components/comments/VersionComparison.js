@@ -10,6 +10,7 @@ import ScrollContent from '../ui/ScrollContent';
 import Text from '../ui/Text';
 import ChoiceRow from './ChoiceRow';
 import ComparisonSlider from './ComparisonSlider';
+import ComparisonThumbnails from './ComparisonThumbnails';
 import VersionChips from './VersionChips';
 import VersionNote from './VersionNote';
 
@@ -33,13 +34,16 @@ export default function VersionComparison({ post }) {
     return { label, image: images[imageIndex] ?? images.at(-1) };
   }
 
+  const [beforeSide, afterSide] = [before, after].map(getSide);
+
   return (
     <ScrollContent contentStyle={styles.content}>
-      <ComparisonSlider before={getSide(before)} after={getSide(after)} />
+      <ComparisonSlider before={beforeSide} after={afterSide} />
       <View style={styles.notes}>
         <Text variant="caption" color="muted" align="center">
           {t('comments.compare.hint')}
         </Text>
+        <ComparisonThumbnails sides={[beforeSide, afterSide]} />
         {versions
           .filter(({ version }) => version > before.version && version <= after.version)
           .map((postVersion) => (

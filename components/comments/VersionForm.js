@@ -1,46 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
-import { getImages } from '../../functions/shared/images';
 import { VERSION_NOTE_MAX_LENGTH } from '../../functions/shared/postVersions';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useOutbox } from '../../hooks/useOutbox';
 import { playSuccessHaptic } from '../../services/device/haptics';
 import AttachmentGrid from '../images/AttachmentGrid';
-import Artwork from '../ui/Artwork';
 import Banner from '../ui/Banner';
 import Button from '../ui/Button';
 import DraftStatus from '../ui/DraftStatus';
 import ErrorText from '../ui/ErrorText';
 import Field from '../ui/Field';
-import Row from '../ui/Row';
 import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';
 import Text from '../ui/Text';
+import CurrentImagePicker from './CurrentImagePicker';
 
 const EMPTY_DRAFT = { attachments: [], note: '' };
-
-function CurrentImages({ post }) {
-  const { t } = useTranslation();
-  if (post.imageUrls.length < 2) return null;
-
-  return (
-    <>
-      <Text variant="caption" color="muted">
-        {t('comments.versions.currentImages', { version: post.version })}
-      </Text>
-      <Row isWrapping style={styles.thumbnails}>
-        {getImages(post).map(({ url, thumbUrl, blurhash }) => (
-          <Artwork key={url} url={thumbUrl} blurhash={blurhash} style={styles.thumbnail} />
-        ))}
-      </Row>
-    </>
-  );
-}
 
 /** Queues the next version of `post`. The form is a draft, so leaving it loses nothing. */
 export default function VersionForm({ post }) {
@@ -57,8 +35,9 @@ export default function VersionForm({ post }) {
 
   const { runAction: publishVersion } = useAction(async () => {
     const { attachments, note } = getDraft();
-    setIsImageMissing(attachments.length === 0);
-    if (attachments.length === 0 || isNoteTooLong) return;
+    const hasNewImage = attachments.some(({ fileName }) => fileName);
+    setIsImageMissing(!hasNewImage);
+    if (!hasNewImage || isNoteTooLong) return;
 
     await outbox.enqueueItem({
       type: 'addPostVersion',
@@ -98,7 +77,14 @@ export default function VersionForm({ post }) {
           onPreparingChange={setIsPreparing}
         />
         {isImageMissing && <ErrorText>{t('comments.versions.imageRequired')}</ErrorText>}
-        <CurrentImages post={post} />
+        {post.imageUrls.length > 1 && (
+          <CurrentImagePicker
+            post={post}
+            attachments={draft.attachments}
+            disabled={isPreparing}
+            onChange={changeAttachments}
+          />
+        )}
         <Field
           multiline
           label={t('comments.versions.noteLabel')}
@@ -115,8 +101,3 @@ export default function VersionForm({ post }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnails: { rowGap: SPACING.sm },
-  thumbnail: { width: 52, height: 52, borderRadius: RADIUS.thumbnail },
-});

@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { assertOwnMediaUrls, isBlockedPair } from '../core/access.js';
@@ -10,6 +8,7 @@ import { createOptionalTextSchema, imagesSchema } from '../core/schemas.js';
 import { assertAuthor, requireWritablePost } from '../posts/postAccess.js';
 import { postIdSchema } from '../posts/schemas.js';
 import { getImageFileUrls, toImageFields } from '../shared/images.js';
+import { getPostFileUrls } from '../shared/posts.js';
 import { VERSION_NOTE_MAX_LENGTH, canAddVersion, getPostVersions } from '../shared/postVersions.js';
 import { HOUR_MS } from '../shared/time.js';
 import { getCommentsCollection } from './commentAccess.js';
@@ -40,16 +39,17 @@ export const addPostVersion = defineCallable({
   }),
   rateLimit: { maxCount: 30, windowMs: HOUR_MS },
   async handler({ input: { postId, images, note }, caller }) {
-    assertOwnMediaUrls(caller, getImageFileUrls(images));
     const imageFields = toImageFields(images);
 
     await runTransaction(async (transaction) => {
       const { post, space } = await requireWritablePost({ caller, postId, transaction });
       assertAuthor(caller, post);
+      const currentUrls = getPostFileUrls(post);
+      const addedUrls = getImageFileUrls(images).filter((url) => !currentUrls.includes(url));
+      assertOwnMediaUrls(caller, addedUrls);
 
-      // Every upload has a new URL, so known URLs mean a repeated call.
-      const versions = getPostVersions(post);
-      if (versions.some(({ imageUrls }) => isDeepStrictEqual(imageUrls, imageFields.imageUrls))) return;
+      // A version has at least one new upload, so a call without one is a repeated call.
+      if (addedUrls.length === 0) return;
       if (!canAddVersion(post)) {
         throw createRefusal(
           'versionNotAllowed',
@@ -64,7 +64,7 @@ export const addPostVersion = defineCallable({
         version,
         versionNote: note,
         versionCreatedAt: FieldValue.serverTimestamp(),
-        previousVersions: versions,
+        previousVersions: getPostVersions(post),
       });
       for (const userId of criticIds) {
         const alert = { id: `revision_${postId}_${userId}`, userId, actorId: caller.id, variant: 'revision' };

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { useAccount } from '../../context/AccountContext';
+import { useAccount, useMember } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { subscribeToPost } from '../../services/comments/subscribeToPost';
 import { updateCachedPost } from '../../services/posts/postCache';
@@ -11,6 +11,8 @@ import { usePost } from '../posts/usePost';
 export function useLivePost(postId) {
   const { firestore } = useServices().firebase;
   const { queryClient } = useAccount();
+  // An open listener answers fetches too, so it restarts to put a lapsed member through the gate again.
+  const { isPro } = useMember();
   const postQuery = usePost(postId);
   const isFocused = useIsFocused();
   const post = postQuery.data;
@@ -20,7 +22,7 @@ export function useLivePost(postId) {
   useEffect(() => {
     if (!isListening) return undefined;
     return subscribeToPost(firestore, postId, (fields) => updateCachedPost(queryClient, postId, fields));
-  }, [isListening, firestore, queryClient, postId]);
+  }, [isListening, isPro, firestore, queryClient, postId]);
 
   return postQuery;
 }

@@ -110,7 +110,7 @@ async function compareVersions(app, post, texts) {
   const revisedPost = await waitForDocument(`posts/${post.id}`, { version: 2 });
   await pressControl(app.t('comments.compare.open'));
 
-  const slider = await screen.findByRole('slider');
+  const slider = await screen.findByRole('adjustable');
   const getImageUrl = (testID) => within(slider).getByTestId(testID).props.source[0].uri;
   expect(getImageUrl('before-image')).toBe(post.imageUrls[0]);
   expect(getImageUrl('after-image')).toBe(revisedPost.imageUrls[0]);

@@ -86,7 +86,7 @@ describe('pins', () => {
   test('the pins of every image are offered as a list', async () => {
     await pressControl(app.t('comments.pinCount', { count: 2 }));
 
-    fireEvent.press(await screen.findByText(app.t('images.pin', { number: 2 })));
+    await pressControl(getPinLabel(app, secondCritique));
 
     expect((await findPanel()).getByText(secondCritique.body)).toBeOnTheScreen();
   });
@@ -162,9 +162,11 @@ describe('versions', () => {
     expect(comment.version).toBe(1);
   });
 
-  test('a version without an image is not queued', async () => {
+  test('a version that only keeps current images is not queued', async () => {
     const post = await createWork();
     const app = await renderApp({ member: author, route: ['AddVersion', { postId: post.id }] });
+    await pressControl(app.t('comments.versions.keepImage', { position: 2 }));
+    await screen.findByLabelText(app.t('images.remove', { position: 1 }));
 
     await pressControl(app.t('comments.versions.publish'));
 
@@ -202,11 +204,11 @@ describe('the comparison', () => {
   test('a screen reader moves the divider in steps', async () => {
     await openComparison(2);
 
-    fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+    fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(await screen.findByRole('slider', { value: { now: 60 } })).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable', { value: { now: 60 } })).toBeOnTheScreen();
   });
 
   test('choosing an earlier "after" keeps "before" older than it', async () => {
@@ -216,6 +218,6 @@ describe('the comparison', () => {
     fireEvent.press(afterChoices.getByLabelText(getName(app, 2)));
 
     const name = app.t('comments.compare.slider', { before: getName(app, 1), after: getName(app, 2) });
-    expect(await screen.findByRole('slider', { name })).toBeOnTheScreen();
+    expect(await screen.findByRole('adjustable', { name })).toBeOnTheScreen();
   });
 });

@@ -1,3 +1,4 @@
+import { getImages } from '../../../functions/shared/images.js';
 import { POST_VERSION_MAX_COUNT } from '../../../functions/shared/limits.js';
 import { createComment, findPostAlerts } from '../../support/comments.js';
 import { buildImage, createMember, createPost, expectRefusal, getDocument } from '../../support/index.js';
@@ -35,6 +36,14 @@ test('a new version replaces the images and keeps the earlier ones', async () =>
     imageUrls: [image.url],
     previousVersions: [{ version: 1, imageUrls: post.imageUrls, imageDetails: post.imageDetails }],
   });
+});
+
+test('a version may keep an image of the current one', async () => {
+  const images = [buildImage(), ...getImages(post)];
+
+  await addVersion({ images });
+
+  expect(getImages(await getDocument(`posts/${post.id}`))).toEqual(images);
 });
 
 test('a call repeated after a later version adds nothing', async () => {
