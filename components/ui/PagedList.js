@@ -27,6 +27,7 @@ export default function PagedList({
   query,
   items = query.data,
   header,
+  bannerStyle,
   skeleton,
   emptyState,
   onRefresh = query.refetch,
@@ -67,7 +68,7 @@ export default function PagedList({
   );
   const listHeader = (
     <>
-      <StaleDataBanner query={query} />
+      <StaleDataBanner query={query} style={bannerStyle} />
       {header}
     </>
   );
