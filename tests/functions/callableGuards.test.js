@@ -35,11 +35,15 @@ function getNamesByAccess(accessLevels) {
   return CALLABLE_NAMES.filter((name) => accessLevels.includes(FUNCTION_DEFINITIONS[name].access));
 }
 
-function getJsonSchema(name, visitSchema) {
+function getJsonSchema(name) {
   return z.toJSONSchema(FUNCTION_DEFINITIONS[name].schema, {
     io: 'input',
     unrepresentable: 'any',
-    override: visitSchema,
+    // A pattern or a refinement can limit a string too, so each is tried.
+    override({ zodSchema, jsonSchema }) {
+      if (jsonSchema.type === 'string')
+        jsonSchema.acceptsOversizedText = zodSchema.safeParse(OVERSIZED_TEXT).success;
+    },
   });
 }
 
@@ -48,15 +52,12 @@ function getFieldNames(name) {
   return (schema.oneOf ?? schema.anyOf ?? [schema]).flatMap(({ properties = {} }) => Object.keys(properties));
 }
 
-/** Returns the path of each string or array, at any depth of the callable's schema, that has no length limit. */
-function findUnboundedPaths(name) {
-  const unboundedPaths = [];
-  getJsonSchema(name, ({ zodSchema, jsonSchema, path }) => {
-    const isUnboundedString = jsonSchema.type === 'string' && zodSchema.safeParse(OVERSIZED_TEXT).success;
-    const isUnboundedArray = jsonSchema.type === 'array' && jsonSchema.maxItems === undefined;
-    if (isUnboundedString || isUnboundedArray) unboundedPaths.push(path.join('.'));
-  });
-  return unboundedPaths;
+/** Returns the path of each string or array in `schema` that has no length limit. */
+function findUnboundedPaths(schema, path = 'data') {
+  if (typeof schema !== 'object' || schema === null) return [];
+  if (schema.type === 'string' && schema.acceptsOversizedText) return [path];
+  if (schema.type === 'array' && schema.maxItems === undefined) return [path];
+  return Object.entries(schema).flatMap(([key, child]) => findUnboundedPaths(child, `${path}.${key}`));
 }
 
 test('only the two sign-in callables are public', () => {
@@ -87,7 +88,7 @@ describe.each(CALLABLE_NAMES)('%s', (name) => {
   });
 
   test('bounds the length of every string and array', () => {
-    expect(findUnboundedPaths(name)).toEqual([]);
+    expect(findUnboundedPaths(getJsonSchema(name))).toEqual([]);
   });
 });
 
