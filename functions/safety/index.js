@@ -2,9 +2,9 @@ import { postAlertsDeletionJob } from './postAlertsDeletionJob.js';
 import { reportSettlementJob } from './settleReports.js';
 
 export { alertModerators } from './alertModerators.js';
-export { applyBlock } from './applyBlock.js';
 export { applyModerationAction } from './applyModerationAction.js';
 export { createReport } from './createReport.js';
+export { applyBlock, applyMemberReport } from './hiddenMembers.js';
 export { reinstateMember } from './reinstateMember.js';
 export { screenComment, screenPost } from './screenContent.js';
 export { updateTermList } from './updateTermList.js';

@@ -9,8 +9,8 @@ export const MODERATION_ACTIONS = {
   suspendAndRemove: { removesContent: true, suspendsAuthor: true },
 };
 
-/** Lists hide a member's newest blocks up to this count, in each direction. The server enforces them all. */
-export const HIDDEN_BLOCK_MAX_COUNT = 1000;
+/** Lists hide this many of the newest blocked, blocking and reported members each. Every block is enforced. */
+export const HIDDEN_MEMBER_MAX_COUNT = 1000;
 
 export const TERM_LIST_PATH = 'moderationSettings/termList';
 export const TERM_MAX_LENGTH = 60;

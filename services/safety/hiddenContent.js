@@ -1,6 +1,6 @@
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
-import { getHiddenTargetId, HIDDEN_BLOCK_MAX_COUNT } from '../../functions/shared/safety';
+import { getHiddenTargetId, HIDDEN_MEMBER_MAX_COUNT } from '../../functions/shared/safety';
 import { subscribeToDocuments } from '../firebase/documents';
 
 const HIDDEN_TARGET_MAX_COUNT = 500;
@@ -15,7 +15,7 @@ export function subscribeToBlockedUserIds(firestore, uid, onData, onError) {
     collection(firestore, 'blocks'),
     where('blockerId', '==', uid),
     orderBy('createdAt', 'desc'),
-    limit(HIDDEN_BLOCK_MAX_COUNT),
+    limit(HIDDEN_MEMBER_MAX_COUNT),
   );
   return subscribeToDocuments(
     blocksQuery,

@@ -7,6 +7,7 @@ import {
   waitForDocument,
   waitForTriggers,
 } from '../support/index.js';
+import { sendReport } from '../support/safety.js';
 
 let member;
 let peer;
@@ -62,4 +63,11 @@ test('a block takes only the alerts between the two out of the unread count', as
 
   const storedAlerts = await Promise.all(alerts.map((alert) => getDocument(`alerts/${alert.id}`)));
   expect(storedAlerts.map((alert) => alert.read)).toEqual([true, true, false]);
+});
+
+test('reporting a member hides them from the reporter alone', async () => {
+  await sendReport(member, { targetType: 'user', targetId: peer.uid });
+
+  expect(await getHiddenUserIds(member)).toEqual([peer.uid]);
+  expect(await getHiddenUserIds(peer)).toEqual([]);
 });

@@ -6,19 +6,17 @@ import { isBlockedPair } from '../core/access.js';
 import { defineWriteTrigger } from '../core/defineTrigger.js';
 import { getReference, readDocument, runTransaction } from '../core/documents.js';
 import { UNREAD_ALERT_MAX_COUNT } from '../shared/alerts.js';
-import { HIDDEN_BLOCK_MAX_COUNT } from '../shared/safety.js';
+import { HIDDEN_MEMBER_MAX_COUNT } from '../shared/safety.js';
 
-async function readBlockedPeerIds(transaction, { userId, ownField, peerField }) {
+/** Returns `field` of the newest documents of `relationsQuery`. */
+async function readUserIds(transaction, relationsQuery, field) {
   const { docs } = await transaction.get(
-    getFirestore()
-      .collection('blocks')
-      .where(ownField, '==', userId)
-      .orderBy('createdAt', 'desc')
-      .limit(HIDDEN_BLOCK_MAX_COUNT),
+    relationsQuery.orderBy('createdAt', 'desc').limit(HIDDEN_MEMBER_MAX_COUNT),
   );
-  return docs.map((snapshot) => snapshot.get(peerField));
+  return docs.map((snapshot) => snapshot.get(field));
 }
 
+/** Sets `hiddenUserIds` to the members whom `userId` blocks, is blocked by, or has reported. */
 function updateHiddenUserIds(userId) {
   const reference = getReference('users', userId);
 
@@ -26,9 +24,15 @@ function updateHiddenUserIds(userId) {
     const user = await readDocument(reference, transaction);
     if (!user || user.status === 'deleted') return;
 
+    const blocks = getFirestore().collection('blocks');
     const peerIds = await Promise.all([
-      readBlockedPeerIds(transaction, { userId, ownField: 'blockerId', peerField: 'blockedId' }),
-      readBlockedPeerIds(transaction, { userId, ownField: 'blockedId', peerField: 'blockerId' }),
+      readUserIds(transaction, blocks.where('blockerId', '==', userId), 'blockedId'),
+      readUserIds(transaction, blocks.where('blockedId', '==', userId), 'blockerId'),
+      readUserIds(
+        transaction,
+        reference.collection('hiddenTargets').where('targetType', '==', 'user'),
+        'targetId',
+      ),
     ]);
     const hiddenUserIds = [...new Set(peerIds.flat())].sort();
     if (!isDeepStrictEqual(hiddenUserIds, user.hiddenUserIds))
@@ -63,5 +67,13 @@ export const applyBlock = defineWriteTrigger({
     }
     await updateHiddenUserIds(blockerId);
     await updateHiddenUserIds(blockedId);
+  },
+});
+
+/** A reported member is hidden from the reporter alone, until the reporter chooses to see them again. */
+export const applyMemberReport = defineWriteTrigger({
+  document: 'users/{userId}/hiddenTargets/{hiddenTargetId}',
+  async handler({ params, before, after }) {
+    if ((after ?? before).targetType === 'user') await updateHiddenUserIds(params.userId);
   },
 });

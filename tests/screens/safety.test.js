@@ -1,0 +1,220 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { REPORT_NOTE_MAX_LENGTH } from '../../functions/shared/limits';
+import { adminFirestore, createPost, getDocument, renderApp, waitForDocument } from '../support/app';
+import { blockMember, createGroup, createProMembers, sendMessage } from '../support/chatFactories';
+import { findReports, sendReport } from '../support/safety';
+import { confirmBlock, pressButton, submitReport } from '../support/safetyScreens';
+
+let member;
+let peer;
+let post;
+
+beforeEach(async () => {
+  [member, peer] = await createProMembers(2);
+  post = await createPost({ authorId: peer.uid });
+});
+
+async function openPostMenu() {
+  const app = await renderApp({ member, route: ['PostDetail', { postId: post.id }] });
+  await screen.findByText(peer.displayName);
+  await pressButton(app.t('comments.post.menu'));
+  return app;
+}
+
+function findHiddenNotice({ t }) {
+  return screen.findByText(t('comments.post.unavailable.hidden'));
+}
+
+async function waitForReports() {
+  await waitFor(async () => expect(await findReports(post.id)).not.toEqual([]));
+  return findReports(post.id);
+}
+
+describe('the report sheet', () => {
+  test('asks for a reason before it sends', async () => {
+    const app = await openPostMenu();
+    await pressButton(app.t('safety.report.action.post'));
+
+    await pressButton(app.t('safety.report.submit'));
+
+    expect(await screen.findByText(app.t('safety.report.reasonRequired'))).toBeVisible();
+  });
+
+  test('says when the note is too long', async () => {
+    const app = await openPostMenu();
+    await pressButton(app.t('safety.report.action.post'));
+
+    const noteField = await screen.findByLabelText(app.t('safety.report.noteLabel'));
+    fireEvent.changeText(noteField, 'x'.repeat(REPORT_NOTE_MAX_LENGTH + 1));
+
+    expect(await screen.findByText(app.t('safety.report.noteTooLong'))).toBeVisible();
+  });
+
+  test('keeps the note when it is closed by accident', async () => {
+    const app = await openPostMenu();
+    await pressButton(app.t('safety.report.action.post'));
+    fireEvent.changeText(await screen.findByLabelText(app.t('safety.report.noteLabel')), 'Half a thought');
+
+    await pressButton(app.t('common.close'));
+    await pressButton(app.t('comments.post.menu'));
+    await pressButton(app.t('safety.report.action.post'));
+
+    expect(await screen.findByDisplayValue('Half a thought')).toBeVisible();
+  });
+
+  test('can block the author too', async () => {
+    const app = await openPostMenu();
+    await pressButton(app.t('safety.report.action.post'));
+
+    fireEvent.press(await screen.findByText(app.t('safety.reasons.abuse')));
+    fireEvent.press(screen.getByText(app.t('safety.report.alsoBlock', { name: peer.displayName })));
+    await pressButton(app.t('safety.report.submit'));
+
+    await screen.findByText(app.t('safety.report.done'));
+    await waitForDocument(`blocks/${member.uid}_${peer.uid}`);
+  });
+});
+
+describe('a reported post', () => {
+  test('is hidden offline and after a restart, and its report goes out on reconnecting', async () => {
+    const app = await openPostMenu();
+    await app.goOffline();
+    await submitReport(app, { targetType: 'post', note: 'Sent later' });
+    await findHiddenNotice(app);
+
+    await app.restartApp();
+    app.navigateTo('PostDetail', { postId: post.id });
+    await findHiddenNotice(app);
+    await app.goOnline();
+
+    expect(await waitForReports()).toMatchObject([{ reporterId: member.uid, note: 'Sent later' }]);
+  });
+
+  test("is hidden on the reporter's other phone", async () => {
+    await sendReport(member, { targetType: 'post', targetId: post.id });
+
+    const app = await renderApp({ member, route: ['PostDetail', { postId: post.id }] });
+
+    expect(await findHiddenNotice(app)).toBeVisible();
+  });
+});
+
+test('a reported message leaves the conversation, and the others stay', async () => {
+  const conversationId = await createGroup([member, peer]);
+  await sendMessage(peer, conversationId, 'A greeting');
+  await sendMessage(peer, conversationId, 'An insult');
+  const app = await renderApp({ member, route: ['Conversation', { conversationId }] });
+
+  fireEvent(await screen.findByText('An insult'), 'longPress');
+  await submitReport(app, { targetType: 'message' });
+
+  expect(screen.queryByText('An insult')).toBeNull();
+  expect(screen.getByText('A greeting')).toBeVisible();
+});
+
+describe('a block', () => {
+  test('holds offline, on cached content, and after a restart', async () => {
+    const app = await openPostMenu();
+    await app.goOffline();
+    await confirmBlock(app, peer);
+
+    await app.restartApp();
+    app.navigateTo('PostDetail', { postId: post.id });
+
+    expect(await findHiddenNotice(app)).toBeVisible();
+  });
+
+  test("takes the blocker's post from the blocked member's open screen", async () => {
+    const app = await renderApp({ member, route: ['PostDetail', { postId: post.id }] });
+    await screen.findByText(post.body);
+
+    await blockMember(peer, member);
+
+    expect(await findHiddenNotice(app)).toBeVisible();
+  });
+
+  test("is not offered on the member's own post, and neither is a report", async () => {
+    const app = await renderApp({ member: peer, route: ['PostDetail', { postId: post.id }] });
+
+    await pressButton(app.t('comments.post.menu'));
+
+    await screen.findByText(app.t('posts.menu.delete'));
+    expect(screen.queryByText(app.t('safety.block.action', { name: peer.displayName }))).toBeNull();
+    expect(screen.queryByText(app.t('safety.report.action.post'))).toBeNull();
+  });
+});
+
+describe('Blocked members', () => {
+  test("unblocking empties the list and shows the member's post again", async () => {
+    await blockMember(member, peer);
+    const app = await renderApp({ member, route: ['BlockedUsers'] });
+
+    await pressButton(app.t('safety.unblock.action', { name: peer.displayName }));
+    await screen.findByText(app.t('safety.unblock.message'));
+    fireEvent.press(screen.getByLabelText(app.t('safety.unblock.confirm')));
+
+    await screen.findByText(app.t('safety.blockedUsers.emptyTitle'));
+    app.navigateTo('PostDetail', { postId: post.id });
+    expect(await screen.findByText(post.body)).toBeVisible();
+    expect(await getDocument(`blocks/${member.uid}_${peer.uid}`)).toBeNull();
+  });
+
+  test('a reported member can be shown again, and the report stays open', async () => {
+    await sendReport(member, { targetType: 'user', targetId: peer.uid });
+    await waitForDocument(`users/${member.uid}`, { hiddenUserIds: [peer.uid] });
+    const app = await renderApp({ member, route: ['BlockedUsers'] });
+
+    await pressButton(app.t('safety.blockedUsers.unhideLabel', { name: peer.displayName }));
+
+    app.navigateTo('PostDetail', { postId: post.id });
+    expect(await screen.findByText(post.body)).toBeVisible();
+    expect(await findReports(peer.uid)).toMatchObject([{ state: 'open' }]);
+  });
+
+  test('does not list who blocks the member', async () => {
+    await blockMember(peer, member);
+    await waitForDocument(`users/${member.uid}`, { hiddenUserIds: [peer.uid] });
+
+    const app = await renderApp({ member, route: ['BlockedUsers'] });
+
+    expect(await screen.findByText(app.t('safety.blockedUsers.emptyTitle'))).toBeVisible();
+  });
+});
+
+describe('the suspension notice', () => {
+  function setUserFields(fields) {
+    return adminFirestore.doc(`users/${member.uid}`).update(fields);
+  }
+
+  test('replaces the open screen at once, and gives the reason', async () => {
+    const { t } = await renderApp({ member, route: ['PostDetail', { postId: post.id }] });
+    await screen.findByText(post.body);
+
+    await setUserFields({ status: 'suspended', suspensionReason: 'abuse' });
+
+    expect(
+      await screen.findByText(t('safety.suspension.reason', { reason: t('safety.reasons.abuse') })),
+    ).toBeVisible();
+    expect(screen.queryByText(post.body, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('lets the member sign out', async () => {
+    await setUserFields({ status: 'suspended' });
+    const { t } = await renderApp({ member });
+
+    await pressButton(t('accounts.signOut.action'));
+
+    expect(await screen.findByText(t('accounts.signIn.forgotPassword'))).toBeVisible();
+  });
+
+  test('gives way to the app when the member is reinstated', async () => {
+    await setUserFields({ status: 'suspended' });
+    const { t } = await renderApp({ member });
+    await screen.findByText(t('safety.suspension.title'));
+
+    await setUserFields({ status: 'active' });
+
+    expect(await screen.findByText(t('tabs.Home'))).toBeVisible();
+  });
+});
