@@ -20,18 +20,18 @@ function createBlocking({ account, blockedUserIds, overlays, t }) {
   async function toggleBlock(userId) {
     const name = getMemberName(userId);
     const willBlock = !isBlocked(userId);
-    const keyPrefix = willBlock ? 'safety.block' : 'safety.unblock';
+    const change = willBlock ? 'block' : 'unblock';
     const isConfirmed = await overlays.confirmAction({
-      title: t(`${keyPrefix}.title`, { name }),
-      message: t(`${keyPrefix}.message`),
-      confirmLabel: t(`${keyPrefix}.confirm`),
+      title: t(`safety.${change}.title`, { name }),
+      message: t(`safety.${change}.message`),
+      confirmLabel: t(`safety.${change}.confirm`),
       isDestructive: willBlock,
     });
     if (!isConfirmed) return;
 
     await account.outbox
       .enqueueItem(buildBlockItem(userId, willBlock))
-      .then(() => overlays.showToast(t(`${keyPrefix}.done`, { name })), overlays.showError);
+      .then(() => overlays.showToast(t(`safety.${change}.done`, { name })), overlays.showError);
   }
 
   return { getMemberName, isBlocked, toggleBlock };

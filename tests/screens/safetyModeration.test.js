@@ -69,9 +69,9 @@ describe('open reports', () => {
     await sendReport(reporter, { targetType: 'message', targetId, conversationId });
     const { t } = await openModeration();
 
-    await pressButton(t('playback.play'));
+    await pressButton(t('playback.actions.play'));
 
-    expect(await screen.findByRole('button', { name: t('playback.pause') })).toBeVisible();
+    expect(await screen.findByRole('button', { name: t('playback.actions.pause') })).toBeVisible();
   });
 
   test('three quick taps on Dismiss make one decision', async () => {
