@@ -8,6 +8,7 @@ import { useMember } from '../context/AccountContext';
 /**
  * Keeps `queryKey` up to date from `subscribe(onData, onError)`, which returns its unsubscribe function.
  * The stored result shows first. The listener restarts when `queryKey` changes and closes on unmount.
+ * Not for a memo() component: React 19.2 keeps the first render's effect events there.
  */
 export function useLiveQuery({ queryKey, subscribe, enabled = true, ...options }) {
   const queryClient = useQueryClient();

@@ -1,32 +1,26 @@
-const SEARCH_TEXTS = { ar: 'خط', en: 'po' };
+const COMMON_WORDS = { ar: 'عرب', en: 'po' };
 
-function searchFor(getText) {
-  return ({ fillField, t, locale }) => fillField(t('search.placeholder'), getText(locale));
+function createSearchAction(textsByLocale) {
+  return ({ fillField, t, locale }) => fillField(t('search.placeholder'), textsByLocale[locale]);
 }
 
-function createInterceptedScene(state) {
-  return {
-    name: state,
-    route: 'Search',
-    async act(context) {
-      await context.interceptRequests(state);
-      await searchFor((locale) => SEARCH_TEXTS[locale])(context);
-    },
-  };
-}
+const searchCommonWord = createSearchAction(COMMON_WORDS);
 
 export default [
   { name: 'prompt', route: 'Search' },
-  { name: 'results', route: 'Search', act: searchFor((locale) => SEARCH_TEXTS[locale]) },
+  { name: 'results', route: 'Search', act: searchCommonWord },
+  { name: 'locked', member: 'free', route: 'Search', act: createSearchAction({ ar: 'هويه', en: 'brand' }) },
+  { name: 'members', route: 'Search', act: createSearchAction({ ar: 'عمر', en: 'ada' }) },
+  { name: 'empty', route: 'Search', act: createSearchAction({ ar: 'زرافة', en: 'giraffe' }) },
+  { name: 'offline', route: 'Search', state: 'offline', act: searchCommonWord },
+  { name: 'loading', route: 'Search', state: 'loading', act: searchCommonWord },
   {
-    name: 'locked',
-    member: 'free',
+    name: 'error',
     route: 'Search',
-    act: searchFor((locale) => (locale === 'ar' ? 'هويه' : 'brand')),
+    state: 'error',
+    async act(context) {
+      await searchCommonWord(context);
+      await context.findElement(context.t('states.errorTitle')).waitFor({ timeout: 30_000 });
+    },
   },
-  { name: 'members', route: 'Search', act: searchFor((locale) => (locale === 'ar' ? 'عمر' : 'ada')) },
-  { name: 'empty', route: 'Search', act: searchFor((locale) => (locale === 'ar' ? 'زرافه' : 'giraffe')) },
-  { name: 'offline', route: 'Search', state: 'offline', act: searchFor((locale) => SEARCH_TEXTS[locale]) },
-  createInterceptedScene('loading'),
-  createInterceptedScene('error'),
 ];
