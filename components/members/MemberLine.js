@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useProfile } from '../../hooks/useProfile';
-import { isolateText } from '../../utils/bidi';
 import Avatar from '../ui/Avatar';
 import Row from '../ui/Row';
 import Skeleton from '../ui/Skeleton';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import UserText from '../ui/UserText';
 import MemberTag from './MemberTag';
 
 /**
@@ -41,9 +41,14 @@ export default function MemberLine({
             {profile === undefined ? (
               <Skeleton width={96} style={styles.nameSkeleton} />
             ) : (
-              <Text variant="label" color={profile ? 'text' : 'muted'} numberOfLines={1} style={styles.name}>
-                {profile ? isolateText(profile.displayName) : t('members.former')}
-              </Text>
+              <UserText
+                variant="label"
+                color={profile ? 'text' : 'muted'}
+                numberOfLines={1}
+                containerStyle={styles.name}
+              >
+                {profile ? profile.displayName : t('members.former')}
+              </UserText>
             )}
             {hasTag && <MemberTag profile={profile} />}
           </Row>

@@ -5,7 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import Icon from './Icon';
 import Text from './Text';
 
-function getColorIndex(seed, colorCount) {
+export function getColorIndex(seed, colorCount) {
   return [...seed].reduce((sum, character) => sum + character.codePointAt(0), 0) % colorCount;
 }
 

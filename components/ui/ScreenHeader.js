@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { isolateText } from '../../utils/bidi';
 import HeaderSurface from './HeaderSurface';
 import IconButton from './IconButton';
 import Row from './Row';
-import Text from './Text';
+import UserText from './UserText';
 
 /** `title` is a string or an element. `isModal` shows a cross; `onBack={null}` shows no button. */
 export default function ScreenHeader({
@@ -33,9 +32,11 @@ export default function ScreenHeader({
         )}
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <Text role="heading" variant="heading" numberOfLines={1}>
-              {isolateText(title)}
-            </Text>
+            <Row>
+              <UserText role="heading" variant="heading" numberOfLines={1} containerStyle={styles.titleText}>
+                {title}
+              </UserText>
+            </Row>
           ) : (
             title
           )}
@@ -51,4 +52,5 @@ const styles = StyleSheet.create({
   bar: { minHeight: 56, paddingStart: SPACING.xs, paddingEnd: SPACING.md },
   barWithoutBack: { paddingStart: SPACING.lg },
   title: { flex: 1 },
+  titleText: { flexShrink: 1 },
 });

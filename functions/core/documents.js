@@ -2,6 +2,9 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { createRefusal } from './refusal.js';
 
+// The default of 5 runs out when a few dozen calls contend for one document.
+const TRANSACTION_MAX_ATTEMPT_COUNT = 15;
+
 export function getReference(...pathSegments) {
   return getFirestore().doc(pathSegments.join('/'));
 }
@@ -24,5 +27,5 @@ export async function requireDocument(reference, transaction) {
 }
 
 export function runTransaction(updateFunction) {
-  return getFirestore().runTransaction(updateFunction);
+  return getFirestore().runTransaction(updateFunction, { maxAttempts: TRANSACTION_MAX_ATTEMPT_COUNT });
 }
