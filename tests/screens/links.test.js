@@ -2,18 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { createMember, createPost, createSpace, renderApp, waitForDocument, waitUntil } from '../support/app';
+import { submitSignInForm } from '../support/accountsScreens';
 import { createLesson } from '../support/learnFactories';
 
 async function createLinkedPost(fields) {
   const post = await createPost({ authorId: (await createMember()).uid, ...fields });
   await waitForDocument(`postPreviews/${post.id}`);
   return { ...post, url: `mashq://post/${post.id}` };
-}
-
-async function signIn(app, member) {
-  fireEvent.changeText(await screen.findByLabelText(app.t('accounts.email')), member.email);
-  fireEvent.changeText(screen.getByLabelText(app.t('accounts.password')), member.password);
-  fireEvent.press(screen.getByRole('button', { name: app.t('accounts.signIn.submit') }));
 }
 
 test('sharing a post offers its link', async () => {
@@ -60,7 +55,7 @@ test('a link survives sign-in and a restart before it', async () => {
   await waitUntil(() => app.services.storage.getItem('mashq:v1:pendingLink'));
   await app.restartApp();
 
-  await signIn(app, member);
+  await submitSignInForm(app, member);
 
   expect(await screen.findByText(post.body)).toBeOnTheScreen();
 });

@@ -2,4 +2,5 @@
 export { purgeCache } from '../fakes/expoFileSystem';
 export { queuePickedImages, queuePickerError } from '../fakes/expoImagePicker';
 export * from '../index';
+export * from './controls';
 export { renderApp } from './renderApp';
