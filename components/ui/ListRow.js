@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+import UserText from './UserText';
 
 /** A row of a menu or of settings. `trailing` replaces the chevron that a row with `onPress` shows. */
 export default function ListRow({
@@ -25,9 +26,9 @@ export default function ListRow({
       <View style={styles.labels}>
         <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
         {description ? (
-          <Text variant="caption" color="muted">
+          <UserText variant="caption" color="muted">
             {description}
-          </Text>
+          </UserText>
         ) : null}
       </View>
       {value ? (
