@@ -57,7 +57,7 @@ function PostCard({ post }) {
   }
 
   return (
-    <Card testID={`post-${post.id}`} style={FEED_ROW_STYLE}>
+    <Card testID={`post-card-${post.id}`} style={FEED_ROW_STYLE}>
       <PostCardHeader post={post} isLocked={isLocked} />
       <Touchable onPress={openPost}>
         {images.length > 0 && <PostMosaic images={images} />}
