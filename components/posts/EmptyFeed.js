@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useComposeAction } from '../../hooks/posts/useComposeAction';
 import EmptyState from '../ui/EmptyState';
 
-/** Invites a first post, in `spaceId` when there is one. Other props go to EmptyState. */
-export default function EmptyFeed({ spaceId, ...props }) {
+/** Invites a first post, in `space` when there is one. Other props go to EmptyState. */
+export default function EmptyFeed({ space, ...props }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const action = {
-    label: t('posts.compose.newTitle'),
-    icon: 'add',
-    onPress: () => navigation.navigate('Compose', { spaceId }),
-  };
+  const action = useComposeAction(space);
 
   return (
     <EmptyState

@@ -5,8 +5,6 @@ import { StyleSheet } from 'react-native';
 import EmptyState from '../ui/EmptyState';
 import QueryPlaceholder from '../ui/QueryPlaceholder';
 import Row from '../ui/Row';
-import ComposeButton from './ComposeButton';
-import EmptyFeed from './EmptyFeed';
 import PostFeed from './PostFeed';
 import PostFeedSkeleton from './PostFeedSkeleton';
 import SpaceChips from './SpaceChips';
@@ -26,13 +24,7 @@ export default function FollowingFeed({ follows: { query, followedSpaceIds } }) 
     </EmptyState>
   );
 
-  return (
-    <PostFeed
-      filter={filter}
-      emptyState={followedSpaceIds.length === 0 ? noFollowsState : <EmptyFeed />}
-      composeButton={<ComposeButton />}
-    />
-  );
+  return <PostFeed filter={filter} emptyState={followedSpaceIds.length === 0 ? noFollowsState : undefined} />;
 }
 
 const styles = StyleSheet.create({

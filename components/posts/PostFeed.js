@@ -1,9 +1,11 @@
 import { useEffect, useRef } from 'react';
 
+import { useComposeAction } from '../../hooks/posts/useComposeAction';
 import { usePostList } from '../../hooks/posts/usePostList';
 import { useSpaces } from '../../hooks/posts/useSpaces';
 import { useOutboxItems } from '../../hooks/useOutbox';
-import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import EmptyFeed from './EmptyFeed';
 import NewPostsPill from './NewPostsPill';
 import PendingPosts from './PendingPosts';
 import PostList from './PostList';
@@ -13,13 +15,20 @@ function scrollToTop(listRef) {
 }
 
 /**
- * The posts of `filter`, under the member's unsent ones. `composeButton` floats over the list, except
- * while `emptyState` shows, which has its own button.
+ * The posts of `filter`, under the member's unsent ones. The Compose button, for `space` when there is one,
+ * gives way to `emptyState`, which has its own.
  */
-export default function PostFeed({ filter, header, emptyState, composeButton }) {
+export default function PostFeed({
+  filter,
+  space,
+  header,
+  emptyState = <EmptyFeed space={space} />,
+  bottomInset,
+}) {
   const listRef = useRef(null);
   const { query, posts } = usePostList(filter);
   const { refetch: refetchSpaces } = useSpaces();
+  const composeAction = useComposeAction(space);
   const queuedPostId = useOutboxItems((item) => item.type === 'createPost').at(-1)?.id;
 
   useEffect(() => {
@@ -48,7 +57,7 @@ export default function PostFeed({ filter, header, emptyState, composeButton }) 
         extraEndPadding={FLOATING_BUTTON_CLEARANCE}
       />
       {!filter.needsCritique && <NewPostsPill filter={filter} query={query} onPress={showNewPosts} />}
-      {posts?.length !== 0 && composeButton}
+      {posts?.length !== 0 && <FloatingButton bottomInset={bottomInset} {...composeAction} />}
     </>
   );
 }

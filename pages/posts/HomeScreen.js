@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import CurrentChallengeCard from '../../components/challenges/CurrentChallengeCard';
-import ComposeButton from '../../components/posts/ComposeButton';
 import EmptyFeed from '../../components/posts/EmptyFeed';
 import FeedChips from '../../components/posts/FeedChips';
 import FollowingFeed from '../../components/posts/FollowingFeed';
@@ -23,14 +22,7 @@ export default function HomeScreen() {
       title={t('common.appName')}
       headerContent={<FeedChips feedName={feedName} onFeedChange={setFeedName} />}
     >
-      {feedName === 'all' && (
-        <PostFeed
-          filter={ALL_POSTS_FILTER}
-          header={<CurrentChallengeCard />}
-          emptyState={<EmptyFeed />}
-          composeButton={<ComposeButton />}
-        />
-      )}
+      {feedName === 'all' && <PostFeed filter={ALL_POSTS_FILTER} header={<CurrentChallengeCard />} />}
       {feedName === 'following' && <FollowingFeed follows={follows} />}
       {feedName === 'needsCritique' && (
         <PostFeed
@@ -41,7 +33,6 @@ export default function HomeScreen() {
               message={t('posts.needsCritique.emptyMessage')}
             />
           }
-          composeButton={<ComposeButton />}
         />
       )}
     </TabScreen>

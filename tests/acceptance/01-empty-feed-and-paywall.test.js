@@ -31,7 +31,7 @@ test("a Pro space's own Compose button shows the paywall", async () => {
   const { t } = await renderApp({ member: await createMember() });
 
   await pressLabel(proSpace.nameEn);
-  await screen.findByText(t('posts.grid.memberEmptyTitle'));
+  await screen.findByText(t('posts.feed.emptyTitle'));
   await pressLabel(t('posts.compose.newTitle'));
 
   expect(await screen.findByText(t('billing.subscribe'))).toBeOnTheScreen();

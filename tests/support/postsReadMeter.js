@@ -10,8 +10,11 @@ export function holdReads() {
   readMeter.heldReads = [];
 }
 
-/** Lets the reads that are waiting now go out together. Later ones wait for the next call. */
-export function releaseHeldReads() {
+/** Makes one round trip: the reads that the app can start now go out together, and later ones wait. */
+export async function releaseHeldReads() {
+  // A batching loader sends its query from a zero-delay timer, which runs before this one.
+  await new Promise((resolve) => setTimeout(resolve));
+  await new Promise((resolve) => setImmediate(resolve));
   return Promise.all(readMeter.heldReads.splice(0).map((sendRead) => sendRead()));
 }
 

@@ -7,11 +7,22 @@ export async function findCard(post) {
   return within(await screen.findByTestId(`${CARD_ID_PREFIX}${post.id}`));
 }
 
-/** Returns the post ids of the mounted cards. They are in display order until the list recycles a row. */
+function getRowIndex(element) {
+  return element.props.index ?? getRowIndex(element.parent);
+}
+
+/** Returns the post ids of the mounted cards in display order, which recycling makes differ from tree order. */
 export function getCardIds() {
   return screen
     .queryAllByTestId(new RegExp(`^${CARD_ID_PREFIX}`))
+    .sort((first, second) => getRowIndex(first) - getRowIndex(second))
     .map((card) => card.props.testID.slice(CARD_ID_PREFIX.length));
+}
+
+/** The default rows are so short that a whole page is in view, and so the next one loads at once. */
+export function mockCardHeight(height) {
+  const measureLayout = jest.requireMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout');
+  return jest.spyOn(measureLayout, 'measureItemLayout').mockReturnValue({ x: 0, y: 0, width: 390, height });
 }
 
 export async function pressText(text) {
