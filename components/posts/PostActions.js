@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 
-import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { MOTION_DURATION_MS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useLike, useSave } from '../../hooks/posts/useReactions';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
@@ -10,11 +16,13 @@ import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
 const ICON_SIZE = 22;
+const PULSE_SCALE = 1.3;
+const PULSE_TIMING = { duration: MOTION_DURATION_MS / 2 };
 
-function CountButton({ icon, iconColor = 'secondary', count, ...props }) {
+function CountButton({ count, children, ...props }) {
   return (
     <Touchable style={styles.countButton} {...props}>
-      <Icon name={icon} size={ICON_SIZE} color={iconColor} />
+      {children}
       <Text color="secondary">{count}</Text>
     </Touchable>
   );
@@ -23,17 +31,30 @@ function CountButton({ icon, iconColor = 'secondary', count, ...props }) {
 function LikeButton({ post }) {
   const { t } = useTranslation();
   const { isLiked, likeCount, toggleLike } = useLike(post);
+  const scale = useSharedValue(1);
+  const heartStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function handlePress() {
+    if (!isLiked) scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
+    toggleLike();
+  }
 
   return (
     <CountButton
-      icon={isLiked ? 'heart' : 'heart-outline'}
-      iconColor={isLiked ? 'danger' : undefined}
       count={likeCount}
       label={t('posts.actions.like')}
       aria-selected={isLiked}
       aria-valuetext={t('posts.likeCount', { count: likeCount })}
-      onPress={toggleLike}
-    />
+      onPress={handlePress}
+    >
+      <Animated.View style={heartStyle}>
+        <Icon
+          name={isLiked ? 'heart' : 'heart-outline'}
+          size={ICON_SIZE}
+          color={isLiked ? 'danger' : 'secondary'}
+        />
+      </Animated.View>
+    </CountButton>
   );
 }
 
@@ -62,12 +83,13 @@ export default function PostActions({ post, onCommentPress, style, children }) {
     <Row style={style}>
       <LikeButton post={post} />
       <CountButton
-        icon="chatbubble-outline"
         count={post.commentCount}
         label={t('posts.commentCount', { count: post.commentCount })}
         disabled={!onCommentPress}
         onPress={onCommentPress}
-      />
+      >
+        <Icon name="chatbubble-outline" size={ICON_SIZE} color="secondary" />
+      </CountButton>
       <View style={styles.tags}>{children}</View>
       <SaveButton post={post} />
     </Row>

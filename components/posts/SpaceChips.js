@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { useMember } from '../../context/AccountContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -8,6 +9,7 @@ import Chip from '../ui/Chip';
 
 /** One chip for each space, which opens it. The parent lays them out. */
 export default function SpaceChips() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const member = useMember();
   const { getLocalizedText } = useLocale();
@@ -17,7 +19,7 @@ export default function SpaceChips() {
     <Chip
       key={space.id}
       label={getLocalizedText(space, 'name')}
-      icon={canAccess(member, space) ? undefined : 'lock-closed'}
+      {...(!canAccess(member, space) && { icon: 'lock-closed', accessibilityHint: t('posts.card.locked') })}
       onPress={() => navigation.navigate('Space', { spaceId: space.id })}
     />
   ));

@@ -5,8 +5,10 @@ import CurrentChallengeCard from '../../components/challenges/CurrentChallengeCa
 import EmptyFeed from '../../components/posts/EmptyFeed';
 import FeedChips from '../../components/posts/FeedChips';
 import FollowingFeed from '../../components/posts/FollowingFeed';
+import { FEED_ROW_STYLE } from '../../components/posts/PostCard';
 import PostFeed from '../../components/posts/PostFeed';
 import TabScreen from '../../components/shell/TabScreen';
+import Text from '../../components/ui/Text';
 import { useFollows } from '../../hooks/posts/useFollows';
 import { ALL_POSTS_FILTER, NEEDS_CRITIQUE_FILTER } from '../../services/posts/postFilters';
 
@@ -27,6 +29,11 @@ export default function HomeScreen() {
       {feedName === 'needsCritique' && (
         <PostFeed
           filter={NEEDS_CRITIQUE_FILTER}
+          header={
+            <Text variant="caption" color="muted" style={FEED_ROW_STYLE}>
+              {t('posts.needsCritique.hint')}
+            </Text>
+          }
           emptyState={
             <EmptyFeed
               title={t('posts.needsCritique.emptyTitle')}

@@ -20,7 +20,10 @@ const EMPTY_SPACE = {
   sortOrder: 20,
 };
 
-async function fillDraft({ t, locale, navigateTo, fillField, pickImages, pressElement, findElement }, spaceId) {
+async function fillDraft(
+  { t, locale, navigateTo, fillField, pickImages, pressElement, findElement },
+  spaceId,
+) {
   await navigateTo('Compose', { spaceId });
   await pickImages(t('images.add'), ['coffee-packaging.jpg', 'desert-palette.jpg']);
   await findElement(t('images.remove', { position: 2 })).waitFor();

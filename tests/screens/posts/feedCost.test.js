@@ -21,11 +21,11 @@ import {
   createSave,
   deletePreviews,
 } from '../../support/posts';
-import { holdReads, readMeter, releaseHeldReads, resetReadMeter } from '../../support/postsReadMeter';
+import { holdReads, readMeter, releaseHeldReads, resetReadMeter } from '../../support/readMeter';
 import { findCard, getCardIds, mockCardHeight } from '../../support/postsScreen';
 
 jest.mock('firebase/firestore', () =>
-  require('../../support/postsReadMeter').meterFirestore(jest.requireActual('firebase/firestore')),
+  require('../../support/readMeter').meterFirestore(jest.requireActual('firebase/firestore')),
 );
 // The challenge card's countdown re-renders each minute, which a render count must not include.
 jest.mock('../../../hooks/useNow', () => ({ useNow: Date.now }));
@@ -122,7 +122,8 @@ describe('in a community of 1,000 posts', () => {
 
   test('an uncached feed page shows with its authors after two round trips', async () => {
     holdReads();
-    await renderApp({ member });
+    const { t } = await renderApp({ member });
+    await screen.findByLabelText(t('common.loading'));
 
     await releaseHeldReads();
     await releaseHeldReads();

@@ -12,13 +12,12 @@ export function holdReads() {
 
 /** Makes one round trip: the reads that the app can start now go out together, and later ones wait. */
 export async function releaseHeldReads() {
-  // A batching loader sends its query from a zero-delay timer, which runs before this one.
+  // Lets the app react to the previous answers first; a batching loader waits for the end of the tick.
   await new Promise((resolve) => setTimeout(resolve));
-  await new Promise((resolve) => setImmediate(resolve));
   return Promise.all(readMeter.heldReads.splice(0).map((sendRead) => sendRead()));
 }
 
-// Firestore bills one read for a query that matches nothing.
+// Firestore bills one read for a count, and for a query that matches nothing.
 function countDocuments(snapshot) {
   readMeter.documentCount += Math.max(1, snapshot.size ?? 1);
 }
@@ -75,6 +74,7 @@ function meterListener(onSnapshot) {
 export function meterFirestore(firestore) {
   return {
     ...firestore,
+    getCountFromServer: meterRead(firestore.getCountFromServer),
     getDocFromServer: meterRead(firestore.getDocFromServer),
     getDocsFromServer: meterRead(firestore.getDocsFromServer),
     onSnapshot: meterListener(firestore.onSnapshot),
