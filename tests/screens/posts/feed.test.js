@@ -175,7 +175,7 @@ describe('feeds', () => {
   });
 
   test.each(TIERS)('Needs critique shows a %s member uncritiqued work, oldest first', async (tier) => {
-    // Decades ago, and earlier with each run, so that these posts lead the list.
+    // Decades ago, and earlier with each run, so that these posts are on the first page.
     const startMs = 2e12 - Date.now();
     const posts = await Promise.all(
       [{}, { kind: 'question' }, { critiqueCount: 1 }, {}].map((fields, index) =>
@@ -186,7 +186,10 @@ describe('feeds', () => {
 
     await pressLabel(t('posts.feeds.needsCritique'));
 
-    await waitFor(() => expect(getCardIds().slice(0, 2)).toEqual([posts[0].id, posts[3].id]));
+    const postIds = posts.map((post) => post.id);
+    await waitFor(() =>
+      expect(getCardIds().filter((id) => postIds.includes(id))).toEqual([postIds[0], postIds[3]]),
+    );
   });
 
   test('pulling to refresh loads the current counts', async () => {

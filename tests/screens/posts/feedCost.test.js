@@ -95,10 +95,10 @@ describe('in a community of 1,000 posts', () => {
   async function scrollToLastPost() {
     const list = screen.getByTestId('post-list');
     const listElement = screen.UNSAFE_getByType(FlashList);
-    await waitUntil(() => {
+    for (let loadedCount = PAGE_SIZE; loadedCount < POST_COUNT; loadedCount += PAGE_SIZE) {
       fireEvent(list, 'endReached');
-      return listElement.props.data.length === POST_COUNT;
-    });
+      await waitUntil(() => listElement.props.data.length > loadedCount);
+    }
     fireEvent.scroll(list, {
       nativeEvent: {
         contentOffset: { x: 0, y: (POST_COUNT - 2) * CARD_HEIGHT },
@@ -116,7 +116,7 @@ describe('in a community of 1,000 posts', () => {
     );
 
     await renderLoadedHome();
-    console.log(readMeter);
+
     expect(readMeter.documentCount).toBeLessThanOrEqual(120);
   });
 
@@ -147,7 +147,6 @@ describe('in a community of 1,000 posts', () => {
     await scrollToLastPost();
 
     const storedText = (await storage.multiGet(await storage.getAllKeys())).flat().join('');
-    console.log(getCardIds().length, storedText.length, readMeter);
     expect(getCardIds().length).toBeLessThanOrEqual(PAGE_SIZE);
     expect(readMeter.listenerCount).toBeLessThanOrEqual(initialListenerCount);
     expect(Buffer.byteLength(storedText)).toBeLessThan(CACHE_MAX_BYTES / 10);
