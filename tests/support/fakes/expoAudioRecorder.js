@@ -2,6 +2,7 @@
 import { useEffect, useState } from 'react';
 
 import { audioSession } from './audioSession';
+import { writeCacheFile } from './expoFileSystem';
 
 const SILENCE_DB = -160;
 /** Android cannot finish a file that is shorter than this. */
@@ -18,7 +19,8 @@ let fileCount = 0;
 export class FakeAudioRecorder {
   /** 'idle', 'prepared', 'recording' or 'paused'. */
   state = 'idle';
-  uri = 'file:///cache/recording.m4a';
+  fileName = 'recording.m4a';
+  uri = null;
   durationMs = 0;
   levelDb = SILENCE_DB;
   listeners = new Set();
@@ -33,9 +35,10 @@ export class FakeAudioRecorder {
     if (this.state !== 'idle') throw new Error(`state must be idle to prepare, received ${this.state}`);
     if (options) {
       fileCount += 1;
-      this.uri = `file:///cache/recording-${fileCount}${options.extension}`;
+      this.fileName = `recording-${fileCount}${options.extension}`;
       this.options = options;
     }
+    this.uri = writeCacheFile(this.fileName);
     this.state = 'prepared';
   }
 
@@ -51,6 +54,7 @@ export class FakeAudioRecorder {
     if (this.state === 'idle') return;
     const hasError = this.durationMs < VALID_FILE_MIN_MS;
     const status = { isFinished: true, hasError, url: hasError ? null : this.uri };
+    if (!hasError) writeCacheFile(this.fileName, `${this.durationMs} ms of sound`);
     Object.assign(this, { state: 'idle', durationMs: 0 });
     setTimeout(() => this.listeners.forEach((listener) => listener(status)));
   }

@@ -1,0 +1,150 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+
+import { adminFirestore, waitUntil } from '../support/app';
+import { buildVoiceContent, getMessages, sendMessage } from '../support/chatFactories';
+import {
+  createDirectChat,
+  findPlayButton,
+  pressSend,
+  recordVoiceNote,
+  renderConversation,
+  sendText,
+  speakFor,
+  touchRecordButton,
+  waitForMessages,
+} from '../support/chatScreen';
+import { getAudioPlayer } from '../support/fakes/expoAudio';
+import { getAudioRecorder, setMicrophonePermission } from '../support/fakes/expoAudioRecorder';
+import { setMediaResponse } from '../support/fakes/FakeMediaPlayer';
+
+let chat;
+
+beforeEach(async () => {
+  setMicrophonePermission('granted');
+  chat = await createDirectChat();
+});
+
+function waitForStoredMessages(expectedMessages) {
+  return waitUntil(async () => expect(await getMessages(chat.conversationId)).toMatchObject(expectedMessages));
+}
+
+describe('recording', () => {
+  test('offline, a voice note and then text arrive in that order', async () => {
+    const app = await renderConversation(chat);
+    await app.goOffline();
+    await recordVoiceNote(app, 5);
+    await findPlayButton(app, '0:05');
+    sendText(app, 'After the note');
+
+    await app.goOnline();
+
+    await waitForStoredMessages([{ type: 'voice', durationSec: 5 }, { text: 'After the note' }]);
+  });
+
+  test.each([
+    ['en', -120],
+    ['ar', 120],
+  ])('in %s, sliding %d points towards the input cancels the note', async (locale, distance) => {
+    await adminFirestore.doc(`users/${chat.member.uid}`).update({ locale });
+    const app = await renderConversation(chat, { locale });
+    const finger = touchRecordButton(app);
+    await speakFor(5);
+
+    finger.slideBy(distance);
+    finger.releaseAfter(5);
+    await waitUntil(() => getAudioRecorder().state === 'idle');
+    sendText(app, 'Only this');
+
+    await waitForStoredMessages([{ text: 'Only this' }]);
+  });
+
+  test('a screen reader starts and sends a note with two taps', async () => {
+    const app = await renderConversation(chat);
+    const activateButton = (name) =>
+      fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+
+    activateButton(app.t('chat.record'));
+    await speakFor(3);
+    activateButton(app.t('chat.sendRecording'));
+
+    await waitForStoredMessages([{ type: 'voice', durationSec: 3 }]);
+  });
+
+  test('a call 40 s into a recording leaves a 40 s note to send', async () => {
+    const app = await renderConversation(chat);
+    touchRecordButton(app);
+    await speakFor(40);
+
+    getAudioRecorder().receiveCall();
+    await findPlayButton(app, '0:40');
+    pressSend(app);
+
+    await waitForStoredMessages([{ type: 'voice', durationSec: 40 }]);
+  });
+
+  test('a note that the background interrupts survives a restart, and can be discarded', async () => {
+    const app = await renderConversation(chat);
+    touchRecordButton(app);
+    await speakFor(7);
+    app.setAppState('background');
+    await findPlayButton(app, '0:07');
+
+    await app.restartApp();
+    app.navigateTo('Conversation', { conversationId: chat.conversationId });
+    await waitForMessages(app);
+    fireEvent.press(screen.getByRole('button', { name: app.t('chat.discardRecording') }));
+
+    expect(screen.getByRole('button', { name: app.t('chat.record') })).toBeVisible();
+  });
+
+  test('a denied microphone offers the settings', async () => {
+    setMicrophonePermission('denied');
+    const app = await renderConversation(chat);
+
+    touchRecordButton(app);
+    fireEvent.press(await screen.findByRole('button', { name: app.t('common.openSettings') }));
+
+    await waitFor(() => expect(openSettings).toHaveBeenCalled());
+  });
+});
+
+describe('playback', () => {
+  async function playReceivedNote(response = { durationSec: 42 }) {
+    const content = buildVoiceContent();
+    setMediaResponse(content.mediaUrl, response);
+    await sendMessage(chat.peer, chat.conversationId, content);
+    const app = await renderConversation(chat);
+    fireEvent.press(await findPlayButton(app, '0:42'));
+    return app;
+  }
+
+  function waitUntilPlaying() {
+    return waitUntil(() => getAudioPlayer()?.playing ?? false);
+  }
+
+  test('the waveform fills as the note plays', async () => {
+    await playReceivedNote();
+    await waitUntilPlaying();
+
+    await act(() => getAudioPlayer().advanceTime(21));
+
+    const bars = screen.getByTestId('waveform', { includeHiddenElements: true }).children;
+    expect(bars.filter((bar) => bar.props.style[1].opacity === 1)).toHaveLength(bars.length / 2);
+  });
+
+  test('leaving the conversation stops the note', async () => {
+    const app = await playReceivedNote();
+    await waitUntilPlaying();
+
+    app.goBack();
+
+    await waitUntil(() => !getAudioPlayer().playing);
+  });
+
+  test('a note that does not load says so', async () => {
+    const app = await playReceivedNote({ failure: 'error' });
+
+    expect(await screen.findByText(app.t('chat.playbackFailed'))).toBeVisible();
+  });
+});
