@@ -58,7 +58,11 @@ export default function ComposerRow({
           />
         </View>
         {recordingBar}
-        {canSend ? <SendButton disabled={excessLength > 0} onPress={sendDraft} /> : recordButton}
+        {/* Both stay mounted, so that the first keystroke costs as little as the others. */}
+        <View style={canSend && styles.hidden}>{recordButton}</View>
+        <View style={!canSend && styles.hidden}>
+          <SendButton disabled={excessLength > 0} onPress={sendDraft} />
+        </View>
       </View>
     </>
   );
@@ -67,4 +71,5 @@ export default function ComposerRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, marginStart: -SPACING.sm },
   fields: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
+  hidden: { display: 'none' },
 });
