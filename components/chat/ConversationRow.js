@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { isSameDay } from 'date-fns/isSameDay';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useLocale } from '../../context/LocaleContext';
+import { createThemedStyles } from '../../context/ThemeContext';
 import { useConversationActions } from '../../hooks/chat/useConversationActions';
 import { useUnsentMessages } from '../../hooks/chat/useUnsentMessages';
 import { useNow } from '../../hooks/useNow';
@@ -37,9 +40,10 @@ function ActivityTime({ timeMs }) {
 }
 
 /** `summary` comes from useConversationSummaries. */
-export default function ConversationRow({ summary }) {
+function ConversationRow({ summary }) {
   const { id, type, lastMessage, unreadCount, activityAt, isMuted } = summary;
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const { uid } = useAccount();
   const { showActions } = useOverlays();
@@ -79,14 +83,20 @@ export default function ConversationRow({ summary }) {
               <Icon name="notifications-off" size={14} color="muted" />
             </View>
           )}
-          <CountBadge count={unreadCount} />
+          <CountBadge count={unreadCount} style={isMuted && styles.mutedBadge} />
         </Row>
       </View>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+// Every summary is a new object after any conversation changes, so its fields decide.
+export default memo(
+  ConversationRow,
+  (previous, next) => replaceEqualDeep(previous.summary, next.summary) === previous.summary,
+);
+
+const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -96,4 +106,5 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   titleSkeleton: { marginVertical: 7 },
-});
+  mutedBadge: { backgroundColor: colors.muted },
+}));

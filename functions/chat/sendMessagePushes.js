@@ -2,13 +2,25 @@ import { logger } from 'firebase-functions/v2';
 
 import { sendPushToUser } from '../alerts/sendPushToUser.js';
 import { getReference, readDocument } from '../core/documents.js';
+import { getHiddenTargetId } from '../shared/safety.js';
 import { buildMessagePush } from './buildMessagePush.js';
 import { getConversationReference, getMessageReference } from './conversationAccess.js';
 
+async function isSilenced({ recipientId, conversationId, senderId }) {
+  const reportedSenderId = getHiddenTargetId({ targetType: 'user', targetId: senderId });
+  const [recipient, senderReport] = await Promise.all([
+    readDocument(getReference('users', recipientId)),
+    readDocument(getReference('users', recipientId, 'hiddenTargets', reportedSenderId)),
+  ]);
+  return (
+    senderReport !== null ||
+    recipient?.hiddenUserIds?.includes(senderId) ||
+    recipient?.mutedConversationIds?.includes(conversationId)
+  );
+}
+
 async function sendMessagePush({ recipientId, conversation, message, sender, dependencies }) {
-  const recipient = await readDocument(getReference('users', recipientId));
-  if (recipient?.mutedConversationIds?.includes(conversation.id)) return;
-  if (recipient?.hiddenUserIds?.includes(sender.id)) return;
+  if (await isSilenced({ recipientId, conversationId: conversation.id, senderId: sender.id })) return;
 
   await sendPushToUser({
     userId: recipientId,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useMember } from '../../context/AccountContext';
+import { useAccount, useMember } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { leaveGroup, setConversationMuted } from '../../services/chat/conversations';
 import { useAction } from '../useAction';
@@ -12,6 +12,7 @@ export function useConversationActions(conversationId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { functions } = useServices().firebase;
+  const account = useAccount();
   const { confirmAction, showToast } = useOverlays();
   const isMuted = useMember().mutedConversationIds?.includes(conversationId) ?? false;
 
@@ -29,7 +30,7 @@ export function useConversationActions(conversationId) {
     });
     if (!isConfirmed) return;
 
-    await leaveGroup(functions, conversationId);
+    await leaveGroup(functions, account, conversationId);
     navigation.popTo('Tabs', { screen: 'Chat', params: { leftConversationId: conversationId } });
   });
 

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
+import { isUnsentMessageOf } from '../../services/chat/messages';
 import { toLocalMedia } from '../../services/outbox/attachments';
 import { toUnsentMessage } from '../../utils/chat/outgoingMessages';
 import { useOutboxItems } from '../useOutbox';
@@ -10,9 +11,7 @@ import { useOutboxItems } from '../useOutbox';
 export function useUnsentMessages(conversationId) {
   const { uid } = useAccount();
   const { attachmentFiles } = useServices().device;
-  const items = useOutboxItems(
-    (item) => item.type === 'chatMessage' && item.payload.conversationId === conversationId,
-  );
+  const items = useOutboxItems((item) => isUnsentMessageOf(item, conversationId));
 
   return useMemo(
     () =>

@@ -2,6 +2,7 @@ import { collection, doc, query, where } from 'firebase/firestore';
 
 import { callFunction } from '../firebase/callFunction';
 import { fetchPage, subscribeToDocument, subscribeToPage } from '../firebase/documents';
+import { isUnsentMessageOf } from './messages';
 
 export const CONVERSATIONS_KEY = ['conversations'];
 export const CONVERSATION_ORDER_FIELD = 'lastMessageAt';
@@ -51,8 +52,15 @@ export function addGroupMembers(functions, { conversationId, userIds }) {
   return callFunction(functions, 'addGroupMembers', { conversationId, userIds });
 }
 
-export function leaveGroup(functions, conversationId) {
-  return callFunction(functions, 'leaveGroup', { conversationId });
+/** Also drops the group's stored and unsent messages, which no screen can reach afterwards. */
+export async function leaveGroup(functions, { queryClient, outbox }, conversationId) {
+  await callFunction(functions, 'leaveGroup', { conversationId });
+
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(conversationId) });
+  outbox.store
+    .getState()
+    .items.filter((item) => isUnsentMessageOf(item, conversationId))
+    .forEach((item) => outbox.discardItem(item.id));
 }
 
 export function setConversationMuted(functions, { conversationId, isMuted }) {

@@ -33,6 +33,10 @@ export function enqueueMessage(outbox, { conversationId, text = null, attachment
   });
 }
 
+export function isUnsentMessageOf(outboxItem, conversationId) {
+  return outboxItem.type === 'chatMessage' && outboxItem.payload.conversationId === conversationId;
+}
+
 export function deleteMessage(functions, { conversationId, id }) {
   return callFunction(functions, 'deleteChatMessage', { conversationId, messageId: id });
 }

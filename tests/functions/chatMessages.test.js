@@ -231,6 +231,13 @@ describe('pushes', () => {
     expect(await getPushesAfterMessage(await registerDevice(recipient))).toHaveLength(1);
   });
 
+  test("a reported member's message sends no push", async () => {
+    const report = { reportId: createId(), targetType: 'user', targetId: sender.uid, reason: 'spam' };
+    await recipient.callFunction('createReport', report);
+
+    expect(await getPushesAfterMessage(await registerDevice(recipient))).toEqual([]);
+  });
+
   test("a blocked member's group message sends no push", async () => {
     const groupId = await createGroup([sender, recipient]);
     await blockMember(recipient, sender);

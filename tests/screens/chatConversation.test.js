@@ -1,10 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { MESSAGE_MAX_LENGTH } from '../../functions/shared/limits';
 import { BLANK_MESSAGE_FIELDS } from '../../functions/shared/messages';
-import { adminFirestore, createId, createMember, queuePickedImages, renderApp, waitForDocument, waitUntil } from '../support/app';
+import {
+  adminFirestore,
+  createId,
+  createMember,
+  queuePickedImages,
+  renderApp,
+  waitForDocument,
+  waitUntil,
+} from '../support/app';
 import { appendMessages, blockMember, createGroup, getMessages, sendMessage } from '../support/chatFactories';
 import {
   createDirectChat,
@@ -38,7 +46,9 @@ function waitForStoredTexts(expectedTexts) {
 }
 
 function waitForReadSequence(sequence) {
-  return waitForDocument(`conversations/${chat.conversationId}`, { readSequences: { [chat.member.uid]: sequence } });
+  return waitForDocument(`conversations/${chat.conversationId}`, {
+    readSequences: { [chat.member.uid]: sequence },
+  });
 }
 
 async function restartInConversation(app) {
@@ -53,7 +63,10 @@ async function chooseFromMenu(messageText, actionLabel) {
 }
 
 function buildTexts(firstSequence, lastSequence) {
-  return Array.from({ length: lastSequence - firstSequence + 1 }, (_, index) => `Message ${firstSequence + index}`);
+  return Array.from(
+    { length: lastSequence - firstSequence + 1 },
+    (_, index) => `Message ${firstSequence + index}`,
+  );
 }
 
 async function loadEarlierMessages(app, expectedTexts) {
@@ -167,7 +180,7 @@ describe('reading', () => {
 
     fireEvent.press(await screen.findByText('https://example.com/grid'));
 
-    expect(openURL).toHaveBeenCalledWith('https://example.com/grid');
+    await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/grid'));
   });
 
   test('the newest 30 messages load first, and older ones on scroll', async () => {
@@ -203,13 +216,18 @@ describe('reading', () => {
 
     await receiveMessage('New');
 
-    expect(await screen.findByRole('button', { name: app.t('chat.unreadCount', { count: 1 }) })).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: app.t('chat.unreadCount', { count: 1 }) }),
+    ).toBeVisible();
   });
 
   test('a member outside the conversation is told that it is unavailable', async () => {
     const outsider = await createMember({ tier: 'pro' });
 
-    const app = await renderApp({ member: outsider, route: ['Conversation', { conversationId: chat.conversationId }] });
+    const app = await renderApp({
+      member: outsider,
+      route: ['Conversation', { conversationId: chat.conversationId }],
+    });
 
     expect(await screen.findByText(app.t('chat.unavailableTitle'))).toBeVisible();
   });
@@ -256,7 +274,13 @@ describe('safety', () => {
     await renderConversation(chat);
 
     const { conversationId } = chat;
-    await chat.member.callFunction('createReport', { reportId: createId(), targetType: 'message', targetId, conversationId, reason: 'spam' });
+    await chat.member.callFunction('createReport', {
+      reportId: createId(),
+      targetType: 'message',
+      targetId,
+      conversationId,
+      reason: 'spam',
+    });
 
     await waitFor(() => expect(screen.queryByText('Spam')).toBeNull());
   });

@@ -121,7 +121,10 @@ describe('conversation list', () => {
     beforeEach(async () => {
       conversationId = await createGroup([member, peer]);
       await sendMessage(member, conversationId, 'Mine');
-      messageIds = [await sendMessage(peer, conversationId, 'One'), await sendMessage(peer, conversationId, 'Two')];
+      messageIds = [
+        await sendMessage(peer, conversationId, 'One'),
+        await sendMessage(peer, conversationId, 'Two'),
+      ];
       app = await renderChatTab();
       await waitForTabBadge(app, '2');
     });
@@ -134,7 +137,9 @@ describe('conversation list', () => {
     });
 
     test("leave the count and the preview when their sender's account is deleted", async () => {
-      await Promise.all(messageIds.map((id) => adminFirestore.doc(`conversations/${conversationId}/messages/${id}`).delete()));
+      await Promise.all(
+        messageIds.map((id) => adminFirestore.doc(`conversations/${conversationId}/messages/${id}`).delete()),
+      );
       await removeMemberFromConversation({ conversationId, userId: peer.uid });
 
       await waitForTabBadge(app, null);
@@ -199,7 +204,9 @@ describe('groups', () => {
     await pressButton(app.t('chat.createGroup'));
     await waitForMessages(app);
 
-    expect(await findDocuments('conversations', { title })).toMatchObject([{ memberIds: [member.uid, peer.uid] }]);
+    expect(await findDocuments('conversations', { title })).toMatchObject([
+      { memberIds: [member.uid, peer.uid] },
+    ]);
   });
 
   test('a group without members says what is missing', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openSettings } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { adminFirestore, waitUntil } from '../support/app';
 import { buildVoiceContent, getMessages, sendMessage } from '../support/chatFactories';
@@ -26,7 +26,9 @@ beforeEach(async () => {
 });
 
 function waitForStoredMessages(expectedMessages) {
-  return waitUntil(async () => expect(await getMessages(chat.conversationId)).toMatchObject(expectedMessages));
+  return waitUntil(async () =>
+    expect(await getMessages(chat.conversationId)).toMatchObject(expectedMessages),
+  );
 }
 
 describe('recording', () => {
@@ -62,7 +64,9 @@ describe('recording', () => {
   test('a screen reader starts and sends a note with two taps', async () => {
     const app = await renderConversation(chat);
     const activateButton = (name) =>
-      fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+      fireEvent(screen.getByRole('button', { name }), 'accessibilityAction', {
+        nativeEvent: { actionName: 'activate' },
+      });
 
     activateButton(app.t('chat.record'));
     await speakFor(3);
@@ -105,7 +109,7 @@ describe('recording', () => {
     touchRecordButton(app);
     fireEvent.press(await screen.findByRole('button', { name: app.t('common.openSettings') }));
 
-    await waitFor(() => expect(openSettings).toHaveBeenCalled());
+    await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
   });
 });
 

@@ -38,7 +38,8 @@ export function sendText(app, text) {
 /** Presses the record button and keeps the finger on it. Returns what that finger can do next. */
 export function touchRecordButton(app) {
   const button = screen.getByRole('button', { name: app.t('chat.record') });
-  const fireTouch = (eventName, pageX, timestamp) => fireEvent(button, eventName, { nativeEvent: { pageX, timestamp } });
+  const fireTouch = (eventName, pageX, timestamp) =>
+    fireEvent(button, eventName, { nativeEvent: { pageX, timestamp } });
 
   fireTouch('responderGrant', PRESS_X, 0);
   return {

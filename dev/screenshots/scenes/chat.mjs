@@ -119,7 +119,11 @@ export default [
       await pressElement(members.mentor.displayName);
     },
   },
-  { name: 'new-group-invalid', route: 'NewGroup', act: ({ t, pressElement }) => pressElement(t('chat.createGroup')) },
+  {
+    name: 'new-group-invalid',
+    route: 'NewGroup',
+    act: ({ t, pressElement }) => pressElement(t('chat.createGroup')),
+  },
   { name: 'group-details', route: ['GroupDetails', GROUP_PARAMS] },
   { name: 'group-add-members', route: ['AddMembers', GROUP_PARAMS] },
 
@@ -150,6 +154,8 @@ export default [
     member: 'longName',
     route: ['Conversation', { conversationId: 'direct-logo-sketches' }],
     prepare: ({ firestore }) =>
-      firestore.doc('blocks/longName_lapsed').set({ blockerId: 'longName', blockedId: 'lapsed', createdAt: new Date() }),
+      firestore
+        .doc('blocks/longName_lapsed')
+        .set({ blockerId: 'longName', blockedId: 'lapsed', createdAt: new Date() }),
   },
 ];
