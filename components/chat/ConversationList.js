@@ -38,6 +38,7 @@ export default function ConversationList() {
       query={query}
       items={summaries}
       renderItem={renderRow}
+      onEndReachedThreshold={0.5}
       header={
         <View style={styles.header}>
           {!isPro && summaries?.length > 0 && <UpgradeBanner style={styles.banner} />}

@@ -14,7 +14,6 @@ import { useUnsentMessages } from '../../hooks/chat/useUnsentMessages';
 import { useNow } from '../../hooks/useNow';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useProfile } from '../../hooks/useProfile';
-import { isolateText } from '../../utils/bidi';
 import { getPeerId } from '../../utils/chat/conversationSummary';
 import Avatar from '../ui/Avatar';
 import CountBadge from '../ui/CountBadge';
@@ -23,6 +22,7 @@ import Row from '../ui/Row';
 import Skeleton from '../ui/Skeleton';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import UserText from '../ui/UserText';
 import GroupAvatar from './GroupAvatar';
 import MessagePreview from './MessagePreview';
 
@@ -68,9 +68,9 @@ function ConversationRow({ summary }) {
       <View style={styles.fill}>
         <Row isSpread>
           {title ? (
-            <Text weight="semibold" numberOfLines={1} style={styles.fill}>
-              {isolateText(title)}
-            </Text>
+            <UserText weight="semibold" numberOfLines={1} containerStyle={styles.title}>
+              {title}
+            </UserText>
           ) : (
             <Skeleton width={120} style={styles.titleSkeleton} />
           )}
@@ -105,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.md - 1,
   },
   fill: { flex: 1 },
+  title: { flexShrink: 1 },
   titleSkeleton: { marginVertical: 7 },
   mutedBadge: { backgroundColor: colors.muted },
 }));

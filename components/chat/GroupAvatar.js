@@ -8,7 +8,7 @@ const DOTS_PER_SIDE = 3;
 /** A tile pattern of the calligrapher's dots, on a colour that follows from `conversationId`. */
 export default function GroupAvatar({ conversationId, size }) {
   const { avatarBackgrounds } = useTheme().colors;
-  const colorIndex = conversationId.codePointAt(conversationId.length - 1) % avatarBackgrounds.length;
+  const colorIndex = parseInt(conversationId.slice(-2), 36) % avatarBackgrounds.length;
   const dotSize = size / DOTS_PER_SIDE;
 
   return (

@@ -2,13 +2,12 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
-import { isolateText } from '../../utils/bidi';
 import MemberTag from '../members/MemberTag';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import UserText from '../ui/UserText';
 
 /** One row of MemberSearchList. */
 export default function MemberOption({ profile, selectedIds, busyId, onSelect }) {
@@ -24,9 +23,9 @@ export default function MemberOption({ profile, selectedIds, busyId, onSelect })
     >
       <Avatar profile={profile} size={44} />
       <Row style={styles.identity}>
-        <Text weight="semibold" numberOfLines={1} style={styles.name}>
-          {isolateText(profile.displayName)}
-        </Text>
+        <UserText weight="semibold" numberOfLines={1} containerStyle={styles.name}>
+          {profile.displayName}
+        </UserText>
         <MemberTag profile={profile} />
       </Row>
       {busyId === profile.id && <ActivityIndicator color={colors.muted} />}

@@ -13,14 +13,22 @@ import MemberOption from './MemberOption';
 const renderOption = ({ item, extraData }) => <MemberOption profile={item} {...extraData} />;
 
 /**
- * Finds members by name, and lists the mentors until a name is typed. With `selectedIds` the rows are
- * checkboxes. `busyId` shows a spinner on one row.
+ * Finds members by name. Until a name is typed it shows `header` and the mentors. With `selectedIds` the
+ * rows are checkboxes. `busyId` shows a spinner on one row.
  */
 export default function MemberSearchList({ excludedIds, selectedIds, busyId, onSelect, header }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const { query, profiles, isSearching } = useMemberSearch({ text, excludedIds });
-  const optionProps = useMemo(() => ({ selectedIds, busyId, onSelect }), [selectedIds, busyId, onSelect]);
+
+  const optionProps = useMemo(() => {
+    function selectProfile(profile) {
+      // A picker starts over, ready for the next name.
+      if (selectedIds) setText('');
+      onSelect(profile);
+    }
+    return { selectedIds, busyId, onSelect: selectProfile };
+  }, [selectedIds, busyId, onSelect]);
 
   return (
     <>
@@ -31,14 +39,16 @@ export default function MemberSearchList({ excludedIds, selectedIds, busyId, onS
         renderItem={renderOption}
         extraData={optionProps}
         header={
-          <>
-            {header}
-            {!isSearching && profiles?.length > 0 && (
-              <Text role="heading" variant="label" color="muted" style={styles.heading}>
-                {t('chat.mentors')}
-              </Text>
-            )}
-          </>
+          !isSearching && (
+            <>
+              {header}
+              {profiles?.length > 0 && (
+                <Text role="heading" variant="label" color="muted" style={styles.heading}>
+                  {t('chat.mentors')}
+                </Text>
+              )}
+            </>
+          )
         }
         emptyState={
           <EmptyState

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
@@ -27,12 +28,12 @@ const getRowType = (row) => row.message.type;
 export default function MessageList({ conversationId, isGroup }) {
   const { t } = useTranslation();
   const { uid } = useAccount();
-  const { query, messages } = useMessages(conversationId);
+  const { query, messages, hideDeletedMessage } = useMessages(conversationId);
   const rows = useMemo(() => buildMessageRows(messages), [messages]);
   const { isAtEnd, newMessageCount, scrollToEnd, listProps } = useMessageScroll(messages);
   const paddingBottom = useMiniPlayerHeight() + SPACING.md;
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
-  const { hasNextPage, pageCount, removeOlderItem } = query;
+  const { hasNextPage, pageCount } = query;
 
   const newestReceivedMessage = query.data?.find((message) => message.senderId !== uid);
   useReadMark({ conversationId, sequence: newestReceivedMessage?.sequence, isAtEnd });
@@ -45,8 +46,8 @@ export default function MessageList({ conversationId, isGroup }) {
   }, [needsMoreRows, pageCount]);
 
   const renderRow = useCallback(
-    ({ item }) => <MessageRow row={item} isGroup={isGroup} onDeleted={removeOlderItem} />,
-    [isGroup, removeOlderItem],
+    ({ item }) => <MessageRow row={item} isGroup={isGroup} onDeleted={hideDeletedMessage} />,
+    [isGroup, hideDeletedMessage],
   );
 
   if (rows.length === 0 && (query.data === undefined || hasNextPage)) {
@@ -56,9 +57,9 @@ export default function MessageList({ conversationId, isGroup }) {
 
   return (
     <>
-      <StaleDataBanner query={query} />
+      <StaleDataBanner query={query} style={styles.banner} />
       {rows.length === 0 ? (
-        <EmptyState title={t('chat.noMessages')} />
+        <EmptyState title={t('chat.noMessages')} message={t('chat.noMessagesHint')} />
       ) : (
         <FlashList
           testID="messageList"
@@ -79,3 +80,7 @@ export default function MessageList({ conversationId, isGroup }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: SPACING.sm },
+});

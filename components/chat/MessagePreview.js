@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../context/AccountContext';
 import { useProfile } from '../../hooks/useProfile';
-import { isolateText } from '../../utils/bidi';
 import { formatDuration } from '../../utils/format';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import UserText from '../ui/UserText';
 
 const ICON_BY_STATUS = {
   sending: 'time-outline',
@@ -17,9 +17,12 @@ const ICON_BY_STATUS = {
 };
 const ICON_BY_TYPE = { image: 'image', voice: 'mic' };
 
-function getContentText(t, { type, text, durationSec }) {
-  if (text) return isolateText(text.replace(/\s+/g, ' '));
-  return type === 'image' ? t('chat.photo') : `${t('chat.voiceNote')} · ${formatDuration(durationSec)}`;
+function getContentText(t, message) {
+  if (!message) return t('chat.noMessages');
+  if (message.status === 'removed') return t('common.removedByModerators');
+  if (message.text) return message.text.replace(/\s+/g, ' ');
+  if (message.type === 'image') return t('chat.photo');
+  return `${t('chat.voiceNote')} · ${formatDuration(message.durationSec)}`;
 }
 
 /** One line about a conversation's last `message`, which is null when there is none to show. */
@@ -27,28 +30,29 @@ export default function MessagePreview({ message, isGroup }) {
   const { t } = useTranslation();
   const isOwn = message?.senderId === useAccount().uid;
   const groupSender = useProfile(isGroup && !isOwn ? message?.senderId : null);
-
-  function getPreviewText() {
-    if (!message) return t('chat.noMessages');
-    if (message.status === 'removed') return t('common.removedByModerators');
-
-    const content = getContentText(t, message);
-    if (isOwn) return t('chat.ownPreview', { content });
-    return groupSender ? t('chat.senderPreview', { name: groupSender.displayName, content }) : content;
-  }
-
+  const senderName = isOwn ? t('chat.you') : groupSender?.displayName;
   const icon = ICON_BY_STATUS[message?.status] ?? ICON_BY_TYPE[message?.type];
-  const color = icon === ICON_BY_STATUS.failed ? 'danger' : 'secondary';
+  const color = ['failed', 'refused'].includes(message?.status) ? 'danger' : 'secondary';
+  const textProps = { variant: 'label', weight: 'regular', color, numberOfLines: 1 };
+
   return (
-    <Row gap="xs" style={styles.fill}>
+    <Row gap="xs" style={styles.line}>
+      {senderName && (
+        <Text {...textProps} style={styles.sender}>
+          {t('chat.senderPrefix', { name: senderName })}
+        </Text>
+      )}
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="label" weight="regular" color={color} numberOfLines={1} style={styles.fill}>
-        {getPreviewText()}
-      </Text>
+      {/* On its own, so that text in the other direction is cut at its end and not at its start. */}
+      <UserText {...textProps} containerStyle={styles.content}>
+        {getContentText(t, message)}
+      </UserText>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  line: { flex: 1 },
+  sender: { maxWidth: '45%' },
+  content: { flexShrink: 1 },
 });

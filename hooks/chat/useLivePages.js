@@ -45,9 +45,10 @@ export function useLivePages({ subscribe, fetchPage, orderField, ...queryOptions
     }
   }
 
-  /** For an item that the member has deleted: no listener reports that beyond the first page. */
-  const removeOlderItem = useCallback((id) => {
-    setLoadedList((list) => list && { ...list, items: list.items.filter((item) => item.id !== id) });
+  /** Applies the member's own change to an item, which no listener reports beyond the first page. */
+  const updateOlderItem = useCallback((id, changes) => {
+    const applyChanges = (item) => (item.id === id ? { ...item, ...changes } : item);
+    setLoadedList((list) => list && { ...list, items: list.items.map(applyChanges) });
   }, []);
 
   return {
@@ -59,6 +60,6 @@ export function useLivePages({ subscribe, fetchPage, orderField, ...queryOptions
     isFetchingNextPage: nextPageStatus === 'loading',
     isFetchNextPageError: nextPageStatus === 'error',
     fetchNextPage,
-    removeOlderItem,
+    updateOlderItem,
   };
 }

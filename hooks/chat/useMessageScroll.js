@@ -46,6 +46,12 @@ export function useMessageScroll(messages) {
       ? 0
       : messages.filter(({ sequence, senderId }) => sequence > seenSequence && senderId !== uid).length,
     scrollToEnd: () => listRef.current.scrollToEnd({ animated: isAnimated }),
-    listProps: { ref: listRef, onScroll: handleScroll, maintainVisibleContentPosition },
+    listProps: {
+      ref: listRef,
+      maintainVisibleContentPosition,
+      onScroll: handleScroll,
+      // FlashList opens at the top of its last row, which leaves the end of a tall one out of view.
+      onLoad: () => listRef.current?.scrollToEnd({ animated: false }),
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -34,5 +34,11 @@ export function useMessages(conversationId) {
     return [...visibleMessages.reverse(), ...unsentMessages.filter(({ id }) => !storedIds.has(id))];
   }, [storedMessages, unsentMessages, isHidden]);
 
-  return { query, messages };
+  const { updateOlderItem } = query;
+  const hideDeletedMessage = useCallback(
+    (id) => updateOlderItem(id, { status: 'deleted' }),
+    [updateOlderItem],
+  );
+
+  return { query, messages, hideDeletedMessage };
 }

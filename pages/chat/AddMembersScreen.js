@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import ConversationBoundary from '../../components/chat/ConversationBoundary';
 import MemberPicker from '../../components/chat/MemberPicker';
-import BottomBar from '../../components/ui/BottomBar';
 import Button from '../../components/ui/Button';
 import Screen from '../../components/ui/Screen';
 import { useServices } from '../../context/ServicesContext';
@@ -22,21 +21,20 @@ export default function AddMembersScreen({ navigation, route }) {
     if (navigation.isFocused()) navigation.goBack();
   });
 
-  const footer = (
-    <BottomBar>
-      <Button
-        label={t('chat.addToGroup')}
-        disabled={selection.length === 0}
-        isLoading={isRunning}
-        onPress={addMembers}
-      />
-    </BottomBar>
+  const addButton = (
+    <Button
+      isCompact
+      label={t('chat.addToGroup')}
+      disabled={selection.length === 0}
+      isLoading={isRunning}
+      onPress={addMembers}
+    />
   );
 
   return (
     <ConversationBoundary conversationId={conversationId} {...screenProps}>
       {({ memberIds }) => (
-        <Screen {...screenProps} footer={footer}>
+        <Screen {...screenProps} actions={addButton}>
           <MemberPicker memberIds={memberIds} selection={selection} onChange={setSelection} />
         </Screen>
       )}

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import ConversationBoundary from '../../components/chat/ConversationBoundary';
 import ConversationFooter from '../../components/chat/ConversationFooter';
 import ConversationMenuButton from '../../components/chat/ConversationMenuButton';
@@ -9,12 +11,14 @@ import Screen from '../../components/ui/Screen';
 /** One screen for direct and group conversations. */
 export default function ConversationScreen({ route }) {
   const { conversationId } = route.params;
+  const { t } = useTranslation();
 
   return (
     <ConversationBoundary
       key={conversationId}
       conversationId={conversationId}
       isCurved
+      title={t('chat.conversation')}
       skeleton={<MessageSkeleton />}
     >
       {(conversation) => (

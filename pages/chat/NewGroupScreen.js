@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import MemberPicker from '../../components/chat/MemberPicker';
-import BottomBar from '../../components/ui/BottomBar';
 import Button from '../../components/ui/Button';
 import ErrorText from '../../components/ui/ErrorText';
 import Field from '../../components/ui/Field';
@@ -16,15 +15,14 @@ export default function NewGroupScreen() {
   const { uid } = useAccount();
   const { draft, updateDraft, submitForm, isSubmitting, titleError, selectionError } = useNewGroupForm();
 
-  const footer = (
-    <BottomBar style={styles.footer}>
-      <ErrorText>{selectionError}</ErrorText>
-      <Button label={t('chat.createGroup')} isLoading={isSubmitting} onPress={submitForm} />
-    </BottomBar>
-  );
-
   return (
-    <Screen isModal title={t('chat.newGroup')} footer={footer}>
+    <Screen
+      isModal
+      title={t('chat.newGroup')}
+      actions={
+        <Button isCompact label={t('chat.createGroup')} isLoading={isSubmitting} onPress={submitForm} />
+      }
+    >
       <Field
         label={t('chat.groupTitle')}
         placeholder={t('chat.groupTitlePlaceholder')}
@@ -34,6 +32,7 @@ export default function NewGroupScreen() {
         onChangeText={(title) => updateDraft({ title })}
         style={styles.field}
       />
+      <ErrorText style={styles.error}>{selectionError}</ErrorText>
       <MemberPicker
         memberIds={[uid]}
         selection={draft.selection}
@@ -45,5 +44,5 @@ export default function NewGroupScreen() {
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
-  footer: { gap: SPACING.sm },
+  error: { marginHorizontal: SPACING.lg },
 });

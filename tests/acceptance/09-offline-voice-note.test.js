@@ -6,7 +6,7 @@ import { getMessages } from '../support/chatFactories';
 import { createDirectChat, findPlayButton, recordVoiceNote, renderConversation } from '../support/chatScreen';
 import { getAudioPlayer } from '../support/fakes/expoAudio';
 
-test('check 9: a 10 s voice note recorded in airplane mode sends on reconnect and plays for the recipient', async () => {
+test('a 10 s voice note recorded in airplane mode sends on reconnect and plays for the recipient', async () => {
   const { member, peer, conversationId } = await createDirectChat();
   const senderApp = await renderConversation({ member, conversationId });
   await senderApp.goOffline();
