@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { getColorIndex } from '../ui/Avatar';
 import Rhombus from '../ui/Rhombus';
 
 const DOTS_PER_SIDE = 3;
@@ -8,7 +9,7 @@ const DOTS_PER_SIDE = 3;
 /** A tile pattern of the calligrapher's dots, on a colour that follows from `conversationId`. */
 export default function GroupAvatar({ conversationId, size }) {
   const { avatarBackgrounds } = useTheme().colors;
-  const colorIndex = parseInt(conversationId.slice(-2), 36) % avatarBackgrounds.length;
+  const colorIndex = getColorIndex(conversationId, avatarBackgrounds.length);
   const dotSize = size / DOTS_PER_SIDE;
 
   return (

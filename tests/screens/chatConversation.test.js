@@ -8,6 +8,8 @@ import {
   adminFirestore,
   createId,
   createMember,
+  pressControl,
+  pressText,
   queuePickedImages,
   renderApp,
   waitForDocument,
@@ -59,7 +61,7 @@ async function restartInConversation(app) {
 
 async function chooseFromMenu(messageText, actionLabel) {
   fireEvent(await screen.findByText(messageText), 'longPress');
-  fireEvent.press(await screen.findByText(actionLabel));
+  await pressText(actionLabel);
 }
 
 function buildTexts(firstSequence, lastSequence) {
@@ -181,7 +183,7 @@ describe('reading', () => {
     await receiveMessage('See https://example.com/grid.');
     await renderConversation(chat);
 
-    fireEvent.press(await screen.findByText('https://example.com/grid'));
+    await pressText('https://example.com/grid');
 
     await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/grid'));
   });
@@ -251,7 +253,7 @@ describe('message menu', () => {
     const app = await renderConversation(chat);
 
     await chooseFromMenu('Mistake', app.t('common.delete'));
-    fireEvent.press(await screen.findByRole('button', { name: app.t('common.delete') }));
+    await pressControl(app.t('common.delete'));
 
     await waitForStoredTexts([null]);
     await waitFor(() => expect(screen.queryByText('Mistake')).toBeNull());
@@ -264,7 +266,7 @@ describe('message menu', () => {
     await screen.findByText(chat.peer.displayName);
 
     await chooseFromMenu('Rude', app.t('safety.block.action', { name: chat.peer.displayName }));
-    fireEvent.press(await screen.findByRole('button', { name: app.t('safety.block.confirm') }));
+    await pressControl(app.t('safety.block.confirm'));
 
     await waitFor(() => expect(screen.queryByText('Rude')).toBeNull());
   });
@@ -314,7 +316,7 @@ describe('render budgets with 50 messages', () => {
     await appendPeerMessages(50);
     const app = await renderApp({ member: chat.member });
     app.openTab('Chat');
-    fireEvent.press(await screen.findByText('Message 50'));
+    await pressText('Message 50');
     await loadEarlierMessagesUntil(app, buildTexts(1, 50));
     await waitForReadSequence(50);
     return app;

@@ -7,7 +7,10 @@ import {
   adminFirestore,
   createId,
   createMember,
+  fillField,
   findDocuments,
+  pressControl,
+  pressText,
   renderApp,
   waitForDocument,
   waitUntil,
@@ -42,12 +45,8 @@ function waitForTabBadge(app, expectedText) {
   });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function searchMembers(app, text) {
-  fireEvent.changeText(await screen.findByLabelText(app.t('chat.searchMembers')), text);
+  await fillField(app.t('chat.searchMembers'), text);
 }
 
 describe('conversation list', () => {
@@ -55,7 +54,7 @@ describe('conversation list', () => {
     const app = await renderChatTab(await createMember());
     await screen.findByText(app.t('chat.lockedTitle'));
 
-    await pressButton(app.t('states.upgrade'));
+    await pressControl(app.t('states.upgrade'));
 
     expect(app.getCurrentRoute().name).toBe('Paywall');
   });
@@ -65,7 +64,7 @@ describe('conversation list', () => {
     await adminFirestore.doc(`users/${member.uid}`).update({ proUntil: new Date(0) });
     const app = await renderChatTab();
 
-    fireEvent.press(await screen.findByText('Still here'));
+    await pressText('Still here');
     await waitForMessages(app);
 
     expect(screen.getByText('Still here')).toBeVisible();
@@ -87,7 +86,7 @@ describe('conversation list', () => {
     const app = await renderChatTab();
     await waitForTabBadge(app, '1');
 
-    fireEvent.press(await screen.findByText('Hello'));
+    await pressText('Hello');
     await waitForMessages(app);
     app.goBack();
 
@@ -100,7 +99,7 @@ describe('conversation list', () => {
     await waitForTabBadge(app, '1');
 
     fireEvent(await screen.findByText('Hello'), 'longPress');
-    await pressButton(app.t('chat.mute'));
+    await pressControl(app.t('chat.mute'));
 
     await waitForTabBadge(app, null);
   });
@@ -181,7 +180,7 @@ describe('new chat', () => {
     const app = await renderApp({ member, route: ['NewChat'] });
 
     await searchMembers(app, `اسامه ${suffix}`);
-    fireEvent.press(await screen.findByText(recipient.displayName));
+    await pressText(recipient.displayName);
     await waitForMessages(app);
 
     expect(app.getCurrentRoute().params.conversationId).toBe(await openDirectChat(member, recipient));
@@ -208,7 +207,7 @@ describe('new chat', () => {
   test("a member's profile opens the direct conversation", async () => {
     const app = await renderApp({ member, route: ['Member', { userId: peer.uid }] });
 
-    await pressButton(app.t('chat.messageMember'));
+    await pressControl(app.t('chat.messageMember'));
     await waitForMessages(app);
 
     expect(app.getCurrentRoute().params.conversationId).toBe(await openDirectChat(peer, member));
@@ -218,16 +217,16 @@ describe('new chat', () => {
 describe('groups', () => {
   async function selectMember(app, { displayName }) {
     await searchMembers(app, displayName);
-    fireEvent.press(await screen.findByText(displayName));
+    await pressText(displayName);
   }
 
   test('a group is created with its title and members', async () => {
     const title = createId('Club ');
     const app = await renderApp({ member, route: ['NewGroup'] });
 
-    fireEvent.changeText(await screen.findByLabelText(app.t('chat.groupTitle')), title);
+    await fillField(app.t('chat.groupTitle'), title);
     await selectMember(app, peer);
-    await pressButton(app.t('chat.createGroup'));
+    await pressControl(app.t('chat.createGroup'));
     await waitForMessages(app);
 
     expect(await findDocuments('conversations', { title })).toMatchObject([
@@ -238,7 +237,7 @@ describe('groups', () => {
   test('a group without members says what is missing', async () => {
     const app = await renderApp({ member, route: ['NewGroup'] });
 
-    await pressButton(app.t('chat.createGroup'));
+    await pressControl(app.t('chat.createGroup'));
 
     expect(await screen.findByText(app.t('chat.selectionEmpty'))).toBeVisible();
   });
@@ -247,9 +246,9 @@ describe('groups', () => {
     const conversationId = await createGroup([member]);
     const app = await renderApp({ member, route: ['GroupDetails', { conversationId }] });
 
-    fireEvent.press(await screen.findByText(app.t('chat.addMembers')));
+    await pressText(app.t('chat.addMembers'));
     await selectMember(app, peer);
-    await pressButton(app.t('chat.addToGroup'));
+    await pressControl(app.t('chat.addToGroup'));
 
     await waitForDocument(`conversations/${conversationId}`, { memberIds: [member.uid, peer.uid] });
   });
@@ -278,9 +277,9 @@ describe('groups', () => {
     const conversationId = await createGroup([member, peer]);
     const app = await renderApp({ member, route: ['GroupDetails', { conversationId }] });
 
-    fireEvent.press(await screen.findByText(app.t('chat.leave')));
+    await pressText(app.t('chat.leave'));
     await screen.findByText(app.t('chat.leaveTitle'));
-    await pressButton(app.t('chat.leave'));
+    await pressControl(app.t('chat.leave'));
 
     await screen.findByText(app.t('chat.emptyTitle'));
     await waitUntil(async () => (await getConversation(conversationId)).memberIds.length === 1);

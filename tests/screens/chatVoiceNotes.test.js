@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { adminFirestore, waitUntil } from '../support/app';
+import { adminFirestore, pressControl, waitUntil } from '../support/app';
 import { buildVoiceContent, getMessages, sendMessage } from '../support/chatFactories';
 import {
   createDirectChat,
@@ -107,7 +107,7 @@ describe('recording', () => {
     const app = await renderConversation(chat);
 
     touchRecordButton(app);
-    fireEvent.press(await screen.findByRole('button', { name: app.t('common.openSettings') }));
+    await pressControl(app.t('common.openSettings'));
 
     await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
   });
