@@ -8,6 +8,15 @@ export function isCoveredByReadMark(alert, { alertId, untilMs }) {
   return alert.createdAt <= untilMs && (alertId === null || alertId === alert.id);
 }
 
+/** Returns how many of `unreadTotal` lie beyond the newest `alerts`, once `unsentReadMarks` are delivered. */
+export function countOlderUnreadAlerts({ alerts, hasOlder, unreadTotal = 0, unsentReadMarks }) {
+  if (!hasOlder) return 0;
+
+  const olderMarks = unsentReadMarks.filter((mark) => !alerts.some((alert) => alert.id === mark.alertId));
+  if (olderMarks.some((mark) => mark.alertId === null)) return 0;
+  return Math.max(unreadTotal - alerts.length - olderMarks.length, 0);
+}
+
 function getAgeGroup(createdAt, nowMs) {
   const ageInDays = differenceInCalendarDays(nowMs, createdAt);
   if (ageInDays <= 0) return 'today';

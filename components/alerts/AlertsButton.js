@@ -10,7 +10,7 @@ import IconButton from '../ui/IconButton';
 export default function AlertsButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unreadCount = useUnreadAlerts()?.length ?? 0;
+  const { unreadCount = 0 } = useUnreadAlerts();
   const unreadLabel = t('alerts.bellUnread', { total: formatUnreadCount(unreadCount) });
 
   return (

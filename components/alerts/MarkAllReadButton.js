@@ -9,7 +9,7 @@ import Button from '../ui/Button';
 
 export default function MarkAllReadButton() {
   const { t } = useTranslation();
-  const newestAlert = useUnreadAlerts()?.[0];
+  const { unreadCount, newestAlert } = useUnreadAlerts();
   const { markAllAlertsRead } = useMarkAlertsRead();
   const { runAction } = useAction(() => markAllAlertsRead(newestAlert));
 
@@ -17,7 +17,7 @@ export default function MarkAllReadButton() {
     <Button
       variant="link"
       label={t('alerts.markAllRead')}
-      disabled={!newestAlert}
+      disabled={!unreadCount}
       onPress={runAction}
       style={styles.button}
     />

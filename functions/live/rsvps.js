@@ -5,8 +5,12 @@ import { getReference, readDocument, requireDocument, runTransaction } from '../
 import { createRefusal } from '../core/refusal.js';
 import { getRsvpId, getSessionPhase } from '../shared/liveSessions.js';
 
-// An RSVP and the session's `rsvpCount` change in one transaction, so a repeated call counts once.
+/** An RSVP holds a copy of these fields, so a phone finds all its reminders with one small query. */
+export function getRsvpSessionFields({ title = '', startsAt = null }) {
+  return { title, startsAt };
+}
 
+/** The RSVP and the session's `rsvpCount` change in one transaction, so a repeated call counts once. */
 export function createRsvp({ sessionId, caller }) {
   return runTransaction(async (transaction) => {
     const sessionReference = getReference('liveSessions', sessionId);
@@ -21,6 +25,7 @@ export function createRsvp({ sessionId, caller }) {
     transaction.create(rsvpReference, {
       sessionId,
       userId: caller.id,
+      ...getRsvpSessionFields(session),
       createdAt: FieldValue.serverTimestamp(),
     });
     transaction.update(sessionReference, { rsvpCount: FieldValue.increment(1) });

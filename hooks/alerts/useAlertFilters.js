@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 
 import { isCoveredByReadMark } from '../../utils/alertRows';
 import { useHiddenFilter } from '../safety/useHiddenFilter';
@@ -10,15 +10,17 @@ function getSource({ type, actorId, refId, commentId }) {
   return { authorId: actorId };
 }
 
-/** Returns the two predicates that the list and the unread count share. */
+/** Returns the two predicates that the list and the unread count share, and the marks still in the outbox. */
 export function useAlertFilters() {
   const isHidden = useHiddenFilter();
-  const unsentMarks = useOutboxItems((item) => item.type === 'markAlertsRead' && item.status === 'pending');
+  const unsentItems = useOutboxItems((item) => item.type === 'markAlertsRead' && item.status === 'pending');
 
-  const isVisible = useCallback((alert) => !isHidden(getSource(alert)), [isHidden]);
-  const isUnread = useCallback(
-    (alert) => !alert.read && !unsentMarks.some(({ payload }) => isCoveredByReadMark(alert, payload)),
-    [unsentMarks],
-  );
-  return { isVisible, isUnread };
+  return useMemo(() => {
+    const unsentReadMarks = unsentItems.map((item) => item.payload);
+    return {
+      unsentReadMarks,
+      isVisible: (alert) => !isHidden(getSource(alert)),
+      isUnread: (alert) => !alert.read && !unsentReadMarks.some((mark) => isCoveredByReadMark(alert, mark)),
+    };
+  }, [isHidden, unsentItems]);
 }

@@ -8,7 +8,7 @@ import { useUnreadAlerts } from './useUnreadAlerts';
 /** Keeps the number on the app icon equal to the unread count. */
 export function useAppIconBadge() {
   const { push } = useServices();
-  const unreadCount = useUnreadAlerts()?.length;
+  const { unreadCount } = useUnreadAlerts();
   // iOS ignores the badge until it has the permission, so a change of permission sets it again.
   const { permission } = useNotificationPermission();
   const shownCount = useRef(0);

@@ -2,29 +2,55 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
-import { ALERT_PAGES_KEY, subscribeToUnreadAlerts, UNREAD_ALERTS_KEY } from '../../services/alerts/alerts';
+import {
+  ALERTS_KEY,
+  countUnreadAlerts,
+  NEWEST_UNREAD_KEY,
+  subscribeToNewestUnreadAlerts,
+  UNREAD_TOTAL_KEY,
+} from '../../services/alerts/alerts';
+import { countOlderUnreadAlerts } from '../../utils/alertRows';
 import { useLiveQuery } from '../useLiveQuery';
 import { useAlertFilters } from './useAlertFilters';
 
-/** The app's one listener on alerts. Every new alert is unread, so it also keeps the paged list live. */
+/** The app's one listener on alerts. Every new alert is unread, so it also refreshes the list and the total. */
 export function useUnreadAlertsListener() {
   const { firestore } = useServices().firebase;
   const { uid, queryClient } = useAccount();
 
   function subscribe(onData, onError) {
-    function handleAlerts(alerts) {
-      onData(alerts);
-      queryClient.invalidateQueries({ queryKey: ALERT_PAGES_KEY });
+    function handleAlerts(newestUnread) {
+      onData(newestUnread);
+      queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
     }
-    return subscribeToUnreadAlerts(firestore, uid, handleAlerts, onError);
+    return subscribeToNewestUnreadAlerts(firestore, uid, handleAlerts, onError);
   }
 
-  useLiveQuery({ queryKey: UNREAD_ALERTS_KEY, subscribe });
+  useLiveQuery({ queryKey: NEWEST_UNREAD_KEY, subscribe });
 }
 
-/** Returns the visible unread alerts, newest first, or undefined before the listener's first result. */
+/**
+ * Returns `{ unreadCount, newestAlert }`, both undefined before the listener's first result. The newest
+ * unread alerts are filtered here; the older ones are only counted, which costs one read.
+ */
 export function useUnreadAlerts() {
-  const { data: alerts } = useQuery({ queryKey: UNREAD_ALERTS_KEY, queryFn: skipToken, enabled: false });
-  const { isVisible, isUnread } = useAlertFilters();
-  return alerts?.filter((alert) => isVisible(alert) && isUnread(alert));
+  const { firestore } = useServices().firebase;
+  const { uid } = useAccount();
+  const { isVisible, isUnread, unsentReadMarks } = useAlertFilters();
+  const { data: newestUnread } = useQuery({
+    queryKey: NEWEST_UNREAD_KEY,
+    queryFn: skipToken,
+    enabled: false,
+  });
+  const { data: unreadTotal } = useQuery({
+    queryKey: UNREAD_TOTAL_KEY,
+    queryFn: () => countUnreadAlerts(firestore, uid),
+    enabled: newestUnread?.hasOlder === true,
+  });
+  if (!newestUnread) return {};
+
+  const { alerts } = newestUnread;
+  const newestCount = alerts.filter((alert) => isVisible(alert) && isUnread(alert)).length;
+  const olderCount = countOlderUnreadAlerts({ ...newestUnread, unreadTotal, unsentReadMarks });
+  return { unreadCount: newestCount + olderCount, newestAlert: alerts[0] };
 }

@@ -8,7 +8,7 @@ import { isNotificationEnabled } from '../../functions/shared/alerts';
 import { canAccess } from '../../functions/shared/entitlement';
 import { playSuccessHaptic } from '../../services/device/haptics';
 import { applyRsvpChange } from '../../services/live/outboxHandlers';
-import { fetchRsvpSessions, RSVP_SESSIONS_KEY, toRsvpSession } from '../../services/live/sessions';
+import { fetchRsvpSessions, RSVP_SESSIONS_KEY } from '../../services/live/sessions';
 import { useNotificationPermission } from '../alerts/useNotificationPermission';
 import { useAction } from '../useAction';
 import { useOutbox, useOutboxItems } from '../useOutbox';
@@ -59,10 +59,11 @@ export function useRsvp(session) {
       navigation.navigate('Paywall');
       return;
     }
+    const { id, title, startsAt } = session;
     await outbox.enqueueItem({
       type: 'setRsvp',
-      targetKey: `rsvp:${session.id}`,
-      payload: { session: toRsvpSession(session), isGoing: !isGoing },
+      targetKey: `rsvp:${id}`,
+      payload: { session: { id, title, startsAt }, isGoing: !isGoing },
     });
     if (isGoing) return;
 

@@ -1,10 +1,24 @@
-import { collection, doc, limit, orderBy, query, updateDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getCountFromServer,
+  limit,
+  orderBy,
+  query,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 
 import { UNREAD_ALERT_MAX_COUNT } from '../../functions/shared/alerts';
 import { fetchPage, subscribeToDocuments } from '../firebase/documents';
 
-export const ALERT_PAGES_KEY = ['alerts', 'pages'];
-export const UNREAD_ALERTS_KEY = ['alerts', 'unread'];
+const NEWEST_UNREAD_COUNT = 8;
+
+/** The prefix of the two results that are fetched again when the unread alerts change. */
+export const ALERTS_KEY = ['alerts'];
+export const ALERT_PAGES_KEY = [...ALERTS_KEY, 'pages'];
+export const UNREAD_TOTAL_KEY = [...ALERTS_KEY, 'unreadTotal'];
+export const NEWEST_UNREAD_KEY = ['newestUnreadAlerts'];
 
 function createAlertsQuery(firestore, uid) {
   return query(collection(firestore, 'alerts'), where('userId', '==', uid));
@@ -14,15 +28,28 @@ export function fetchAlertsPage(firestore, { uid, cursor }) {
   return fetchPage(createAlertsQuery(firestore, uid), { orderField: 'createdAt', cursor });
 }
 
-/** Reports the newest unread alerts of `uid`, at most UNREAD_ALERT_MAX_COUNT. */
-export function subscribeToUnreadAlerts(firestore, uid, onData, onError) {
-  const unreadQuery = query(
+function createUnreadQuery(firestore, uid, maxCount) {
+  return query(
     createAlertsQuery(firestore, uid),
     where('read', '==', false),
     orderBy('createdAt', 'desc'),
-    limit(UNREAD_ALERT_MAX_COUNT),
+    limit(maxCount),
   );
-  return subscribeToDocuments(unreadQuery, onData, onError);
+}
+
+/** Reports `{ alerts, hasOlder }`; `hasOlder` says that more unread alerts may follow these. */
+export function subscribeToNewestUnreadAlerts(firestore, uid, onData, onError) {
+  return subscribeToDocuments(
+    createUnreadQuery(firestore, uid, NEWEST_UNREAD_COUNT),
+    (alerts) => onData({ alerts, hasOlder: alerts.length === NEWEST_UNREAD_COUNT }),
+    onError,
+  );
+}
+
+/** Stops counting at UNREAD_ALERT_MAX_COUNT. */
+export async function countUnreadAlerts(firestore, uid) {
+  const snapshot = await getCountFromServer(createUnreadQuery(firestore, uid, UNREAD_ALERT_MAX_COUNT));
+  return snapshot.data().count;
 }
 
 export function markAlertRead(firestore, alertId) {

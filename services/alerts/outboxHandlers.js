@@ -1,19 +1,19 @@
 import { isCoveredByReadMark } from '../../utils/alertRows';
 import { mapPageItems } from '../../utils/pagedData';
 import { callFunction } from '../firebase/callFunction';
-import { ALERT_PAGES_KEY, markAlertRead, UNREAD_ALERTS_KEY } from './alerts';
+import { ALERT_PAGES_KEY, ALERTS_KEY, markAlertRead, NEWEST_UNREAD_KEY, UNREAD_TOTAL_KEY } from './alerts';
 
 function applyReadMark({ payload: readMark, queryClient }) {
-  const markIfCovered = (alert) => (isCoveredByReadMark(alert, readMark) ? { ...alert, read: true } : alert);
+  const markCoveredAlerts = (alerts) =>
+    alerts.map((alert) => (isCoveredByReadMark(alert, readMark) ? { ...alert, read: true } : alert));
 
-  queryClient.setQueryData(UNREAD_ALERTS_KEY, (alerts) =>
-    alerts?.filter((alert) => !isCoveredByReadMark(alert, readMark)),
+  queryClient.setQueryData(
+    NEWEST_UNREAD_KEY,
+    (data) => data && { ...data, alerts: markCoveredAlerts(data.alerts) },
   );
-  queryClient.setQueryData(ALERT_PAGES_KEY, (data) =>
-    mapPageItems(data, (items) => items.map(markIfCovered)),
-  );
-  // A fetch that is in flight may have read the alerts before this write.
-  queryClient.invalidateQueries({ queryKey: ALERT_PAGES_KEY });
+  queryClient.setQueryData(ALERT_PAGES_KEY, (data) => mapPageItems(data, markCoveredAlerts));
+  if (readMark.alertId === null) queryClient.setQueryData(UNREAD_TOTAL_KEY, 0);
+  queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
 }
 
 export default {

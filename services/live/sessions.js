@@ -1,7 +1,7 @@
 import { collection, limit, orderBy, query, Timestamp, where } from 'firebase/firestore';
 
 import { openWebLink } from '../device/openWebLink';
-import { createDocumentLoader, fetchDocument, fetchDocuments, fetchPage } from '../firebase/documents';
+import { fetchDocument, fetchDocuments, fetchPage } from '../firebase/documents';
 import { createRefusal } from '../firebase/errors';
 import { REMINDER_MAX_COUNT } from './reminders';
 
@@ -41,24 +41,18 @@ export function fetchSession(firestore, sessionId) {
   return fetchDocument(firestore, PREVIEW_COLLECTION, sessionId);
 }
 
-/** Returns what a reminder needs of `session`. */
-export function toRsvpSession({ id, title, startsAt }) {
-  return { id, title, startsAt };
-}
-
-/** Returns the sessions of the latest RSVPs of `uid`, without those that staff have deleted. */
+/** Returns `{ id, title, startsAt }` for each session that `uid` is going to and that has not started. */
 export async function fetchRsvpSessions(firestore, uid) {
   const rsvps = await fetchDocuments(
     query(
       collection(firestore, 'rsvps'),
       where('userId', '==', uid),
-      orderBy('createdAt', 'desc'),
+      where('startsAt', '>', Timestamp.now()),
+      orderBy('startsAt'),
       limit(REMINDER_MAX_COUNT),
     ),
   );
-  const loader = createDocumentLoader(firestore, PREVIEW_COLLECTION);
-  const sessions = await Promise.all(rsvps.map((rsvp) => loader.load(rsvp.sessionId)));
-  return sessions.filter(Boolean).map(toRsvpSession);
+  return rsvps.map(({ sessionId, title, startsAt }) => ({ id: sessionId, title, startsAt }));
 }
 
 /** The link is read at the moment of joining, so the rules decide then and the phone never stores it. */

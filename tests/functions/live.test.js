@@ -1,4 +1,4 @@
-import { queueReminderAlerts } from '../../functions/live/queueReminderAlerts.js';
+import { queueReminderAlerts } from '../../functions/live/reminderAlerts.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/shared/time.js';
 import { createDeviceToken } from '../support/alerts.js';
 import {
@@ -100,6 +100,27 @@ describe('RSVPs', () => {
     await setRsvp(member, session, false);
 
     expect(await getDocument(`liveSessions/${session.id}`)).toBeNull();
+  });
+});
+
+describe('a change to a session', () => {
+  test('a new start time reaches its RSVPs', async () => {
+    const session = await createLiveSession();
+    await setRsvp(member, session, true);
+    const startsAt = Timestamp.fromMillis(Date.now() + DAY_MS);
+
+    await updateLiveSession(session, { startsAt });
+
+    expect(await getDocument(getRsvpPath(member, session))).toMatchObject({ startsAt });
+  });
+
+  test('deleting it deletes its RSVPs', async () => {
+    const session = await createLiveSession();
+    await setRsvp(member, session, true);
+
+    await deleteLiveSession(session);
+
+    expect(await getDocument(getRsvpPath(member, session))).toBeNull();
   });
 });
 

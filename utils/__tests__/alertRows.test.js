@@ -1,4 +1,4 @@
-import { insertAgeHeadings, isCoveredByReadMark } from '../alertRows';
+import { countOlderUnreadAlerts, insertAgeHeadings, isCoveredByReadMark } from '../alertRows';
 
 function getJanuaryTime(day, hour) {
   return new Date(2027, 0, day, hour).getTime();
@@ -30,4 +30,17 @@ test.each([
   ['a mark for one alert skips the others', { alertId: 'reply', untilMs: 100 }, false],
 ])('%s', (_title, readMark, isCovered) => {
   expect(isCoveredByReadMark({ id: 'like', createdAt: 100 }, readMark)).toBe(isCovered);
+});
+
+test.each([
+  ['the total less the newest alerts', [], 8],
+  ['unchanged by an unsent mark on one of the newest alerts', [{ alertId: 'first' }], 8],
+  ['one less after an unsent mark on an older alert', [{ alertId: 'older' }], 7],
+  ['zero after an unsent mark on all alerts', [{ alertId: null }], 0],
+])('the count of older unread alerts is %s', (_description, unsentReadMarks, expectedCount) => {
+  const alerts = [{ id: 'first' }, { id: 'second' }];
+
+  expect(countOlderUnreadAlerts({ alerts, hasOlder: true, unreadTotal: 10, unsentReadMarks })).toBe(
+    expectedCount,
+  );
 });

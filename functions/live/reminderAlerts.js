@@ -1,12 +1,28 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
+import { setAlert } from '../alerts/setAlert.js';
 import { defineSchedule } from '../core/defineTrigger.js';
 import { readDocument, runTransaction } from '../core/documents.js';
 import { REMINDER_LEAD_MS } from '../shared/liveSessions.js';
 import { toMillis } from '../shared/time.js';
-import { reminderAlertJob } from './reminderAlertJob.js';
+import { defineRsvpJob } from './defineRsvpJob.js';
+import { getRsvpSessionFields } from './rsvps.js';
 
 const SESSION_MAX_COUNT = 50;
+
+export const reminderAlertJob = defineRsvpJob({
+  collection: 'reminderAlertJobs',
+  processRsvp(transaction, { session, rsvp }) {
+    if (!session) return;
+    setAlert(transaction, {
+      id: `reminder_${rsvp.id}`,
+      userId: rsvp.get('userId'),
+      type: 'reminder',
+      refId: session.id,
+      ...getRsvpSessionFields(session),
+    });
+  },
+});
 
 function queueSessionOnce(sessionReference) {
   return runTransaction(async (transaction) => {
