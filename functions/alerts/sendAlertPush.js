@@ -16,6 +16,7 @@ async function pushAlert(alert, dependencies) {
   const actor = alert.actorId && (await readDocument(getReference('users', alert.actorId)));
   await sendPushToUser({
     userId: alert.userId,
+    actorId: alert.actorId,
     settingKey: alert.type,
     buildMessage: (locale) => buildAlertMessage({ alert, actorName: actor?.displayName, locale }),
     data: getAlertRoute(alert),

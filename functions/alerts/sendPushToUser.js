@@ -29,14 +29,16 @@ async function countUnreadAlerts(user) {
 
 /**
  * Sends `buildMessage(locale)`, a `{ title, body }`, to the phones of `userId`, unless the account is not
- * active or `notificationSettings[settingKey]` is off. A tap opens `data`, a `{ routeName, params }`.
+ * active, `notificationSettings[settingKey]` is off or the member hides `actorId`. A tap opens `data`, a
+ * `{ routeName, params }`.
  */
-export async function sendPushToUser({ userId, settingKey, buildMessage, data, dependencies }) {
+export async function sendPushToUser({ userId, actorId, settingKey, buildMessage, data, dependencies }) {
   const tokens = await fetchDeviceTokens(userId);
   if (tokens.length === 0) return;
 
   const user = await readDocument(getReference('users', userId));
   if (user?.status !== 'active' || !isNotificationEnabled(user, settingKey)) return;
+  if (user.hiddenUserIds?.includes(actorId)) return;
 
   const { title, body } = buildMessage(user.locale);
   await dependencies.sendPush({ tokens, title, body, data, badge: await countUnreadAlerts(user) });

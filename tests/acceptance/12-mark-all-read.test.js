@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { countUnreadAlerts, createAlerts } from '../support/alerts';
 import { createMember, renderApp, waitUntil } from '../support/app';
@@ -13,12 +13,12 @@ test('Mark all read shows 5 unread alerts as read, and clears the notifications 
   await system.deliverPush({ title: 'Your review is in' });
 
   fireEvent.press(await screen.findByRole('button', { name: app.t('alerts.bellUnread', { total: 5 }) }));
-  expect(await screen.findAllByLabelText(unreadLabel)).toHaveLength(5);
+  expect((await screen.findAllByLabelText(unreadLabel)).length).toBe(5);
   fireEvent.press(screen.getByRole('button', { name: app.t('alerts.markAllRead') }));
 
   await waitUntil(async () => (await countUnreadAlerts(member)) === 0);
-  await waitFor(() => expect(screen.queryAllByLabelText(unreadLabel)).toEqual([]));
-  expect(screen.getAllByText(app.t('alerts.sentences.review', { score: 4, total: 5 }))).toHaveLength(5);
+  await waitUntil(() => screen.queryAllByLabelText(unreadLabel).length === 0);
+  expect(screen.getAllByText(app.t('alerts.sentences.review', { score: 4, total: 5 })).length).toBe(5);
   expect(system.getBadgeCount()).toBe(0);
   expect(system.getDeliveredNotifications()).toEqual([]);
 });

@@ -83,6 +83,14 @@ describe('pushes', () => {
     expect(getPushes()).toEqual([]);
   });
 
+  test('an alert from a member whom the recipient has reported is not pushed', async () => {
+    const { member, getPushes } = await createRecipient({ hiddenUserIds: [actor.uid] });
+
+    await raiseAlert(member);
+
+    expect(getPushes()).toEqual([]);
+  });
+
   test('a suspended member gets no push', async () => {
     const { member, getPushes } = await createRecipient({ status: 'suspended' });
 
