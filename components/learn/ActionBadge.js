@@ -1,16 +1,17 @@
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import Icon from '../ui/Icon';
 
 /** Looks like a filled icon button, inside a card that is itself the control. */
-export default function ActionBadge({ icon }) {
+export default function ActionBadge({ icon, isLoading = false }) {
   const styles = useStyles();
+  const { colors } = useTheme();
 
   return (
     <View style={styles.badge}>
-      <Icon name={icon} color="onPrimary" />
+      {isLoading ? <ActivityIndicator color={colors.onPrimary} /> : <Icon name={icon} color="onPrimary" />}
     </View>
   );
 }

@@ -52,7 +52,7 @@ export default function ContinueCard({ modules }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 2.4 },
+  cover: { aspectRatio: 2.2 },
   summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   labels: { flex: 1 },
 });

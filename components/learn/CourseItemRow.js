@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { usePlayback } from '../../context/PlaybackContext';
+import { useIsLocked } from '../../hooks/learn/useIsLocked';
+import { useOpenCourseItem } from '../../hooks/learn/useOpenCourseItem';
 import { useProgress } from '../../hooks/learn/useProgress';
 import { useMediumStatus } from '../../hooks/playback/useMedium';
 import { formatDuration } from '../../utils/format';
@@ -22,18 +24,21 @@ function describeItem(t, item) {
   return [t('learn.course.deck'), slidesLabel].filter(Boolean).join(' · ');
 }
 
-export default function CourseItemRow({ item, number, isLocked, onPress }) {
+export default function CourseItemRow({ course, item, number }) {
   const { t } = useTranslation();
+  const isLocked = useIsLocked(course);
+  const { runAction: openItem, isRunning: isOpening } = useOpenCourseItem(course);
   const progress = useProgress(item);
   const isOpen = useMediumStatus(usePlayback().video, item.id) !== 'idle';
   const details = [
+    isOpening && t('common.loading'),
     isOpen && t('learn.course.nowPlaying'),
     progress?.completed && t('learn.completed'),
     describeItem(t, item),
   ].filter(Boolean);
 
   return (
-    <Touchable aria-selected={isOpen} onPress={onPress} style={styles.row}>
+    <Touchable aria-selected={isOpen} onPress={() => openItem(item.id)} style={styles.row}>
       <Cover url={item.thumbUrl} style={styles.cover} />
       <View style={styles.labels}>
         <TitleText

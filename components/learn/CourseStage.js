@@ -6,8 +6,12 @@ import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { useIsLocked } from '../../hooks/learn/useIsLocked';
+import { useOpenCourseItem } from '../../hooks/learn/useOpenCourseItem';
+import { useOpenOnArrival } from '../../hooks/learn/useOpenOnArrival';
+import { useProgressById } from '../../hooks/learn/useProgress';
 import { useStageHeight } from '../../hooks/playback/usePlayerFrames';
 import { usePlayerHost } from '../../hooks/playback/usePlayerHost';
+import { findItemToContinue } from '../../utils/learnProgress';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
@@ -35,17 +39,27 @@ function LockedNotice() {
   );
 }
 
-/** The cover of `item` at the top of a course. While `isVideoOpen`, FloatingVideo lies exactly over it. */
-export default function CourseStage({ course, item, isVideoOpen, isOpening, onOpen }) {
+/**
+ * The top of a course. It opens `requestedItem` by itself, and otherwise offers the part to go on with.
+ * While `isVideoOpen`, FloatingVideo lies exactly over it.
+ */
+export default function CourseStage({ course, requestedItem, params, isVideoOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const getTitle = useGetTitle();
   const isLocked = useIsLocked(course);
   const height = useStageHeight();
+  const progressById = useProgressById(course.items);
+  const { runAction: openItem, isRunning: isOpening } = useOpenCourseItem(course);
+
+  const item = requestedItem ?? findItemToContinue(course.items, progressById) ?? course.items[0];
   const isDeck = item?.type === 'deck';
   const title = getTitle(item ?? course);
+  const openStageItem = () => openItem(item.id, requestedItem ? params.startSec : undefined);
+
   usePlayerHost(course.id);
+  useOpenOnArrival({ params, canOpen: Boolean(requestedItem) && !isLocked, openItem: openStageItem });
 
   return (
     <Cover url={item?.thumbUrl ?? course.coverUrl} style={{ height }}>
@@ -55,7 +69,7 @@ export default function CourseStage({ course, item, isVideoOpen, isOpening, onOp
           icon={isDeck ? 'albums' : 'play'}
           label={isDeck ? t('learn.course.openItem', { title }) : t('learn.course.playItem', { title })}
           isLoading={isOpening}
-          onPress={onOpen}
+          onPress={openStageItem}
         />
       )}
       {!isVideoOpen && (

@@ -34,7 +34,7 @@ export default function ReadingScroll({ children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: SPACING.xl },
+  bar: { marginTop: SPACING.sm, marginHorizontal: SPACING.xl },
   content: {
     alignSelf: 'center',
     width: '100%',

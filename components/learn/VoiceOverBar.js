@@ -31,7 +31,7 @@ function ListenButton({ lesson }) {
   const lengthLabel = lesson.audioDurationSec && formatDuration(lesson.audioDurationSec);
   const caption = savedSec ? t('learn.lesson.resumeAt', { time: formatDuration(savedSec) }) : lengthLabel;
 
-  const { runAction: playVoiceOver } = useAction(async () => {
+  const { runAction: playVoiceOver, isRunning: isOpening } = useAction(async () => {
     const medium = {
       kind: 'voiceOver',
       id: lesson.id,
@@ -49,7 +49,7 @@ function ListenButton({ lesson }) {
 
   return (
     <Touchable label={t('learn.lesson.listen')} onPress={playVoiceOver} style={styles.row}>
-      <ActionBadge icon="play" />
+      <ActionBadge icon="play" isLoading={isOpening} />
       <View style={styles.fill}>
         <Text variant="label">{t('learn.lesson.listen')}</Text>
         {caption && (
@@ -108,5 +108,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   fill: { flex: 1 },
   headset: { marginEnd: SPACING.sm },
-  rate: { minWidth: 56, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: colors.border },
+  rate: { minWidth: 56, borderRadius: RADIUS.pill, backgroundColor: colors.input },
 }));

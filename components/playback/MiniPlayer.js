@@ -64,7 +64,7 @@ export default function MiniPlayer({ channel, medium }) {
         >
           <Artwork url={medium.artworkUrl} style={styles.picture} />
           <View style={styles.labels}>
-            <Text variant="label" {...textProps}>
+            <Text variant="label" style={styles.title} {...textProps}>
               {isolateText(medium.title)}
             </Text>
             {status === 'error' ? (
@@ -76,7 +76,7 @@ export default function MiniPlayer({ channel, medium }) {
             )}
           </View>
         </Touchable>
-        <Row gap="xs" style={styles.buttons}>
+        <View style={styles.buttons}>
           <PlayButton channel={channel} status={status} />
           <IconButton
             icon="close"
@@ -84,7 +84,7 @@ export default function MiniPlayer({ channel, medium }) {
             label={t('playback.close')}
             onPress={channel.stopPlayback}
           />
-        </Row>
+        </View>
       </Row>
       <MiniPlayerProgress channel={channel} />
     </PlayerSurface>
@@ -113,8 +113,9 @@ const styles = StyleSheet.create({
     height: MINI_PLAYER.pictureHeight,
     borderRadius: RADIUS.thumbnail,
   },
-  labels: { flex: 1 },
-  buttons: { columnGap: 0 },
+  labels: { flex: 1, alignItems: 'flex-start' },
+  title: { alignSelf: 'stretch' },
+  buttons: { flexDirection: 'row' },
   progress: { position: 'absolute', start: SPACING.lg, end: SPACING.lg, bottom: 2 },
   progressBar: { height: 3 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { usePlayback } from '../../context/PlaybackContext';
 import { createThemedStyles } from '../../context/ThemeContext';
-import { useAutoHide } from '../../hooks/playback/useAutoHide';
+import { useControlsVisibility } from '../../hooks/playback/useControlsVisibility';
 import { useChannelState } from '../../hooks/playback/useMedium';
 import Button from '../ui/Button';
 import DirectionView from '../ui/DirectionView';
@@ -63,14 +63,14 @@ export default function VideoControls({ leadingButton, trailingButton, style }) 
   const styles = useStyles();
   const { video } = usePlayback();
   const status = useChannelState(video, (state) => state.status);
-  const { isHidden, setIsHidden, setIsTouching } = useAutoHide(status === 'playing');
+  const { isHidden, toggleControls, setIsTouching } = useControlsVisibility(status);
 
   // The native video view swallows touches, so this layer takes them.
   if (isHidden) {
     return (
       <Touchable
         label={t('playback.showControls')}
-        onPress={() => setIsHidden(false)}
+        onPress={toggleControls}
         style={StyleSheet.absoluteFill}
       />
     );
@@ -81,12 +81,12 @@ export default function VideoControls({ leadingButton, trailingButton, style }) 
       onTouchStart={() => setIsTouching(true)}
       onTouchEnd={() => setIsTouching(false)}
       onTouchCancel={() => setIsTouching(false)}
-      style={[StyleSheet.absoluteFill, styles.controls, style]}
+      style={[StyleSheet.absoluteFill, styles.controls, status === 'error' && styles.failed, style]}
     >
       <Touchable
         aria-hidden
-        disabled={status !== 'playing'}
-        onPress={() => setIsHidden(true)}
+        disabled={status === 'error'}
+        onPress={toggleControls}
         style={StyleSheet.absoluteFill}
       />
       <Row isSpread style={styles.topBar}>
@@ -110,6 +110,7 @@ export default function VideoControls({ leadingButton, trailingButton, style }) 
 
 const useStyles = createThemedStyles((colors) => ({
   controls: { justifyContent: 'space-between', backgroundColor: colors.scrim },
+  failed: { backgroundColor: colors.mediaOverlay },
   topBar: { paddingHorizontal: SPACING.xs, pointerEvents: 'box-none' },
   transport: { flexDirection: 'row', alignSelf: 'center', alignItems: 'center', gap: SPACING.xl },
   playButton: { width: 60, height: 60 },

@@ -1,7 +1,7 @@
 import { getProgressId } from '../../functions/shared/learnDocuments.js';
 import { HOUR_MS } from '../../functions/shared/time.js';
 
-const VOICE_OVER_SECONDS = { 'foundations-1': 244, 'typography-1': 252, 'typography-2': 250 };
+const VOICE_OVER_SECONDS = { 'foundations-1': 244, 'typography-1': 252, 'typography-3': 235 };
 
 const COURSES = [
   {
@@ -77,11 +77,11 @@ const CLIPS = [
 
 /** The Pro member's progress, newest first. */
 const PROGRESS = [
-  { itemId: 'typography-2', itemType: 'lesson', positionSec: 84, watchedRanges: [0, 84] },
+  { itemId: 'typography-3', itemType: 'lesson', positionSec: 84, watchedRanges: [0, 84] },
   { itemId: 'pairing', itemType: 'courseItem', positionSec: 44, watchedRanges: [0, 44] },
   { itemId: 'two-scripts', itemType: 'courseItem', positionSec: 0, watchedRanges: [0, 40] },
 ];
-const COMPLETED_LESSON_IDS = ['foundations-1', 'foundations-2', 'typography-1'];
+const COMPLETED_LESSON_IDS = ['foundations-1', 'typography-1', 'typography-2'];
 
 function buildMediaFields({ id, durationSec, slideCount }, getMediaUrl) {
   if (!slideCount) return { type: 'video', mediaUrl: getMediaUrl(`learn/${id}.mp4`), durationSec };

@@ -11,10 +11,14 @@ function parseText(value) {
   return typeof value === 'string' && !isBlank(value) ? value.trim() : null;
 }
 
-/** Accepts a number that is 0 or more, also when it is stored as a string. */
-function parseNumber(value) {
+/** Accepts a number from `minimum` up, also when it is stored as a string. */
+function parseNumber(value, minimum = 0) {
   const number = typeof value === 'number' ? value : Number(parseText(value) ?? NaN);
-  return Number.isFinite(number) && number >= 0 ? number : null;
+  return Number.isFinite(number) && number >= minimum ? number : null;
+}
+
+function parseOrder(value) {
+  return parseNumber(value, -Infinity) ?? LAST_ORDER;
 }
 
 function parseId(value) {
@@ -30,7 +34,7 @@ export function parseLesson(source) {
   return {
     id: source.id,
     moduleId: parseId(source.moduleId),
-    order: parseNumber(source.order) ?? LAST_ORDER,
+    order: parseOrder(source.order),
     titleAr: parseText(source.titleAr),
     titleEn: parseText(source.titleEn),
     bodyAr: parseText(source.bodyAr),
@@ -50,7 +54,7 @@ export function parseCourse(source) {
     description: parseText(source.description),
     lang: ['ar', 'en'].includes(source.lang) ? source.lang : null,
     coverUrl: parseText(source.coverUrl),
-    sortOrder: parseNumber(source.sortOrder) ?? LAST_ORDER,
+    sortOrder: parseOrder(source.sortOrder),
     proOnly: isGated(source),
   };
 }
@@ -61,7 +65,7 @@ export function parseCourseItem(source) {
   return {
     id: source.id,
     courseId: parseId(source.courseId),
-    order: parseNumber(source.order) ?? LAST_ORDER,
+    order: parseOrder(source.order),
     type: isDeck ? 'deck' : 'video',
     title: parseText(source.title),
     thumbUrl: parseText(source.thumbUrl),

@@ -28,7 +28,7 @@ export function useProgress(item) {
   return useProgressById([item])[item.id];
 }
 
-/** Returns `fetchSavedPosition(itemId)`, which asks the server first: another phone may be further on. */
+/** Returns `fetchSavedPosition(itemId)`, which refreshes stale progress: another phone may be further on. */
 export function useSavedPosition() {
   const { firestore } = useServices().firebase;
   const { uid, queryClient, outbox } = useAccount();

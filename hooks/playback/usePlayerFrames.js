@@ -9,7 +9,7 @@ export const MINI_PLAYER = {
   height: 68,
   margin: SPACING.sm,
   padding: 6,
-  pictureWidth: 90,
+  pictureWidth: 92,
   pictureHeight: 52,
 };
 const STAGE_MAX_HEIGHT_RATIO = 0.45;

@@ -15,7 +15,6 @@ import { setMediaResponse } from '../support/fakes/FakeMediaPlayer';
 import {
   createCourse,
   createDeck,
-  createMediaUrl,
   createProgress,
   createVideo,
   getProgressPath,
@@ -130,7 +129,7 @@ describe('a video', () => {
   });
 
   test('with a dead URL shows an error, and plays on retry once the URL works', async () => {
-    const video = await createVideo({ mediaUrl: createMediaUrl('mp4') });
+    const video = await createVideo();
     setMediaResponse(video.mediaUrl, { failure: 'error' });
     const app = await renderApp({ member: await createMember(), route: ['Course', { itemId: video.id }] });
     await screen.findByText(app.t('playback.videoFailed'));
@@ -139,6 +138,36 @@ describe('a video', () => {
     await pressButton(app.t('common.retry'));
 
     await waitForVideo(video);
+  });
+
+  test('pauses from its own control', async () => {
+    const { app, player } = await openVideo();
+
+    pressVideoControl(app, app.t('playback.actions.pause'));
+
+    expect(player.playing).toBe(false);
+  });
+
+  test('skips forward by 10 seconds', async () => {
+    const { app, player } = await openVideo();
+
+    pressVideoControl(app, app.t('playback.skipForward'));
+
+    expect(player.currentTime).toBe(10);
+  });
+
+  test('that is left before it loads keeps its saved position of 312 seconds', async () => {
+    const [member, video] = await Promise.all([createMember(), createVideo()]);
+    await createProgress(member, video, { positionSec: 312 });
+    setMediaResponse(video.mediaUrl, { failure: 'silence' });
+    const app = await renderApp({ member, route: ['Course', { itemId: video.id }] });
+    await pressButton(app.t('playback.minimise'));
+    await pressButton(app.t('playback.close'));
+
+    setMediaResponse(video.mediaUrl, {});
+    app.navigateTo('Course', { itemId: video.id });
+
+    expect((await waitForVideo(video)).currentTime).toBe(312);
   });
 
   test('rotates the app only while it is in full screen', async () => {

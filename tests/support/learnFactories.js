@@ -5,7 +5,7 @@ import { createDocument } from './factories.js';
 
 // Newer documents sort first, so the first page of a list holds the current test's.
 function getLeadingOrder() {
-  return Number.MAX_SAFE_INTEGER / 2 - Date.now();
+  return -Date.now();
 }
 
 export function createMediaUrl(extension) {
@@ -80,7 +80,7 @@ export function createDeck({ slideCount = 5, ...fields } = {}) {
 /** Clips are listed by id. */
 export function createClip(fields) {
   return createDocument('clips', {
-    id: createId(String(Math.round(getLeadingOrder()))),
+    id: createId(String(Number.MAX_SAFE_INTEGER + getLeadingOrder())),
     title: createId('Clip '),
     thumbUrl: createMediaUrl('jpg'),
     startSec: 312,

@@ -1,6 +1,5 @@
 const PAIRING_VIDEO = ['Course', { itemId: 'pairing' }];
-const DRAWN_LESSON = ['Lesson', { lessonId: 'typography-3' }];
-const SPOKEN_LESSON = ['Lesson', { lessonId: 'typography-2' }];
+const DOT_LESSON = ['Lesson', { lessonId: 'typography-3' }];
 const END_OF_LESSON_PX = 20_000;
 
 function openSegment(segment) {
@@ -65,8 +64,8 @@ export default [
     },
   },
 
-  { name: 'lesson', route: DRAWN_LESSON },
-  { name: 'lesson-end', route: DRAWN_LESSON, act: ({ scrollBy }) => scrollBy(END_OF_LESSON_PX) },
+  { name: 'lesson', route: DOT_LESSON },
+  { name: 'lesson-end', route: DOT_LESSON, act: ({ scrollBy }) => scrollBy(END_OF_LESSON_PX) },
   {
     name: 'lesson-done',
     route: ['Lesson', { lessonId: 'typography-1' }],
@@ -74,13 +73,13 @@ export default [
   },
   {
     name: 'lesson-text-size',
-    route: DRAWN_LESSON,
+    route: DOT_LESSON,
     act: ({ pressElement, t }) => pressElement(t('learn.lesson.textSize')),
   },
-  { name: 'lesson-listening', route: SPOKEN_LESSON, act: startVoiceOver },
+  { name: 'lesson-listening', route: DOT_LESSON, act: startVoiceOver },
   {
     name: 'lesson-audio-error',
-    route: SPOKEN_LESSON,
+    route: DOT_LESSON,
     async act(context) {
       await blockMedia(context);
       await context.pressElement(context.t('learn.lesson.listen'));
@@ -97,9 +96,9 @@ export default [
         proOnly: false,
       }),
   },
-  { name: 'lesson-locked', member: 'free', route: DRAWN_LESSON },
-  { name: 'lesson-loading', route: DRAWN_LESSON, state: 'loading' },
-  { name: 'lesson-offline', route: DRAWN_LESSON, state: 'offline' },
+  { name: 'lesson-locked', member: 'free', route: DOT_LESSON },
+  { name: 'lesson-loading', route: DOT_LESSON, state: 'loading' },
+  { name: 'lesson-offline', route: DOT_LESSON, state: 'offline' },
   { name: 'lesson-missing', route: ['Lesson', { lessonId: 'deleted' }] },
 
   { name: 'course', route: ['Course', { courseId: 'bilingual-design' }] },
@@ -132,7 +131,7 @@ export default [
   },
   {
     name: 'mini-player-voice-over',
-    route: SPOKEN_LESSON,
+    route: DOT_LESSON,
     async act(context) {
       await startVoiceOver(context);
       await context.pressElement(context.t('common.back'));
@@ -142,7 +141,7 @@ export default [
     name: 'mini-player-above-footer',
     async act(context) {
       await playRoute(context, PAIRING_VIDEO);
-      await context.navigateTo(...SPOKEN_LESSON);
+      await context.navigateTo(...DOT_LESSON);
     },
   },
 ];
