@@ -28,7 +28,12 @@ export default function CoursePlayer({ courseQuery, requestedItem, params }) {
   return (
     <>
       <HeaderSurface>
-        <CourseStage course={course} requestedItem={requestedItem} params={params} isVideoOpen={isVideoOpen} />
+        <CourseStage
+          course={course}
+          requestedItem={requestedItem}
+          params={params}
+          isVideoOpen={isVideoOpen}
+        />
       </HeaderSurface>
       <PagedList
         query={courseQuery}
@@ -36,7 +41,9 @@ export default function CoursePlayer({ courseQuery, requestedItem, params }) {
         renderItem={renderItem}
         onRefresh={refreshList}
         header={<CourseHeading course={course} item={chosenItem} />}
-        emptyState={<EmptyState title={t('learn.course.noItemsTitle')} message={t('learn.course.noItemsMessage')} />}
+        emptyState={
+          <EmptyState title={t('learn.course.noItemsTitle')} message={t('learn.course.noItemsMessage')} />
+        }
       />
     </>
   );
