@@ -4,7 +4,7 @@ function buildEntry(sequence, senderId, status = 'sent') {
   return { id: `m${sequence}`, senderId, sequence, status, preview: { createdAt: sequence } };
 }
 
-function summarize(recentMessages, options) {
+function buildSummary(recentMessages, options) {
   const conversation = { createdAt: 0, readSequences: { sara: 1 }, recentMessages };
   return summarizeConversation(conversation, { uid: 'sara', isHidden: () => false, ...options });
 }
@@ -12,15 +12,15 @@ function summarize(recentMessages, options) {
 const ENTRIES = [buildEntry(4, 'omar'), buildEntry(3, 'sara'), buildEntry(2, 'huda'), buildEntry(1, 'huda')];
 
 test("only other members' messages after the read position are unread", () => {
-  expect(summarize(ENTRIES).unreadCount).toBe(2);
+  expect(buildSummary(ENTRIES).unreadCount).toBe(2);
 });
 
 test('a read position that has not reached the server counts', () => {
-  expect(summarize(ENTRIES, { localReadSequence: 4 }).unreadCount).toBe(0);
+  expect(buildSummary(ENTRIES, { localReadSequence: 4 }).unreadCount).toBe(0);
 });
 
 test('a reported message leaves the count, the preview and the time', () => {
-  expect(summarize(ENTRIES, { isHidden: ({ targetId }) => targetId === 'm4' })).toMatchObject({
+  expect(buildSummary(ENTRIES, { isHidden: ({ targetId }) => targetId === 'm4' })).toMatchObject({
     unreadCount: 1,
     lastMessage: { senderId: 'sara' },
     activityAt: 3,
@@ -28,5 +28,5 @@ test('a reported message leaves the count, the preview and the time', () => {
 });
 
 test('a removed message is not unread', () => {
-  expect(summarize([buildEntry(2, 'omar', 'removed')]).unreadCount).toBe(0);
+  expect(buildSummary([buildEntry(2, 'omar', 'removed')]).unreadCount).toBe(0);
 });
