@@ -7,8 +7,8 @@ import { REPORT_REASONS } from '../../functions/shared/safety';
 import { useBlocking } from '../../hooks/safety/useBlocking';
 import { useReportForm } from '../../hooks/safety/useReportForm';
 import Button from '../ui/Button';
-import ErrorText from '../ui/ErrorText';
 import Field from '../ui/Field';
+import ListRow from '../ui/ListRow';
 import Text from '../ui/Text';
 import ChoiceRow from './ChoiceRow';
 
@@ -19,47 +19,65 @@ const REASON_ICONS = {
   other: 'ellipsis-horizontal-circle-outline',
 };
 
-/** The content of the report sheet. `target` is `{ targetType, targetId, postId?, conversationId? }`. */
-export default function ReportForm({ target, authorId, onDone }) {
+function ReasonRow({ reason, ...props }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={REASON_ICONS[reason]}
+      label={t(`safety.reasons.${reason}`)}
+      style={styles.row}
+      {...props}
+    />
+  );
+}
+
+function ReasonStep({ targetType, onSelect }) {
+  const { t } = useTranslation();
+
+  return (
+    <View>
+      <Text color="secondary" style={styles.intro}>
+        {t(targetType === 'user' ? 'safety.report.memberIntro' : 'safety.report.contentIntro')}
+      </Text>
+      {REPORT_REASONS.map((reason) => (
+        <ReasonRow
+          key={reason}
+          reason={reason}
+          description={t(`safety.report.reasonHints.${reason}`)}
+          onPress={() => onSelect(reason)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function NoteStep({ form, authorId }) {
   const { t } = useTranslation();
   const { getMemberName, isBlocked } = useBlocking();
-  const form = useReportForm({ target, authorId, onDone });
-  const { draft, updateDraft } = form;
+  const changeButton = (
+    <Button variant="link" label={t('safety.report.changeReason')} onPress={() => form.setReason(null)} />
+  );
 
   return (
     <View style={styles.form}>
-      <Text color="secondary">
-        {t(target.targetType === 'user' ? 'safety.report.memberIntro' : 'safety.report.contentIntro')}
-      </Text>
-      <View role="radiogroup" aria-label={t('safety.report.reasonLabel')}>
-        {REPORT_REASONS.map((reason) => (
-          <ChoiceRow
-            key={reason}
-            icon={REASON_ICONS[reason]}
-            label={t(`safety.reasons.${reason}`)}
-            description={t(`safety.report.reasonHints.${reason}`)}
-            isChecked={draft.reason === reason}
-            onPress={() => updateDraft({ reason })}
-          />
-        ))}
-        <ErrorText>{form.reasonError}</ErrorText>
-      </View>
+      <ReasonRow reason={form.reason} trailing={changeButton} />
       <Field
         label={t('safety.report.noteLabel')}
         placeholder={t('safety.report.notePlaceholder')}
-        value={draft.note}
-        onChangeText={(note) => updateDraft({ note })}
+        value={form.note}
+        onChangeText={form.setNote}
         characterLimit={REPORT_NOTE_MAX_LENGTH}
         error={form.noteError}
         multiline
+        inputStyle={styles.note}
       />
       {authorId && !isBlocked(authorId) ? (
         <ChoiceRow
           role="checkbox"
           icon="ban-outline"
           label={t('safety.report.alsoBlock', { name: getMemberName(authorId) })}
-          isChecked={draft.blocksAuthor}
-          onPress={() => updateDraft({ blocksAuthor: !draft.blocksAuthor })}
+          isChecked={form.blocksAuthor}
+          onPress={() => form.setBlocksAuthor(!form.blocksAuthor)}
         />
       ) : null}
       <Button label={t('safety.report.submit')} isLoading={form.isSubmitting} onPress={form.submitReport} />
@@ -67,6 +85,20 @@ export default function ReportForm({ target, authorId, onDone }) {
   );
 }
 
+/**
+ * The content of the report sheet. `target` is `{ targetType, targetId, postId?, conversationId? }`. The note
+ * has a step of its own, which keeps it above the keyboard on a small phone.
+ */
+export default function ReportForm({ target, authorId, onDone }) {
+  const form = useReportForm({ target, authorId, onDone });
+
+  if (!form.reason) return <ReasonStep targetType={target.targetType} onSelect={form.setReason} />;
+  return <NoteStep form={form} authorId={authorId} />;
+}
+
 const styles = StyleSheet.create({
-  form: { gap: SPACING.sm },
+  intro: { paddingBottom: SPACING.sm },
+  row: { paddingHorizontal: 0 },
+  form: { gap: SPACING.xs },
+  note: { maxHeight: 120 },
 });

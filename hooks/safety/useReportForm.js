@@ -9,37 +9,38 @@ import { useDraft } from '../useDraft';
 import { useOutbox } from '../useOutbox';
 import { useOverlays } from '../useOverlays';
 
-const EMPTY_DRAFT = { reason: null, note: '', blocksAuthor: false };
+const EMPTY_DRAFT = { note: '' };
 
-/** The draft outlives the sheet, so a stray tap outside it loses no text. */
+/** The note is a draft that outlives the sheet, so a stray tap outside it loses no text. */
 export function useReportForm({ target, authorId, onDone }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const { showToast } = useOverlays();
-  const { draft, getDraft, updateDraft, clearDraft } = useDraft(
-    `report:${getHiddenTargetId(target)}`,
-    EMPTY_DRAFT,
-  );
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { draft, updateDraft, clearDraft } = useDraft(`report:${getHiddenTargetId(target)}`, EMPTY_DRAFT);
+  const [reason, setReason] = useState(null);
+  const [blocksAuthor, setBlocksAuthor] = useState(false);
+  const { note } = draft;
+  const isNoteTooLong = note.length > REPORT_NOTE_MAX_LENGTH;
 
-  const { runAction: submitReport, isRunning } = useAction(async () => {
-    const { reason, note, blocksAuthor } = getDraft();
-    setHasSubmitted(true);
-    if (!reason || note.length > REPORT_NOTE_MAX_LENGTH) return;
+  const { runAction: submitReport, isRunning: isSubmitting } = useAction(async () => {
+    if (isNoteTooLong) return;
 
     await outbox.enqueueItem(buildReportItem({ ...target, reason, note }));
-    if (blocksAuthor && authorId) await outbox.enqueueItem(buildBlockItem(authorId, true));
+    if (blocksAuthor) await outbox.enqueueItem(buildBlockItem(authorId, true));
     onDone();
     clearDraft();
     showToast(t('safety.report.done'));
   });
 
   return {
-    draft,
-    updateDraft,
+    reason,
+    setReason,
+    note,
+    setNote: (text) => updateDraft({ note: text }),
+    noteError: isNoteTooLong ? t('safety.report.noteTooLong') : null,
+    blocksAuthor,
+    setBlocksAuthor,
     submitReport,
-    isSubmitting: isRunning,
-    reasonError: hasSubmitted && !draft.reason ? t('safety.report.reasonRequired') : null,
-    noteError: draft.note.length > REPORT_NOTE_MAX_LENGTH ? t('safety.report.noteTooLong') : null,
+    isSubmitting,
   };
 }

@@ -23,20 +23,12 @@ async function hideMembers({ firestore, callAs, members }) {
 export default [
   { name: 'report', ...REPORTED_POST, act: openReportSheet },
   {
-    name: 'report-filled',
+    name: 'report-note',
     ...REPORTED_POST,
     async act(context) {
       await openReportSheet(context);
       await context.pressElement(context.t('safety.reasons.other'));
       await context.fillField(context.t('safety.report.noteLabel'), 'هذه اللوحة منقولة من معرض مصمم آخر.');
-    },
-  },
-  {
-    name: 'report-no-reason',
-    ...REPORTED_POST,
-    async act(context) {
-      await openReportSheet(context);
-      await context.pressElement(context.t('safety.report.submit'));
     },
   },
   {
