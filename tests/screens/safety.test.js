@@ -1,7 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { REPORT_NOTE_MAX_LENGTH } from '../../functions/shared/limits';
-import { adminFirestore, createPost, getDocument, renderApp, waitForDocument } from '../support/app';
+import {
+  adminFirestore,
+  createDocument,
+  createMember,
+  createPost,
+  getDocument,
+  renderApp,
+  waitForDocument,
+} from '../support/app';
 import { blockMember, createGroup, createProMembers, sendMessage } from '../support/chatFactories';
 import { findReports, sendReport } from '../support/safety';
 import { chooseReportReason, confirmBlock, pressButton, submitReport } from '../support/safetyScreens';
@@ -137,6 +145,44 @@ describe('a block', () => {
     await blockMember(peer, member);
 
     expect(await findHiddenNotice(app)).toBeVisible();
+  });
+
+  test('takes their post out of the saved items', async () => {
+    const otherPost = await createPost({ authorId: (await createMember()).uid });
+    for (const { id: postId } of [post, otherPost]) {
+      await createDocument('saves', {
+        id: `${member.uid}_${postId}`,
+        userId: member.uid,
+        postId,
+        createdAt: new Date(),
+      });
+    }
+    await waitForDocument(`postPreviews/${otherPost.id}`);
+    const app = await renderApp({ member });
+    app.openTab('Profile');
+    fireEvent.press(await screen.findByRole('tab', { name: app.t('profile.saved') }));
+    await screen.findByLabelText(new RegExp(post.title));
+
+    await blockMember(member, peer);
+
+    await waitFor(() => expect(screen.queryByLabelText(new RegExp(post.title))).toBeNull());
+    expect(screen.getByLabelText(new RegExp(otherPost.title))).toBeVisible();
+  });
+
+  test("takes them out of a shared group's messages and member list", async () => {
+    const bystander = await createMember({ tier: 'pro' });
+    const conversationId = await createGroup([member, peer, bystander]);
+    await sendMessage(bystander, conversationId, 'From a bystander');
+    await sendMessage(peer, conversationId, 'From the blocked member');
+    const app = await renderApp({ member, route: ['Conversation', { conversationId }] });
+    await screen.findByText('From the blocked member');
+
+    await blockMember(peer, member);
+
+    await waitFor(() => expect(screen.queryByText('From the blocked member')).toBeNull());
+    app.navigateTo('GroupDetails', { conversationId });
+    await screen.findByLabelText(app.t('chat.memberOptions', { name: bystander.displayName }));
+    expect(screen.queryByText(peer.displayName)).toBeNull();
   });
 
   test("is not offered on the member's own post, and neither is a report", async () => {
