@@ -4,7 +4,7 @@ import { reportSettlementJob } from './settleReports.js';
 export { alertModerators } from './alertModerators.js';
 export { applyModerationAction } from './applyModerationAction.js';
 export { createReport } from './createReport.js';
-export { applyBlock, applyMemberReport } from './hiddenMembers.js';
+export { applyBlock, applyHiddenTarget } from './hiddenContent.js';
 export { reinstateMember } from './reinstateMember.js';
 export { screenComment, screenPost } from './screenContent.js';
 export { updateTermList } from './updateTermList.js';

@@ -1,9 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPost, createSpace, expectRefusal, renderApp, waitForDocument } from '../support/app';
+import {
+  createPost,
+  createSpace,
+  expectRefusal,
+  pressControl,
+  renderApp,
+  waitForDocument,
+} from '../support/app';
 import { createProMembers, openDirectChat, sendMessage } from '../support/chatFactories';
 import { createComment } from '../support/comments';
-import { confirmBlock, pressButton } from '../support/safetyScreens';
+import { confirmBlock } from '../support/safetyScreens';
 
 test("blocking B hides B's posts and comments, and makes the direct chat read-only", async () => {
   const [member, memberB, bystander] = await createProMembers(3);
@@ -21,7 +28,7 @@ test("blocking B hides B's posts and comments, and makes the direct chat read-on
   app.navigateTo('PostDetail', { postId: otherPost.id });
   await screen.findByText(commentByB.body);
 
-  await pressButton(app.t('comments.menu', { name: memberB.displayName }));
+  await pressControl(app.t('comments.menu', { name: memberB.displayName }));
   await confirmBlock(app, memberB);
 
   expect(screen.queryByText(commentByB.body)).toBeNull();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMember, createPost, renderApp, waitUntil } from '../support/app';
+import { createMember, createPost, pressControl, renderApp, waitUntil } from '../support/app';
 import { createComment } from '../support/comments';
 import { deleteAllReports, findReports } from '../support/safety';
-import { pressButton, submitReport } from '../support/safetyScreens';
+import { submitReport } from '../support/safetyScreens';
 
 test('a reported comment disappears for the reporter, and opens a report in Moderation', async () => {
   await deleteAllReports();
@@ -18,7 +18,7 @@ test('a reported comment disappears for the reporter, and opens a report in Mode
 
   const reporterApp = await renderApp({ member: reporter, route: ['PostDetail', { postId: post.id }] });
   await screen.findByText(comment.body);
-  await pressButton(reporterApp.t('comments.menu', { name: author.displayName }));
+  await pressControl(reporterApp.t('comments.menu', { name: author.displayName }));
   await submitReport(reporterApp, { targetType: 'comment', reason: 'abuse', note });
 
   expect(screen.queryByText(comment.body)).toBeNull();
@@ -26,7 +26,7 @@ test('a reported comment disappears for the reporter, and opens a report in Mode
 
   const moderatorApp = await renderApp({ member: moderator });
   moderatorApp.openTab('Profile');
-  await pressButton(new RegExp(moderatorApp.t('profile.moderation')));
+  await pressControl(new RegExp(moderatorApp.t('profile.moderation')));
 
   expect(await screen.findByText(comment.body)).toBeVisible();
   expect(screen.getByText(note)).toBeVisible();

@@ -1,6 +1,6 @@
 import { alertModerators } from '../../functions/safety/alertModerators.js';
 import { REPORT_NOTE_MAX_LENGTH } from '../../functions/shared/limits.js';
-import { createDeviceToken } from '../support/alerts.js';
+import { createAlert, createDeviceToken } from '../support/alerts.js';
 import { blockMember, buildVoiceContent, createGroup, sendMessage } from '../support/chatFactories.js';
 import { createComment } from '../support/comments.js';
 import {
@@ -93,6 +93,22 @@ test('a report hides its target from the reporter', async () => {
     { id: `post_${post.id}` },
   ]);
 });
+
+test.each([
+  ['post', () => post.id, 'refId'],
+  ['comment', async () => (await createComment(post, { authorId: author.uid })).id, 'commentId'],
+  ['user', () => author.uid, 'actorId'],
+])(
+  "reporting a %s takes its alert out of the reporter's unread count",
+  async (targetType, createTargetId, field) => {
+    const targetId = await createTargetId();
+    const alert = await createAlert(reporter, { type: 'reply', [field]: targetId });
+
+    await sendReport(reporter, { targetType, targetId, postId: post.id });
+
+    await waitForDocument(`alerts/${alert.id}`, { read: true });
+  },
+);
 
 test('a member can report someone whom they have just blocked', async () => {
   await blockMember(reporter, author);

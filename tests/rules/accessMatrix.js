@@ -16,7 +16,7 @@ const SERVER_ONLY_COLLECTIONS = [
   ...['xpAwards', 'signInCodes', 'rateLimits', 'receipts', 'countedLikes', 'directConversations'],
   ...['mediaDeletions', 'accountDeletionJobs', 'alertPushJobs', 'conversationDeletionJobs'],
   ...['courseItemPreviewsJobs', 'postAlertsDeletionJobs', 'postPreviewsJobs', 'reminderAlertJobs'],
-  ...['reportSettlementJobs', 'unknownCollection'],
+  ...['reportSettlementJobs', 'rsvpSyncJobs', 'unknownCollection'],
 ];
 
 /** The document carries the caller's uid, which must not give them any more access. */

@@ -1,18 +1,25 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { createMember, createPost, getDocument, renderApp } from '../support/app';
+import {
+  createMember,
+  createPost,
+  fillField,
+  getDocument,
+  pressControl,
+  pressText,
+  renderApp,
+} from '../support/app';
 import { waitForDeletion } from '../support/deletion';
-import { pressButton } from '../support/safetyScreens';
 
 async function enterPassword({ t }, password) {
-  await pressButton(t('deletion.continue'));
-  fireEvent.changeText(await screen.findByLabelText(t('accounts.password')), password);
-  await pressButton(t('accounts.reauthentication.submit'));
+  await pressControl(t('deletion.continue'));
+  await fillField(t('accounts.password'), password);
+  await pressControl(t('accounts.reauthentication.submit'));
 }
 
 async function completeDeletion(app, member) {
   await enterPassword(app, member.password);
-  await pressButton(app.t('deletion.confirm'));
+  await pressControl(app.t('deletion.confirm'));
   await screen.findByText(app.t('accounts.signIn.forgotPassword'));
   await waitForDeletion(member);
 }
@@ -48,7 +55,7 @@ test('the member can choose to delete their posts too', async () => {
   const post = await createPost({ authorId: member.uid });
   const app = await renderApp({ member, route: ['DeleteAccount'] });
 
-  fireEvent.press(await screen.findByText(app.t('deletion.deleteContent')));
+  await pressText(app.t('deletion.deleteContent'));
   await completeDeletion(app, member);
 
   expect(await getDocument(`posts/${post.id}`)).toMatchObject({ status: 'deleted', authorId: null });
@@ -71,7 +78,7 @@ test('a suspended member can delete the account from the notice', async () => {
   const member = await createMember({ status: 'suspended' });
   const app = await renderApp({ member });
 
-  await pressButton(app.t('deletion.title'));
+  await pressControl(app.t('deletion.title'));
   await completeDeletion(app, member);
 
   expect(await getDocument(`profiles/${member.uid}`)).toBeNull();
@@ -83,7 +90,7 @@ test('a failed request says so, and leaves the account and the last step', async
   app.failCalls('deleteAccount');
 
   await enterPassword(app, member.password);
-  await pressButton(app.t('deletion.confirm'));
+  await pressControl(app.t('deletion.confirm'));
 
   await screen.findByText(app.t('refusals.network'));
   expect(screen.getByText(app.t('deletion.confirm'))).toBeVisible();

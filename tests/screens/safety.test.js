@@ -7,12 +7,14 @@ import {
   createMember,
   createPost,
   getDocument,
+  pressControl,
+  pressText,
   renderApp,
   waitForDocument,
 } from '../support/app';
 import { blockMember, createGroup, createProMembers, sendMessage } from '../support/chatFactories';
 import { findReports, sendReport } from '../support/safety';
-import { chooseReportReason, confirmBlock, pressButton, submitReport } from '../support/safetyScreens';
+import { chooseReportReason, confirmBlock, submitReport } from '../support/safetyScreens';
 
 let member;
 let peer;
@@ -26,7 +28,7 @@ beforeEach(async () => {
 async function openPostMenu() {
   const app = await renderApp({ member, route: ['PostDetail', { postId: post.id }] });
   await screen.findByText(peer.displayName);
-  await pressButton(app.t('comments.post.menu'));
+  await pressControl(app.t('comments.post.menu'));
   return app;
 }
 
@@ -53,9 +55,9 @@ describe('the report sheet', () => {
   test('sends the reason that was chosen last', async () => {
     const app = await openNoteStep();
 
-    await pressButton(app.t('safety.report.changeReason'));
-    fireEvent.press(screen.getByText(app.t('safety.reasons.abuse')));
-    await pressButton(app.t('safety.report.submit'));
+    await pressControl(app.t('safety.report.changeReason'));
+    await pressText(app.t('safety.reasons.abuse'));
+    await pressControl(app.t('safety.report.submit'));
 
     expect(await waitForReports()).toMatchObject([{ reason: 'abuse' }]);
   });
@@ -72,8 +74,8 @@ describe('the report sheet', () => {
     const app = await openNoteStep();
     typeNote(app, 'Half a thought');
 
-    await pressButton(app.t('common.close'));
-    await pressButton(app.t('comments.post.menu'));
+    await pressControl(app.t('common.close'));
+    await pressControl(app.t('comments.post.menu'));
     await chooseReportReason(app, { targetType: 'post' });
 
     expect(screen.getByDisplayValue('Half a thought')).toBeVisible();
@@ -82,8 +84,8 @@ describe('the report sheet', () => {
   test('can block the author too', async () => {
     const app = await openNoteStep();
 
-    fireEvent.press(screen.getByText(app.t('safety.report.alsoBlock', { name: peer.displayName })));
-    await pressButton(app.t('safety.report.submit'));
+    await pressText(app.t('safety.report.alsoBlock', { name: peer.displayName }));
+    await pressControl(app.t('safety.report.submit'));
 
     await waitFor(async () => expect(await getDocument(`blocks/${member.uid}_${peer.uid}`)).not.toBeNull());
   });
@@ -160,12 +162,12 @@ describe('a block', () => {
     await waitForDocument(`postPreviews/${otherPost.id}`);
     const app = await renderApp({ member });
     app.openTab('Profile');
-    fireEvent.press(await screen.findByRole('tab', { name: app.t('profile.saved') }));
+    await pressControl(app.t('profile.saved'), 'tab');
     await screen.findByLabelText(new RegExp(post.title));
 
     await blockMember(member, peer);
 
-    await waitFor(() => expect(screen.queryByLabelText(new RegExp(post.title))).toBeNull());
+    await waitFor(() => expect(Boolean(screen.queryByLabelText(new RegExp(post.title)))).toBe(false));
     expect(screen.getByLabelText(new RegExp(otherPost.title))).toBeVisible();
   });
 
@@ -179,7 +181,7 @@ describe('a block', () => {
 
     await blockMember(peer, member);
 
-    await waitFor(() => expect(screen.queryByText('From the blocked member')).toBeNull());
+    await waitFor(() => expect(Boolean(screen.queryByText('From the blocked member'))).toBe(false));
     app.navigateTo('GroupDetails', { conversationId });
     await screen.findByLabelText(app.t('chat.memberOptions', { name: bystander.displayName }));
     expect(screen.queryByText(peer.displayName)).toBeNull();
@@ -188,7 +190,7 @@ describe('a block', () => {
   test("is not offered on the member's own post, and neither is a report", async () => {
     const app = await renderApp({ member: peer, route: ['PostDetail', { postId: post.id }] });
 
-    await pressButton(app.t('comments.post.menu'));
+    await pressControl(app.t('comments.post.menu'));
 
     await screen.findByText(app.t('posts.menu.delete'));
     expect(screen.queryByText(app.t('safety.block.action', { name: peer.displayName }))).toBeNull();
@@ -201,7 +203,7 @@ describe('Blocked members', () => {
     await blockMember(member, peer);
     const app = await renderApp({ member, route: ['BlockedUsers'] });
 
-    await pressButton(app.t('safety.unblock.action', { name: peer.displayName }));
+    await pressControl(app.t('safety.unblock.action', { name: peer.displayName }));
     await screen.findByText(app.t('safety.unblock.message'));
     fireEvent.press(screen.getByLabelText(app.t('safety.unblock.confirm')));
 
@@ -216,7 +218,7 @@ describe('Blocked members', () => {
     await waitForDocument(`users/${member.uid}`, { hiddenUserIds: [peer.uid] });
     const app = await renderApp({ member, route: ['BlockedUsers'] });
 
-    await pressButton(app.t('safety.blockedUsers.unhideLabel', { name: peer.displayName }));
+    await pressControl(app.t('safety.blockedUsers.unhideLabel', { name: peer.displayName }));
 
     app.navigateTo('PostDetail', { postId: post.id });
     expect(await screen.findByText(post.body)).toBeVisible();
@@ -254,7 +256,7 @@ describe('the suspension notice', () => {
     await setUserFields({ status: 'suspended' });
     const { t } = await renderApp({ member });
 
-    await pressButton(t('accounts.signOut.action'));
+    await pressControl(t('accounts.signOut.action'));
 
     expect(await screen.findByText(t('accounts.signIn.forgotPassword'))).toBeVisible();
   });

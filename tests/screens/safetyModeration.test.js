@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TERM_LIST_PATH } from '../../functions/shared/safety';
-import { adminFirestore, createId, createMember, getDocument, renderApp } from '../support/app';
+import {
+  adminFirestore,
+  createId,
+  createMember,
+  fillField,
+  getDocument,
+  pressControl,
+  renderApp,
+} from '../support/app';
 import { blockMember, buildVoiceContent, createGroup, sendMessage } from '../support/chatFactories';
 import {
   applyAction,
@@ -10,7 +18,6 @@ import {
   deleteAllReports,
   sendReport,
 } from '../support/safety';
-import { pressButton } from '../support/safetyScreens';
 
 let moderator;
 
@@ -21,7 +28,7 @@ beforeEach(async () => {
 
 async function openModeration(section = 'open') {
   const app = await renderApp({ member: moderator, route: ['Moderation'] });
-  await pressButton(app.t(`moderation.sections.${section}`));
+  await pressControl(app.t(`moderation.sections.${section}`));
   return app;
 }
 
@@ -36,7 +43,7 @@ describe('open reports', () => {
     await createPostReport(post, { note: 'Third note' });
     const { t } = await openModeration();
 
-    await pressButton(t('moderation.showAll'));
+    await pressControl(t('moderation.showAll'));
 
     expect(screen.getAllByText(post.body)).toHaveLength(1);
     expect(screen.getByText(new RegExp(t('moderation.reportCount', { count: 3 })))).toBeVisible();
@@ -69,7 +76,7 @@ describe('open reports', () => {
     await sendReport(reporter, { targetType: 'message', targetId, conversationId });
     const { t } = await openModeration();
 
-    await pressButton(t('playback.actions.play'));
+    await pressControl(t('playback.actions.play'));
 
     expect(await screen.findByRole('button', { name: t('playback.actions.pause') })).toBeVisible();
   });
@@ -90,8 +97,8 @@ describe('open reports', () => {
     const { post } = await createReportedPost();
     const app = await openModeration();
 
-    await pressButton(app.t('moderation.actions.remove'));
-    await pressButton(app.t('moderation.remove.confirm'));
+    await pressControl(app.t('moderation.actions.remove'));
+    await pressControl(app.t('moderation.remove.confirm'));
     await findEmptyQueue(app);
     app.navigateTo('PostDetail', { postId: post.id });
 
@@ -105,8 +112,8 @@ describe('open reports', () => {
     const { author, post } = await createReportedPost();
     const app = await openModeration();
 
-    await pressButton(app.t('moderation.actions.suspend'));
-    await pressButton(app.t(`moderation.suspend.${action}`));
+    await pressControl(app.t('moderation.actions.suspend'));
+    await pressControl(app.t(`moderation.suspend.${action}`));
 
     await findEmptyQueue(app);
     expect(await getDocument(`users/${author.uid}`)).toMatchObject({ status: 'suspended' });
@@ -119,7 +126,7 @@ describe('open reports', () => {
     await screen.findByText(post.body);
     await applyAction(await createMember({ role: 'moderator' }), report.id, 'remove');
 
-    await pressButton(app.t('moderation.actions.dismiss'));
+    await pressControl(app.t('moderation.actions.dismiss'));
 
     expect(await screen.findByText(app.t('refusals.reportSettled'))).toBeVisible();
     expect(await findEmptyQueue(app)).toBeVisible();
@@ -130,7 +137,7 @@ describe('open reports', () => {
     const app = await openModeration();
     app.failCalls('applyModerationAction');
 
-    await pressButton(app.t('moderation.actions.dismiss'));
+    await pressControl(app.t('moderation.actions.dismiss'));
 
     expect(await screen.findByText(app.t('refusals.network'))).toBeVisible();
     expect(screen.getByText(post.body)).toBeVisible();
@@ -152,7 +159,7 @@ test('a suspended member can be reinstated', async () => {
   const member = await createMember({ status: 'suspended', displayName: createId('0') });
   const { t } = await openModeration('suspended');
 
-  await pressButton(t('moderation.reinstate.label', { name: member.displayName }));
+  await pressControl(t('moderation.reinstate.label', { name: member.displayName }));
   await screen.findByText(t('moderation.reinstate.message'));
   fireEvent.press(screen.getByLabelText(t('moderation.reinstate.action')));
 
@@ -167,8 +174,8 @@ describe('the word filter', () => {
   test('a term can be added', async () => {
     const { t } = await openModeration('terms');
 
-    fireEvent.changeText(await screen.findByLabelText(t('moderation.terms.label')), 'مراهنات');
-    await pressButton(t('moderation.terms.add'));
+    await fillField(t('moderation.terms.label'), 'مراهنات');
+    await pressControl(t('moderation.terms.add'));
 
     await screen.findByLabelText(t('moderation.terms.remove', { term: 'مراهنات' }));
     expect(await getDocument(TERM_LIST_PATH)).toMatchObject({ terms: ['مراهنات', 'casino'] });
@@ -177,8 +184,8 @@ describe('the word filter', () => {
   test('a term can be removed', async () => {
     const { t } = await openModeration('terms');
 
-    await pressButton(t('moderation.terms.remove', { term: 'casino' }));
-    await pressButton(t('common.delete'));
+    await pressControl(t('moderation.terms.remove', { term: 'casino' }));
+    await pressControl(t('common.delete'));
 
     expect(await screen.findByText(t('moderation.empty.terms.title'))).toBeVisible();
   });

@@ -8,6 +8,9 @@ import { getReference, readDocument, runTransaction } from '../core/documents.js
 import { UNREAD_ALERT_MAX_COUNT } from '../shared/alerts.js';
 import { HIDDEN_MEMBER_MAX_COUNT } from '../shared/safety.js';
 
+/** The field by which an alert points at each type of target. Messages raise no alerts. */
+const ALERT_FIELDS_BY_TARGET_TYPE = { post: 'refId', comment: 'commentId', user: 'actorId' };
+
 /** Returns `field` of the newest documents of `relationsQuery`. */
 async function readUserIds(transaction, relationsQuery, field) {
   const { docs } = await transaction.get(
@@ -35,17 +38,18 @@ function updateHiddenUserIds(userId) {
       ),
     ]);
     const hiddenUserIds = [...new Set(peerIds.flat())].sort();
-    if (!isDeepStrictEqual(hiddenUserIds, user.hiddenUserIds))
+    if (!isDeepStrictEqual(hiddenUserIds, user.hiddenUserIds)) {
       transaction.update(reference, { hiddenUserIds });
+    }
   });
 }
 
 /** A hidden alert cannot be opened, so it must not stay in the unread count or on the app icon. */
-function markAlertsRead({ userId, actorId }) {
+function markAlertsRead(userId, { field, value }) {
   const unreadAlertsQuery = getFirestore()
     .collection('alerts')
     .where('userId', '==', userId)
-    .where('actorId', '==', actorId)
+    .where(field, '==', value)
     .where('read', '==', false)
     .limit(UNREAD_ALERT_MAX_COUNT);
 
@@ -62,18 +66,22 @@ export const applyBlock = defineWriteTrigger({
     const { blockerId, blockedId } = after ?? before;
 
     if (await isBlockedPair(blockerId, blockedId)) {
-      await markAlertsRead({ userId: blockerId, actorId: blockedId });
-      await markAlertsRead({ userId: blockedId, actorId: blockerId });
+      await markAlertsRead(blockerId, { field: 'actorId', value: blockedId });
+      await markAlertsRead(blockedId, { field: 'actorId', value: blockerId });
     }
     await updateHiddenUserIds(blockerId);
     await updateHiddenUserIds(blockedId);
   },
 });
 
-/** A reported member is hidden from the reporter alone, until the reporter chooses to see them again. */
-export const applyMemberReport = defineWriteTrigger({
+/** A report hides its target from the reporter alone. A member stays hidden until the reporter undoes it. */
+export const applyHiddenTarget = defineWriteTrigger({
   document: 'users/{userId}/hiddenTargets/{hiddenTargetId}',
-  async handler({ params, before, after }) {
-    if ((after ?? before).targetType === 'user') await updateHiddenUserIds(params.userId);
+  async handler({ params: { userId }, before, after }) {
+    const { targetType, targetId } = after ?? before;
+    const field = ALERT_FIELDS_BY_TARGET_TYPE[targetType];
+
+    if (after && field) await markAlertsRead(userId, { field, value: targetId });
+    if (targetType === 'user') await updateHiddenUserIds(userId);
   },
 });
