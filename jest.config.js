@@ -4,6 +4,7 @@ const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 const SUPPORT_DIRECTORY = '<rootDir>/tests/support/jest';
+const BABEL_TRANSFORMER = `${SUPPORT_DIRECTORY}/babelTransformer.js`;
 const FAKES_DIRECTORY = '<rootDir>/tests/support/fakes';
 const UNIT_TESTS = '<rootDir>/**/__tests__/**/*.test.js';
 const SERVER_DIRECTORIES = ['functions', 'content'];
@@ -50,7 +51,7 @@ function createNodeProject(displayName, testMatch, options) {
     displayName,
     testMatch,
     transform: {
-      '\\.m?js$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', isServer: true } }],
+      '\\.m?js$': [BABEL_TRANSFORMER, { caller: { name: 'metro', bundler: 'jest', isServer: true } }],
     },
     transformIgnorePatterns: ['/node_modules/(?!p-timeout)'],
     ...options,
@@ -58,6 +59,10 @@ function createNodeProject(displayName, testMatch, options) {
 }
 
 function createPhoneProject(displayName, preset, testMatch, options) {
+  const {
+    '\\.[jt]sx?$': [, babelOptions],
+    ...assetTransforms
+  } = preset.transform;
   return {
     ...commonOptions,
     displayName,
@@ -66,7 +71,7 @@ function createPhoneProject(displayName, preset, testMatch, options) {
     moduleFileExtensions: preset.moduleFileExtensions,
     moduleNameMapper: { ...PHONE_MODULES, ...preset.moduleNameMapper },
     resolver: `${SUPPORT_DIRECTORY}/resolver.js`,
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.m?[jt]sx?$': [BABEL_TRANSFORMER, babelOptions], ...assetTransforms },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
@@ -83,7 +88,10 @@ function createPhoneProject(displayName, preset, testMatch, options) {
   };
 }
 
-const emulatorOptions = { setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupEmulators.js`] };
+const rulesOptions = { setupFilesAfterEnv: [`${SUPPORT_DIRECTORY}/setupListenStream.js`] };
+const emulatorOptions = {
+  setupFilesAfterEnv: [...rulesOptions.setupFilesAfterEnv, `${SUPPORT_DIRECTORY}/setupEmulators.js`],
+};
 const screenOptions = {
   setupFilesAfterEnv: [...emulatorOptions.setupFilesAfterEnv, `${SUPPORT_DIRECTORY}/setupScreens.js`],
 };
@@ -97,7 +105,7 @@ module.exports = {
     createPhoneProject('unit', iosPreset, [UNIT_TESTS], { roots: APP_DIRECTORIES }),
     createNodeProject('unit-server', [UNIT_TESTS], { roots: SERVER_DIRECTORIES }),
     createNodeProject('release', ['<rootDir>/tests/release/*.test.js']),
-    createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.js']),
+    createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.js'], rulesOptions),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.js'], emulatorOptions),
     createNodeProject('concurrency', ['<rootDir>/tests/concurrency/**/*.test.js'], emulatorOptions),
     createPhoneProject('screens', iosPreset, ['<rootDir>/tests/screens/**/*.test.js'], screenOptions),

@@ -17,5 +17,9 @@ export function listTestPaths(jestArguments) {
 /** Runs Jest with one worker for each of `suites`, and returns its exit code. */
 export function runJest(jestArguments, suites) {
   const workerArguments = suites.length > 0 ? [`--maxWorkers=${suites.length}`] : [];
-  return runNode(JEST_PATH, [...workerArguments, ...jestArguments], { MASHQ_SUITES: JSON.stringify(suites) });
+  return runNode(JEST_PATH, [...workerArguments, ...jestArguments], {
+    MASHQ_SUITES: JSON.stringify(suites),
+    // Rendering makes much short-lived garbage, and a larger young generation collects it less often.
+    NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`,
+  });
 }

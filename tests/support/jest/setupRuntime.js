@@ -4,6 +4,9 @@ for (const [name, value] of Object.entries(global.nodeGlobals)) {
   Object.defineProperty(global, name, { value, configurable: true, writable: true });
 }
 
+// The preset makes this a mock function, which would record each of React's millions of calls.
+global.performance.now = () => Date.now();
+
 const iteratorPrototype = Object.getPrototypeOf(Object.getPrototypeOf([][Symbol.iterator]()));
 const APIS_MISSING_FROM_HERMES = [
   [Intl, ['PluralRules', 'RelativeTimeFormat', 'Segmenter', 'ListFormat', 'DisplayNames', 'Locale']],

@@ -14,6 +14,9 @@ jest.mock('@testing-library/react-native/build/matches', () => {
   };
 });
 
+// React's development build captures a stack for every element that it creates.
+Error.stackTraceLimit = 12;
+
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
 // Real servers answer at any time, so updates outside act() are expected here.
