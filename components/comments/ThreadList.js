@@ -13,6 +13,8 @@ import VersionBar from './VersionBar';
 
 // With a row always present, the list and the post above it stay mounted when the first comment arrives.
 const PLACEHOLDER_ROWS = [{ id: 'placeholder', type: 'placeholder' }];
+// A later page can add replies above the rows in view, which must stay where they are.
+const ANCHORING = { disabled: false };
 
 const getRowType = (row) => row.type;
 
@@ -70,6 +72,7 @@ export default function ThreadList({ post, thread, onRefreshPost }) {
       query={query}
       items={hasRows ? rows : PLACEHOLDER_ROWS}
       header={header}
+      maintainVisibleContentPosition={ANCHORING}
       getItemType={getRowType}
       renderItem={hasRows ? renderRow : renderPlaceholder}
       onRefresh={() => Promise.all([onRefreshPost(), refreshComments(queryClient, post.id)])}

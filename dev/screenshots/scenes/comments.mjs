@@ -57,7 +57,8 @@ export default [
   createPosterScene('post-first-version', { getParams: () => ({ version: 1 }) }),
   createPosterScene('post-linked-comment', { getParams: (postId) => ({ commentId: `${postId}-date-size` }) }),
   createPosterScene('pin-selected', {
-    act: ({ t, pressElement }) => pressElement(new RegExp(`^${t('images.pin', { number: 2 })}:`)),
+    act: ({ t, pressElement }) =>
+      pressElement(new RegExp(`^${t('images.pinWithNote', { number: 2, note: '' })}`)),
   }),
   createPosterScene('pin-list', {
     act: ({ t, pressElement }) => pressElement(t('comments.pinCount', { count: 3 })),
@@ -71,7 +72,16 @@ export default [
         .click();
     },
   }),
-  createPosterScene('comparison', { routeName: 'CompareVersions' }),
+  createPosterScene('comparison', {
+    routeName: 'CompareVersions',
+    async act({ page }) {
+      const { x, y, width, height } = await page.getByRole('slider').boundingBox();
+      await page.mouse.move(x + width / 2, y + height / 2);
+      await page.mouse.down();
+      await page.mouse.move(x + width * 0.74, y + height / 2, { steps: 8 });
+      await page.mouse.up();
+    },
+  }),
   {
     name: 'pin-placing',
     route: getPostRoute('desert-palette'),
