@@ -1,5 +1,7 @@
 import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { refreshComments } from '../../services/comments/commentCache';
 import PendingPosts from '../posts/PendingPosts';
@@ -73,9 +75,14 @@ export default function ThreadList({ post, thread, onRefreshPost }) {
       items={hasRows ? rows : PLACEHOLDER_ROWS}
       header={header}
       maintainVisibleContentPosition={ANCHORING}
+      bannerStyle={styles.banner}
       getItemType={getRowType}
       renderItem={hasRows ? renderRow : renderPlaceholder}
       onRefresh={() => Promise.all([onRefreshPost(), refreshComments(queryClient, post.id)])}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginTop: 0, marginBottom: SPACING.md },
+});

@@ -6,7 +6,9 @@ import { getAlertRoute } from '../../functions/shared/alerts';
 import {
   createMember,
   createSpace,
+  fillField,
   findDocuments,
+  pressControl,
   queuePickedImages,
   renderApp,
   waitForDocument,
@@ -18,7 +20,6 @@ import {
   getPinLabel,
   openPost,
   placePin,
-  pressControl,
   sendComment,
   waitForTextRemoval,
 } from '../support/commentsScreen';
@@ -41,10 +42,6 @@ const TEXTS = {
 
 const getVersionName = (app, version) => app.t('comments.versions.name', { version });
 
-async function typeInto(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function addImageAndSubmit(app, submitLabel) {
   queuePickedImages([{ width: 1600, height: 1200 }]);
   await pressControl(app.t('images.add'));
@@ -55,8 +52,8 @@ async function addImageAndSubmit(app, submitLabel) {
 async function postWork(author, texts) {
   const space = await createSpace();
   const app = await renderApp({ member: author, route: ['Compose', { spaceId: space.id }] });
-  await typeInto(app.t('posts.compose.title'), texts.title);
-  await typeInto(app.t('posts.compose.body'), texts.body);
+  await fillField(app.t('posts.compose.title'), texts.title);
+  await fillField(app.t('posts.compose.body'), texts.body);
   await pressControl(app.t('posts.feedbackTopics.hierarchy'));
   await addImageAndSubmit(app, app.t('posts.compose.submit'));
 
@@ -91,7 +88,7 @@ async function readPinnedCritique(app, critique) {
 
 async function addVersion(app, critique, texts) {
   await pressControl(app.t('comments.versions.add'));
-  await typeInto(app.t('comments.versions.noteLabel'), texts.note);
+  await fillField(app.t('comments.versions.noteLabel'), texts.note);
   await addImageAndSubmit(app, app.t('comments.versions.publish'));
 
   await screen.findByRole('button', { name: getVersionName(app, 2), selected: true });

@@ -5,6 +5,7 @@ import {
   buildImage,
   createMember,
   createPost,
+  pressControl,
   queuePickedImages,
   renderApp,
   waitForDocument,
@@ -16,7 +17,6 @@ import {
   getPinLabel,
   openPost,
   placePin,
-  pressControl,
   sendComment,
 } from '../support/commentsScreen';
 

@@ -10,6 +10,7 @@ import {
   createPost,
   createSpace,
   findDocuments,
+  pressControl,
   renderApp,
   waitForDocument,
 } from '../support/app';
@@ -19,7 +20,6 @@ import {
   findComposer,
   getPinLabel,
   openPost,
-  pressControl,
   sendComment,
   waitForTextRemoval,
 } from '../support/commentsScreen';

@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { renderApp } from './app';
+import { fillField, pressControl, renderApp, waitUntil } from './app';
 
 /** Opens `post` as `member` and waits until its composer is up. */
 export async function openPost(member, post, params) {
@@ -14,12 +14,8 @@ export function findComposer(app) {
   return screen.findByLabelText(app.t('comments.inputLabel'));
 }
 
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 export async function sendComment(app, body) {
-  fireEvent.changeText(await findComposer(app), body);
+  await fillField(app.t('comments.inputLabel'), body);
   await pressControl(app.t('common.send'));
 }
 
@@ -29,7 +25,7 @@ export async function findCommentRow(comment) {
 }
 
 export function waitForTextRemoval(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitUntil(() => screen.queryByText(text) === null);
 }
 
 /** Starts a pin and taps the 4:3 image at the fractions `x` and `y`. */
