@@ -10,6 +10,10 @@ export function isRunning(status) {
   return status === 'loading' || status === 'playing';
 }
 
+function getEndSec({ medium, durationSec }) {
+  return medium.endSec ?? (durationSec || Infinity);
+}
+
 /**
  * The state machine around one native player, which is created on first use. `store` holds `medium`,
  * `status` (idle, loading, playing, paused, ended or error), `positionSec`, `durationSec` and `rate`.
@@ -158,7 +162,8 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
     if (!medium || isRunning(status) || !claimOutput(medium)) return;
     if (status === 'error') return loadMedium(medium, positionSec);
 
-    const restartSec = status === 'ended' ? (medium.startSec ?? 0) : undefined;
+    const isAtEnd = status === 'ended' || positionSec >= getEndSec(getState());
+    const restartSec = isAtEnd ? (medium.startSec ?? 0) : undefined;
     setState({ status: 'loading', positionSec: restartSec ?? positionSec });
     if (isReady) startEngine(restartSec);
   }
@@ -177,9 +182,8 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   }
 
   function seekTo(requestedSec) {
-    const { medium, status, isReady, durationSec } = getState();
-    const endSec = medium.endSec ?? (durationSec || Infinity);
-    const positionSec = Math.max(medium.startSec ?? 0, Math.min(requestedSec, endSec));
+    const { medium, status, isReady } = getState();
+    const positionSec = Math.max(medium.startSec ?? 0, Math.min(requestedSec, getEndSec(getState())));
 
     setState({ positionSec, status: status === 'ended' ? 'paused' : status });
     if (!isReady) return;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMember, renderApp, waitForDocument } from '../support/app';
+import { createMember, pressControl, renderApp, waitForDocument } from '../support/app';
 import { createCourse, createVideo, getProgressPath } from '../support/learnFactories';
-import { playSeconds, pressButton, waitForVideo } from '../support/learnScreens';
+import { playSeconds, waitForVideo } from '../support/learnScreens';
 
 async function watchFortySeconds() {
   const member = await createMember({ tier: 'pro' });
@@ -10,7 +10,7 @@ async function watchFortySeconds() {
   const video = await createVideo({ courseId: course.id });
   const app = await renderApp({ member, route: ['Course', { courseId: course.id }] });
 
-  await pressButton(app.t('learn.course.playItem', { title: video.title }));
+  await pressControl(app.t('learn.course.playItem', { title: video.title }));
   const player = await waitForVideo(video);
   await playSeconds(player, 40);
   return { member, video, app, player };
@@ -25,7 +25,7 @@ test('check 5: a video shrinks to the mini player while browsing, and reopens at
   expect(await screen.findByTestId('mini-player')).toHaveTextContent(/0:40 \/ 10:00/);
   expect(player.playing).toBe(true);
 
-  await pressButton(app.t('playback.expand', { title: video.title }));
+  await pressControl(app.t('playback.expand', { title: video.title }));
 
   expect(app.getCurrentRoute().name).toBe('Course');
   expect(screen.queryByTestId('mini-player')).toBeNull();

@@ -1,15 +1,15 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createId, createMember, renderApp, waitUntil } from '../support/app';
+import { createId, createMember, pressControl, renderApp, waitUntil } from '../support/app';
 import { createClip, createCourse, createVideo } from '../support/learnFactories';
-import { openSegment, playSeconds, pressButton, waitForVideo } from '../support/learnScreens';
+import { openSegment, playSeconds, waitForVideo } from '../support/learnScreens';
 
 async function pressClip(videoFields) {
   const [member, video] = await Promise.all([createMember(), createVideo(videoFields)]);
   const clip = await createClip({ sourceItemId: video.id, startSec: 312, endSec: 320 });
   const app = await renderApp({ member });
   await openSegment(app, 'clips');
-  await pressButton(app.t('learn.course.playItem', { title: clip.title }));
+  await pressControl(app.t('learn.course.playItem', { title: clip.title }));
   return { app, clip, video };
 }
 

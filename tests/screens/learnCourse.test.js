@@ -7,6 +7,7 @@ import {
   adminFirestore,
   createId,
   createMember,
+  pressControl,
   renderApp,
   waitForDocument,
   waitUntil,
@@ -19,13 +20,7 @@ import {
   createVideo,
   getProgressPath,
 } from '../support/learnFactories';
-import {
-  openSegment,
-  playSeconds,
-  pressButton,
-  pressVideoControl,
-  waitForVideo,
-} from '../support/learnScreens';
+import { openSegment, playSeconds, pressVideoControl, waitForVideo } from '../support/learnScreens';
 
 async function openVideo(videoFields) {
   const [member, video] = await Promise.all([createMember({ tier: 'pro' }), createVideo(videoFields)]);
@@ -42,7 +37,7 @@ test('a course opens from the Courses segment with its parts in order', async ()
   const app = await renderApp({ member: await createMember() });
   await openSegment(app, 'courses');
 
-  await pressButton(new RegExp(course.title));
+  await pressControl(new RegExp(course.title));
 
   expect(await screen.findByText(`1. ${video.title}`)).toBeOnTheScreen();
   expect(screen.getByText(`2. ${deck.title}`)).toBeOnTheScreen();
@@ -71,7 +66,7 @@ describe('a gated course', () => {
   test('leads a free member from a part to the paywall', async () => {
     const { app, video } = await openGatedVideo();
 
-    await pressButton(new RegExp(video.title));
+    await pressControl(new RegExp(video.title));
 
     await waitUntil(() => app.getCurrentRoute().name === 'Paywall');
   });
@@ -135,7 +130,7 @@ describe('a video', () => {
     await screen.findByText(app.t('playback.videoFailed'));
 
     setMediaResponse(video.mediaUrl, {});
-    await pressButton(app.t('common.retry'));
+    await pressControl(app.t('common.retry'));
 
     await waitForVideo(video);
   });
@@ -161,8 +156,8 @@ describe('a video', () => {
     await createProgress(member, video, { positionSec: 312 });
     setMediaResponse(video.mediaUrl, { failure: 'silence' });
     const app = await renderApp({ member, route: ['Course', { itemId: video.id }] });
-    await pressButton(app.t('playback.minimise'));
-    await pressButton(app.t('playback.close'));
+    await pressControl(app.t('playback.minimise'));
+    await pressControl(app.t('playback.close'));
 
     setMediaResponse(video.mediaUrl, {});
     app.navigateTo('Course', { itemId: video.id });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMember, renderApp } from '../support/app';
+import { createMember, pressControl, renderApp } from '../support/app';
 import { createLesson, createModule, createProgress } from '../support/learnFactories';
-import { openSegment, pressButton } from '../support/learnScreens';
+import { openSegment } from '../support/learnScreens';
 
 let curriculumModule;
 let firstLesson;
@@ -39,8 +39,8 @@ test('a lesson with mistyped fields is listed under the title that it has', asyn
 test('a free member goes from a locked lesson to the paywall without seeing its text', async () => {
   const app = await openCurriculum(await createMember());
 
-  await pressButton(`${gatedLesson.titleEn}, 1 min, 20 XP, Pro`);
-  await pressButton(app.t('states.upgrade'));
+  await pressControl(`${gatedLesson.titleEn}, 1 min, 20 XP, Pro`);
+  await pressControl(app.t('states.upgrade'));
 
   expect(app.getCurrentRoute().name).toBe('Paywall');
   expect(
@@ -69,8 +69,8 @@ test('after a completed lesson, the continue card offers the next one', async ()
 
 test('the list shows a lesson as completed on return from the reader', async () => {
   const app = await openCurriculum(await createMember());
-  await pressButton(`${firstLesson.titleEn}, 1 min, 20 XP`);
-  await pressButton(app.t('learn.lesson.markDone'));
+  await pressControl(`${firstLesson.titleEn}, 1 min, 20 XP`);
+  await pressControl(app.t('learn.lesson.markDone'));
 
   app.goBack();
 
@@ -83,7 +83,7 @@ test('the reader leads on to the next lesson', async () => {
     route: ['Lesson', { lessonId: firstLesson.id }],
   });
 
-  await pressButton(new RegExp(app.t('learn.lesson.next')));
+  await pressControl(new RegExp(app.t('learn.lesson.next')));
 
   expect(app.getCurrentRoute().params).toEqual({ lessonId: secondLesson.id });
 });

@@ -6,13 +6,14 @@ import {
   adminFirestore,
   createId,
   createMember,
+  pressControl,
   renderApp,
   waitForDocument,
   waitUntil,
 } from '../support/app';
 import { setMediaResponse } from '../support/fakes/FakeMediaPlayer';
 import { createLesson, createMediaUrl, createProgress, getProgressPath } from '../support/learnFactories';
-import { playSeconds, pressButton, startVoiceOver } from '../support/learnScreens';
+import { playSeconds, startVoiceOver } from '../support/learnScreens';
 
 const LESSON_TEXT = /The lesson text/;
 
@@ -54,8 +55,8 @@ describe('the text', () => {
 
   test('keeps its chosen size after a restart', async () => {
     const { app, lesson } = await openLesson();
-    await pressButton(app.t('learn.lesson.textSize'));
-    await pressButton(app.t('learn.lesson.textSizes.largest'));
+    await pressControl(app.t('learn.lesson.textSize'));
+    await pressControl(app.t('learn.lesson.textSizes.largest'));
 
     await app.restartApp();
     app.navigateTo('Lesson', { lessonId: lesson.id });
@@ -94,7 +95,7 @@ test('Share offers a link to the lesson', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const { app, lesson } = await openLesson();
 
-  await pressButton(app.t('common.share'));
+  await pressControl(app.t('common.share'));
 
   expect(share.mock.lastCall[0].message).toContain(`mashq://lesson/${lesson.id}`);
 });
@@ -104,7 +105,7 @@ describe('marking a lesson as done', () => {
     const { app, member } = await openLesson({}, { tier: 'pro' });
     await screen.findByText(LESSON_TEXT);
     await app.goOffline();
-    await pressButton(new RegExp(app.t('learn.lesson.markDone')));
+    await pressControl(new RegExp(app.t('learn.lesson.markDone')));
     await screen.findByText(app.t('learn.lesson.doneOffline'));
 
     await app.restartApp();
@@ -118,7 +119,7 @@ describe('marking a lesson as done', () => {
     await createProgress(member, lesson, { completed: true });
     const app = await renderApp({ member, route: ['Lesson', { lessonId: lesson.id }] });
 
-    await pressButton(app.t('learn.lesson.claimXp', { xp: app.t('learn.xp', { count: 20 }) }));
+    await pressControl(app.t('learn.lesson.claimXp', { xp: app.t('learn.xp', { count: 20 }) }));
 
     await waitForDocument(`users/${member.uid}`, { xp: 20 });
   });
@@ -148,7 +149,7 @@ describe('the voice-over', () => {
     await startVoiceOver(app, lesson);
 
     fireEvent(screen.getByLabelText(app.t('playback.seek')), 'slidingComplete', 0.25);
-    await pressButton(app.t('playback.actions.pause'));
+    await pressControl(app.t('playback.actions.pause'));
 
     await waitForDocument(getProgressPath(member, lesson), { positionSec: 150 });
   });
@@ -157,7 +158,7 @@ describe('the voice-over', () => {
     const { app, lesson } = await openLesson({ audioUrl: createMediaUrl('m4a') });
     const player = await startVoiceOver(app, lesson);
 
-    await pressButton(app.t('playback.speed', { rate: 1 }));
+    await pressControl(app.t('playback.speed', { rate: 1 }));
 
     await waitUntil(() => player.playbackRate === 1.25);
   });
@@ -177,7 +178,7 @@ describe('the voice-over', () => {
     setMediaResponse(audioUrl, { failure: 'error' });
     const { app } = await openLesson({ audioUrl });
 
-    await pressButton(app.t('learn.lesson.listen'));
+    await pressControl(app.t('learn.lesson.listen'));
 
     expect(await screen.findByText(app.t('playback.audioFailed'))).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: app.t('playback.actions.retry') })).toBeOnTheScreen();

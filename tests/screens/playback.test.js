@@ -1,15 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SPACING } from '../../constants/theme';
-import { createMember, renderApp } from '../support/app';
+import { createMember, pressControl, renderApp } from '../support/app';
 import { createLesson, createMediaUrl, createVideo } from '../support/learnFactories';
-import {
-  openSegment,
-  pressButton,
-  showVideoControls,
-  startVoiceOver,
-  waitForVideo,
-} from '../support/learnScreens';
+import { openSegment, showVideoControls, startVoiceOver, waitForVideo } from '../support/learnScreens';
 
 const BAR_LAYOUT = { nativeEvent: { layout: { height: 83 } } };
 const PRIMITIVE_NAMES = ['View', 'Text', 'PlayerText', 'DirectionView', 'ProgressBar'];
@@ -75,7 +69,7 @@ test('closing the mini player stops the video', async () => {
   const { app, player } = await openVideo();
   app.goBack();
 
-  await pressButton(app.t('playback.close'));
+  await pressControl(app.t('playback.close'));
 
   expect(player.playing).toBe(false);
   expect(screen.queryByTestId('mini-player')).toBeNull();

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from './app/controls';
 import { getAudioPlayer } from './fakes/expoAudio';
 import { getVideoPlayer } from './fakes/expoVideo';
 import { waitUntil } from './waitUntil';
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** The controls of a playing video hide after a delay. */
 export function showVideoControls({ t }) {
@@ -21,7 +18,7 @@ export function pressVideoControl(app, name) {
 
 export async function openSegment(app, segment) {
   app.openTab('Learn');
-  fireEvent.press(await screen.findByRole('tab', { name: app.t(`learn.segments.${segment}`) }));
+  await pressControl(app.t(`learn.segments.${segment}`), 'tab');
 }
 
 async function waitUntilPlaying(getPlayer, url) {
@@ -37,7 +34,7 @@ export function waitForVideo(video) {
 
 /** Presses Listen in the open reader, and returns the playing audio player. */
 export async function startVoiceOver({ t }, lesson) {
-  await pressButton(t('learn.lesson.listen'));
+  await pressControl(t('learn.lesson.listen'));
   return waitUntilPlaying(getAudioPlayer, lesson.audioUrl);
 }
 

@@ -45,6 +45,17 @@ test('a finished voice-over replays from the beginning', async () => {
   expect(getAudioPlayer()).toMatchObject({ playing: true, currentTime: 0 });
 });
 
+test('a voice-over that was sought to its end during a pause replays from the beginning', async () => {
+  await startMedium(audio, createMedium('voiceOver'));
+  audio.pausePlayback();
+  audio.seekTo(600);
+
+  audio.resumePlayback();
+  await settlePlayers();
+
+  expect(getAudioPlayer()).toMatchObject({ playing: true, currentTime: 0 });
+});
+
 test('the speed of a voice-over does not apply to a voice note', async () => {
   await startMedium(audio, createMedium('voiceOver'));
   audio.setRate(2);
