@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMember, createSpace, renderApp } from '../support/app';
+import { createMember, createSpace, pressControl, pressText, renderApp } from '../support/app';
 import { deletePreviews } from '../support/posts';
-import { pressLabel, pressText } from '../support/postsScreen';
 
 let proSpace;
 
@@ -21,7 +20,7 @@ test('choosing a Pro space in Compose shows the paywall', async () => {
   const { t } = await renderApp({ member: await createMember({ locale: 'ar' }) });
 
   await pressText(t('posts.compose.newTitle'));
-  await pressLabel(t('posts.compose.space'));
+  await pressControl(t('posts.compose.space'));
   await pressText(proSpace.nameAr);
 
   expect(await screen.findByText(t('billing.subscribe'))).toBeOnTheScreen();
@@ -30,9 +29,9 @@ test('choosing a Pro space in Compose shows the paywall', async () => {
 test("a Pro space's own Compose button shows the paywall", async () => {
   const { t } = await renderApp({ member: await createMember() });
 
-  await pressLabel(proSpace.nameEn);
+  await pressControl(proSpace.nameEn);
   await screen.findByText(t('posts.feed.emptyTitle'));
-  await pressLabel(t('posts.compose.newTitle'));
+  await pressControl(t('posts.compose.newTitle'));
 
   expect(await screen.findByText(t('billing.subscribe'))).toBeOnTheScreen();
 });

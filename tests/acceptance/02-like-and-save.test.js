@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMember, renderApp, waitForDocument } from '../support/app';
+import { createMember, pressControl, pressText, renderApp, waitForDocument } from '../support/app';
 import { createListedPost } from '../support/posts';
-import { openSavedPosts, pressLabel, pressText } from '../support/postsScreen';
+import { openSavedPosts } from '../support/postsScreen';
 
 test('a free member likes and saves a public post, and finds it in Saved after a restart', async () => {
   const [member, author] = await Promise.all([createMember(), createMember()]);
@@ -11,8 +11,8 @@ test('a free member likes and saves a public post, and finds it in Saved after a
   await pressText(post.title);
   expect(app.getCurrentRoute().name).toBe('PostDetail');
 
-  await pressLabel(app.t('posts.actions.like'));
-  await pressLabel(app.t('posts.actions.save'));
+  await pressControl(app.t('posts.actions.like'));
+  await pressControl(app.t('posts.actions.save'));
 
   expect(screen.getByLabelText(app.t('posts.actions.like'))).toHaveTextContent(/5$/);
   await waitForDocument(`posts/${post.id}`, { likeCount: 5 });

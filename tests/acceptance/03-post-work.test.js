@@ -4,11 +4,12 @@ import {
   createPost,
   createSpace,
   findDocuments,
+  pressControl,
   queuePickedImages,
   renderApp,
   waitUntil,
 } from '../support/app';
-import { addImages, fillComposeForm, findCard, getCardIds, pressLabel } from '../support/postsScreen';
+import { addImages, fillComposeForm, findCard, getCardIds } from '../support/postsScreen';
 
 test.each([
   ['a public space', false, 'en'],
@@ -20,11 +21,11 @@ test.each([
   const app = await renderApp({ member, route: ['Space', { spaceId: space.id }] });
   await findCard(olderPost);
 
-  await pressLabel(app.t('posts.compose.newTitle'));
+  await pressControl(app.t('posts.compose.newTitle'));
   await fillComposeForm(app, { title: createId('Poster ') });
   queuePickedImages(2);
   await addImages(app, 2);
-  await pressLabel(app.t('posts.compose.submit'));
+  await pressControl(app.t('posts.compose.submit'));
 
   const post = await waitUntil(
     async () => (await findDocuments('posts', { authorId: member.uid }))[0] ?? null,

@@ -1,5 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { fillField, pressControl, pressText } from './app/controls';
+
 const CARD_ID_PREFIX = 'post-card-';
 
 /** Returns the queries of the card of `post`. */
@@ -25,14 +27,6 @@ export function mockCardHeight(height) {
   return jest.spyOn(measureLayout, 'measureItemLayout').mockReturnValue({ x: 0, y: 0, width: 390, height });
 }
 
-export async function pressText(text) {
-  fireEvent.press(await screen.findByText(text));
-}
-
-export async function pressLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
 /** Opens the menu of the card of `post` and presses `actionLabel`. */
 export async function pressMenuAction({ t }, post, actionLabel) {
   fireEvent.press((await findCard(post)).getByLabelText(t('common.more')));
@@ -40,17 +34,18 @@ export async function pressMenuAction({ t }, post, actionLabel) {
 }
 
 export async function fillComposeForm({ t }, { title, body = 'What would you change?' }) {
-  fireEvent.changeText(await screen.findByLabelText(t('posts.compose.title')), title);
-  fireEvent.changeText(screen.getByLabelText(t('posts.compose.body')), body);
+  await fillField(t('posts.compose.title'), title);
+  await fillField(t('posts.compose.body'), body);
 }
 
-/** Presses Add images and waits for the picker's `expectedCount` images to be ready. */
+/** Presses Add images and waits until the form holds `expectedCount` images and can be sent. */
 export async function addImages({ t }, expectedCount) {
-  await pressLabel(t('images.add'));
+  await pressControl(t('images.add'));
   await screen.findByLabelText(t('images.remove', { position: expectedCount }));
+  await screen.findByRole('button', { name: t('posts.compose.submit'), disabled: false });
 }
 
 export async function openSavedPosts(app) {
   app.openTab('Profile');
-  await pressLabel(app.t('profile.saved'));
+  await pressControl(app.t('profile.saved'), 'tab');
 }

@@ -7,6 +7,8 @@ import {
   createMember,
   createSpace,
   findDocuments,
+  pressControl,
+  pressText,
   purgeCache,
   queuePickedImages,
   renderApp,
@@ -14,15 +16,7 @@ import {
   waitUntil,
 } from '../../support/app';
 import { createListedPost } from '../../support/posts';
-import {
-  addImages,
-  fillComposeForm,
-  findCard,
-  getCardIds,
-  pressLabel,
-  pressMenuAction,
-  pressText,
-} from '../../support/postsScreen';
+import { addImages, fillComposeForm, findCard, getCardIds, pressMenuAction } from '../../support/postsScreen';
 
 let member;
 let space;
@@ -46,7 +40,7 @@ async function renderFilledForm() {
 }
 
 function submitForm({ t }) {
-  return pressLabel(t('posts.compose.submit'));
+  return pressControl(t('posts.compose.submit'));
 }
 
 function findMemberPosts() {
@@ -56,7 +50,7 @@ function findMemberPosts() {
 /** Waits until the member has a post and the outbox has no more to send, and returns their posts. */
 async function waitForSentPosts({ t }) {
   await waitUntil(async () => (await findMemberPosts()).length > 0);
-  await waitFor(() => expect(screen.queryByLabelText(t('posts.pending.options'))).toBeNull());
+  await waitUntil(() => !screen.queryByLabelText(t('posts.pending.options')));
   return findMemberPosts();
 }
 
@@ -64,11 +58,11 @@ describe('a new post', () => {
   test('a free member posts from Home with a chosen space, feedback topics and language', async () => {
     const app = await renderApp({ member, route: ['Compose'] });
     await fillComposeForm(app, { title });
-    await pressLabel(app.t('posts.compose.space'));
+    await pressControl(app.t('posts.compose.space'));
     await pressText(space.nameEn);
-    await pressLabel(app.t('posts.feedbackTopics.concept'));
-    await pressLabel(app.t('posts.feedbackTopics.hierarchy'));
-    await pressLabel(app.t('posts.languages.ar'));
+    await pressControl(app.t('posts.feedbackTopics.concept'));
+    await pressControl(app.t('posts.feedbackTopics.hierarchy'));
+    await pressControl(app.t('posts.languages.ar'));
 
     await submitForm(app);
 
@@ -176,7 +170,7 @@ describe('an unsent post', () => {
     await submitForm(app);
     await screen.findByText(app.t('refusals.rateLimited'));
 
-    await pressLabel(app.t('posts.pending.options'));
+    await pressControl(app.t('posts.pending.options'));
     await pressText(app.t('common.edit'));
 
     expect(await screen.findByDisplayValue(title)).toBeOnTheScreen();
@@ -187,12 +181,12 @@ describe('an unsent post', () => {
     await app.goOffline();
     await submitForm(app);
 
-    await pressLabel(app.t('posts.pending.options'));
+    await pressControl(app.t('posts.pending.options'));
     await pressText(app.t('posts.discard'));
     await screen.findByText(app.t('posts.pending.discardTitle'));
     await pressText(app.t('posts.discard'));
 
-    await waitFor(() => expect(screen.queryByText(title)).toBeNull());
+    await waitUntil(() => !screen.queryByText(title));
   });
 });
 
@@ -207,7 +201,7 @@ describe("the member's own post", () => {
     await pressMenuAction(app, post, app.t('posts.menu.edit'));
 
     await fillComposeForm(app, { title });
-    await pressLabel(app.t('common.save'));
+    await pressControl(app.t('common.save'));
 
     await waitForDocument(`posts/${post.id}`, { title, imageUrls: post.imageUrls });
     expect(await (await findCard(post)).findByText(title)).toBeOnTheScreen();
@@ -217,8 +211,8 @@ describe("the member's own post", () => {
     const post = await createOwnPost({ images: [buildImage(), buildImage()] });
     const app = await renderApp({ member, route: ['Compose', { postId: post.id }] });
 
-    await pressLabel(app.t('images.remove', { position: 1 }));
-    await pressLabel(app.t('common.save'));
+    await pressControl(app.t('images.remove', { position: 1 }));
+    await pressControl(app.t('common.save'));
 
     await waitForDocument(`posts/${post.id}`, { imageUrls: [post.imageUrls[1]] });
   });

@@ -11,19 +11,14 @@ import {
   createSpace,
   findDocuments,
   getDocument,
+  pressControl,
+  pressText,
   renderApp,
   waitForDocument,
   waitUntil,
 } from '../../support/app';
 import { createFollow, createListedPost, createPreviews, createSave } from '../../support/posts';
-import {
-  findCard,
-  getCardIds,
-  openSavedPosts,
-  pressLabel,
-  pressMenuAction,
-  pressText,
-} from '../../support/postsScreen';
+import { findCard, getCardIds, openSavedPosts, pressMenuAction } from '../../support/postsScreen';
 
 let author;
 let space;
@@ -155,7 +150,7 @@ describe('feeds', () => {
     await Promise.all([createFollow(member.uid, space.id), createListedPost({ authorId: author.uid })]);
     const { t } = await renderApp({ member });
 
-    await pressLabel(t('posts.feeds.following'));
+    await pressControl(t('posts.feeds.following'));
 
     await waitFor(() => expect(getCardIds()).toEqual([post.id]));
   });
@@ -169,7 +164,7 @@ describe('feeds', () => {
     await waitForDocument(`follows/${member.uid}_${space.id}`);
 
     app.goBack();
-    await pressLabel(app.t('posts.feeds.following'));
+    await pressControl(app.t('posts.feeds.following'));
 
     await waitFor(() => expect(getCardIds()).toEqual([post.id]));
   });
@@ -184,7 +179,7 @@ describe('feeds', () => {
     );
     const { t } = await renderApp({ member: await createMember({ tier }) });
 
-    await pressLabel(t('posts.feeds.needsCritique'));
+    await pressControl(t('posts.feeds.needsCritique'));
 
     const postIds = posts.map((post) => post.id);
     await waitFor(() =>
@@ -229,7 +224,7 @@ describe('feeds', () => {
     app.navigateTo('Space', { spaceId: space.id });
 
     expect(await screen.findByText(app.t('states.offlineBanner'))).toBeOnTheScreen();
-    await waitFor(() => expect(screen.getAllByText(author.displayName)).toHaveLength(10));
+    await waitFor(() => expect(screen.getAllByText(author.displayName).length).toBe(10));
     expect(await storage.getItem(cacheKey)).toBe(cachedFeed);
   });
 });
@@ -241,7 +236,7 @@ describe('likes and saves', () => {
     await findCard(post);
     await app.goOffline();
 
-    await pressLabel(app.t('posts.actions.like'));
+    await pressControl(app.t('posts.actions.like'));
     await app.restartApp();
     app.navigateTo('Space', { spaceId: space.id });
 
@@ -256,10 +251,10 @@ describe('likes and saves', () => {
     const [post, member] = await Promise.all([createSpacePost(), createMember()]);
     const { t } = await renderSpace(member);
     await findCard(post);
-    await pressLabel(t('posts.actions.like'));
+    await pressControl(t('posts.actions.like'));
     await waitForDocument(`posts/${post.id}`, { likeCount: 1 });
 
-    await pressLabel(t('posts.actions.like'));
+    await pressControl(t('posts.actions.like'));
 
     await waitForDocument(`posts/${post.id}`, { likeCount: 0 });
   });
@@ -270,7 +265,7 @@ describe('likes and saves', () => {
     const card = await findCard(post);
     await author.callFunction('deletePost', { postId: post.id });
 
-    await pressLabel(t('posts.actions.like'));
+    await pressControl(t('posts.actions.like'));
 
     expect(await card.findByRole('button', { name: 'Like', selected: false })).toHaveTextContent(/0$/);
   });
@@ -281,7 +276,7 @@ describe('likes and saves', () => {
     await findCard(post);
     await app.goOffline();
 
-    await pressLabel(app.t('posts.actions.save'));
+    await pressControl(app.t('posts.actions.save'));
     await app.restartApp();
     await app.goOnline();
 
@@ -299,7 +294,7 @@ describe('likes and saves', () => {
     await app.goOffline();
     await app.restartApp();
     await openSavedPosts(app);
-    await pressLabel(post.title);
+    await pressControl(post.title);
 
     expect(await screen.findByText(post.body)).toBeOnTheScreen();
   });
