@@ -2,24 +2,45 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../context/LocaleContext';
+import { getImages } from '../../functions/shared/images';
 import { POST_BODY_MAX_LENGTH, POST_TITLE_MAX_LENGTH } from '../../functions/shared/limits';
 import { POST_KINDS } from '../../functions/shared/posts';
 import { useComposer } from '../../hooks/posts/useComposer';
 import { getDraftLanguage, hasDraftContent, hasFixedImages } from '../../services/posts/postDrafts';
 import AttachmentGrid from '../images/AttachmentGrid';
-import Banner from '../ui/Banner';
 import Button from '../ui/Button';
+import Card from '../ui/Card';
 import DraftStatus from '../ui/DraftStatus';
 import Field from '../ui/Field';
 import Row from '../ui/Row';
 import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';
 import SegmentedControl from '../ui/SegmentedControl';
+import Text from '../ui/Text';
 import FeedbackTopicField from './FeedbackTopicField';
 import LanguageField from './LanguageField';
+import PostMosaic from './PostMosaic';
 import SpaceField from './SpaceField';
 
 const BODY_MIN_HEIGHT = 132;
+
+function FixedImages({ post }) {
+  const { t } = useTranslation();
+  const images = getImages(post);
+
+  return (
+    <>
+      {images.length > 0 && (
+        <Card>
+          <PostMosaic images={images} />
+        </Card>
+      )}
+      <Text variant="caption" color="muted">
+        {t(`posts.compose.fixedImages.${post.kind}`)}
+      </Text>
+    </>
+  );
+}
 
 /** Writes a new post, or edits `post`, whose space and kind stay as they are. */
 export default function ComposeForm({ title, spaces, spaceId, post }) {
@@ -62,7 +83,7 @@ export default function ComposeForm({ title, spaces, spaceId, post }) {
           </>
         )}
         {post && hasFixedImages(post) ? (
-          <Banner icon="images-outline" color="muted" message={t(`posts.compose.fixedImages.${post.kind}`)} />
+          <FixedImages post={post} />
         ) : (
           <AttachmentGrid
             attachments={draft.attachments}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useSpaces } from '../../hooks/posts/useSpaces';
 import Chip from '../ui/Chip';
 import ChipRow from '../ui/ChipRow';
 import SpaceChips from './SpaceChips';
@@ -12,6 +13,7 @@ const FEED_NAMES = ['all', 'following', 'needsCritique'];
 export default function FeedChips({ feedName, onFeedChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasSpaces = useSpaces().data?.length > 0;
 
   return (
     <ChipRow>
@@ -23,7 +25,7 @@ export default function FeedChips({ feedName, onFeedChange }) {
           onPress={() => onFeedChange(name)}
         />
       ))}
-      <View style={styles.divider} />
+      {hasSpaces && <View style={styles.divider} />}
       <SpaceChips />
     </ChipRow>
   );

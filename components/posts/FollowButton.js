@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { useTheme } from '../../context/ThemeContext';
 import { useFollows } from '../../hooks/posts/useFollows';
 import Button from '../ui/Button';
 
 export default function FollowButton({ spaceId }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { followedSpaceIds, setFollow } = useFollows();
   const isFollowed = followedSpaceIds?.includes(spaceId) ?? false;
 
@@ -18,6 +20,7 @@ export default function FollowButton({ spaceId }) {
       aria-selected={isFollowed}
       disabled={!followedSpaceIds}
       onPress={() => setFollow(spaceId, !isFollowed)}
+      style={isFollowed && { backgroundColor: colors.card }}
     />
   );
 }

@@ -32,18 +32,13 @@ function LockedNotice() {
   );
 }
 
-function PostTags({ post }) {
+function StatusTag({ post }) {
   const { t } = useTranslation();
 
-  return (
-    <>
-      {post.kind === 'question' && <Tag label={t('posts.kinds.question')} />}
-      {post.mentorCritiqueCount > 0 && (
-        <Tag label={t(`posts.card.mentorAnswered.${post.kind}`)} color="accent" />
-      )}
-      {post.version > 1 && <Tag label={t('posts.card.version', { version: post.version })} color="success" />}
-    </>
-  );
+  if (post.mentorCritiqueCount > 0) {
+    return <Tag label={t(`posts.card.mentorAnswered.${post.kind}`)} color="accent" />;
+  }
+  return post.kind === 'question' && <Tag label={t('posts.kinds.question')} />;
 }
 
 function PostCard({ post }) {
@@ -60,7 +55,12 @@ function PostCard({ post }) {
     <Card testID={`post-card-${post.id}`} style={FEED_ROW_STYLE}>
       <PostCardHeader post={post} isLocked={isLocked} />
       <Touchable onPress={openPost}>
-        {images.length > 0 && <PostMosaic images={images} />}
+        {images.length > 0 && (
+          <PostMosaic
+            images={images}
+            label={post.version > 1 && t('posts.card.version', { version: post.version })}
+          />
+        )}
         <View style={[styles.text, images.length > 0 && styles.textUnderImages]}>
           <UserText variant="heading" lang={post.lang} numberOfLines={3}>
             {post.title}
@@ -75,7 +75,7 @@ function PostCard({ post }) {
       </Touchable>
       {!isLocked && (
         <PostActions post={post} onCommentPress={openPost} style={styles.actions}>
-          <PostTags post={post} />
+          <StatusTag post={post} />
         </PostActions>
       )}
     </Card>

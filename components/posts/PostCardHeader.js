@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -11,21 +11,31 @@ import ProTag from '../ui/ProTag';
 import Row from '../ui/Row';
 import Tag from '../ui/Tag';
 
+// Below this width a tag would leave too little room for the name, so the language joins the caption.
+const TAG_MIN_WINDOW_WIDTH = 350;
+
 export default function PostCardHeader({ post, isLocked }) {
   const { t } = useTranslation();
   const { getLocalizedText, formatAge } = useLocale();
   const space = useSpace(post.spaceId);
   const showPostMenu = usePostMenu();
-  const caption = [space && getLocalizedText(space, 'name'), formatAge(post.createdAt)].filter(Boolean);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForTag = width / fontScale >= TAG_MIN_WINDOW_WIDTH;
+  const language = t(`posts.languageTags.${post.lang}`);
+  const caption = [
+    space && getLocalizedText(space, 'name'),
+    formatAge(post.createdAt),
+    !hasRoomForTag && language,
+  ];
 
   return (
     <MemberLine
       userId={post.authorId}
-      caption={caption.join(' · ')}
+      caption={caption.filter(Boolean).join(' · ')}
       style={styles.header}
       trailing={
         <Row style={styles.trailing}>
-          {isLocked ? <ProTag /> : <Tag label={t(`posts.languageTags.${post.lang}`)} color="secondary" />}
+          {hasRoomForTag && (isLocked ? <ProTag /> : <Tag label={language} color="secondary" />)}
           <IconButton
             icon="ellipsis-horizontal"
             size={20}

@@ -5,7 +5,6 @@ import Card from '../ui/Card';
 import Row from '../ui/Row';
 import Skeleton from '../ui/Skeleton';
 import { FEED_ROW_STYLE } from './PostCard';
-import { MOSAIC_ASPECT_RATIO } from './PostMosaic';
 
 const CARD_COUNT = 2;
 
@@ -31,5 +30,5 @@ export default function PostFeedSkeleton() {
 const styles = StyleSheet.create({
   section: { padding: SPACING.md, rowGap: SPACING.md },
   author: { gap: SPACING.sm },
-  images: { aspectRatio: MOSAIC_ASPECT_RATIO },
+  images: { aspectRatio: 1.6 },
 });

@@ -4,26 +4,25 @@ import { SPACING } from '../../constants/theme';
 import Artwork from '../ui/Artwork';
 import Tag from '../ui/Tag';
 
-export const MOSAIC_ASPECT_RATIO = 1.6;
-// A single image keeps its shape within these bounds, so that a long page design cannot fill the feed.
-const MIN_ASPECT_RATIO = 4 / 5;
-const MAX_ASPECT_RATIO = 2;
+// The cover keeps its shape within these bounds, so that a long page design cannot fill the feed.
+const MIN_COVER_ASPECT_RATIO = 4 / 5;
+const MAX_COVER_ASPECT_RATIO = 16 / 9;
+const COVER_WIDTH_SHARE = 0.72;
 const SIDE_IMAGE_MAX_COUNT = 2;
 const IMAGE_GAP = 2;
 
-function getAspectRatio([cover, ...otherImages]) {
-  if (otherImages.length > 0) return MOSAIC_ASPECT_RATIO;
-  return Math.min(Math.max(cover.width / cover.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+function getAspectRatio([{ width, height }, ...otherImages]) {
+  const coverAspectRatio = Math.min(Math.max(width / height, MIN_COVER_ASPECT_RATIO), MAX_COVER_ASPECT_RATIO);
+  return otherImages.length > 0 ? coverAspectRatio / COVER_WIDTH_SHARE : coverAspectRatio;
 }
 
 function Thumbnail({ image, style }) {
   return <Artwork testID="thumbnail" url={image.thumbUrl} blurhash={image.blurhash} style={style} />;
 }
 
-/** The cover of a post, with its next two images beside it and a count of the rest. */
-export default function PostMosaic({ images }) {
+/** A post's cover under an optional `label`, beside its next two images and, with more, their total. */
+export default function PostMosaic({ images, label }) {
   const sideImages = images.slice(1, 1 + SIDE_IMAGE_MAX_COUNT);
-  const hiddenCount = images.length - 1 - sideImages.length;
 
   return (
     <View style={[styles.mosaic, { aspectRatio: getAspectRatio(images) }]}>
@@ -35,7 +34,8 @@ export default function PostMosaic({ images }) {
           ))}
         </View>
       )}
-      {hiddenCount > 0 && (
+      {label ? <Tag label={label} color="onMedia" style={styles.label} /> : null}
+      {images.length > 1 + SIDE_IMAGE_MAX_COUNT && (
         <Tag icon="images-outline" label={String(images.length)} color="onMedia" style={styles.count} />
       )}
     </View>
@@ -44,8 +44,9 @@ export default function PostMosaic({ images }) {
 
 const styles = StyleSheet.create({
   mosaic: { width: '100%', flexDirection: 'row', gap: IMAGE_GAP },
-  cover: { flex: 2 },
-  sideColumn: { flex: 1, gap: IMAGE_GAP },
+  cover: { flex: 1 },
+  sideColumn: { width: `${(1 - COVER_WIDTH_SHARE) * 100}%`, gap: IMAGE_GAP },
   sideImage: { flex: 1 },
+  label: { position: 'absolute', bottom: SPACING.sm, start: SPACING.sm },
   count: { position: 'absolute', bottom: SPACING.sm, end: SPACING.sm },
 });

@@ -14,6 +14,18 @@ import ProTag from '../ui/ProTag';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
+const DEFAULT_SPACE_ICON = 'albums-outline';
+const SPACE_ICONS_BY_SLUG = {
+  foundations: 'shapes-outline',
+  communication: 'chatbubbles-outline',
+  typography: 'text-outline',
+  colour: 'color-palette-outline',
+  layout: 'grid-outline',
+  branding: 'pricetag-outline',
+  'ui-ux': 'phone-portrait-outline',
+  ai: 'sparkles-outline',
+};
+
 /** Chooses the space of a new post. A space that needs Pro opens the paywall instead. */
 export default function SpaceField({ spaces, space, error, onChange }) {
   const { t } = useTranslation();
@@ -28,7 +40,7 @@ export default function SpaceField({ spaces, space, error, onChange }) {
     const isOpen = canAccess(member, option);
     return {
       label: getLocalizedText(option, 'name'),
-      icon: isOpen ? 'grid-outline' : 'lock-closed',
+      icon: isOpen ? (SPACE_ICONS_BY_SLUG[option.slug] ?? DEFAULT_SPACE_ICON) : 'lock-closed',
       description: isOpen ? undefined : t('posts.card.locked'),
       isSelected: option.id === space?.id,
       onPress: () => (isOpen ? onChange(option.id) : navigation.navigate('Paywall')),

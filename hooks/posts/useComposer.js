@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useMember } from '../../context/AccountContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -31,7 +32,7 @@ export function useComposer({ spaces, spaceId, post }) {
   const outbox = useOutbox();
   const { locale } = useLocale();
   const { attachmentFiles } = useServices().device;
-  const { confirmAction, showToast } = useOverlays();
+  const { confirmAction } = useOverlays();
   const { draft, saveStatus, getDraft, updateDraft, clearDraft } = useDraft(
     getDraftKey(post?.id),
     post ? createDraftFromPost(post) : createEmptyDraft(spaceId),
@@ -55,7 +56,7 @@ export function useComposer({ spaces, spaceId, post }) {
     if (Object.values(errors).some(Boolean)) {
       setShowsErrors(true);
       // The field with the error may be under the keyboard.
-      showToast(t('posts.compose.hasErrors'), { tone: 'danger' });
+      Keyboard.dismiss();
       return;
     }
 

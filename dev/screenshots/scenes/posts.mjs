@@ -41,6 +41,23 @@ function openFirstPostMenu({ page, t }) {
   return page.getByLabel(t('common.more')).first().click();
 }
 
+/** A free member's feed is the previews. They return once the page can no longer load them. */
+function createEmptyHomeScene() {
+  let previews;
+  return {
+    name: 'home-empty',
+    member: 'free',
+    async prepare({ firestore }) {
+      previews = (await firestore.collection('postPreviews').get()).docs;
+      await Promise.all(previews.map((preview) => preview.ref.delete()));
+    },
+    async act({ interceptRequests }) {
+      await interceptRequests('loading');
+      await Promise.all(previews.map((preview) => preview.ref.set(preview.data())));
+    },
+  };
+}
+
 export default [
   { name: 'home' },
   { name: 'home-free', member: 'free', act: ({ scrollBy }) => scrollBy(420) },
@@ -52,6 +69,7 @@ export default [
     act: ({ t, pressElement }) => pressElement(t('posts.feeds.following')),
   },
   { name: 'home-needs-critique', act: ({ t, pressElement }) => pressElement(t('posts.feeds.needsCritique')) },
+  createEmptyHomeScene(),
   { name: 'home-loading', state: 'loading' },
   { name: 'home-error', state: 'error' },
   { name: 'home-offline-uncached', state: 'offlineUncached' },

@@ -61,7 +61,7 @@ describe('cards', () => {
   });
 
   test('a card shows that a mentor has answered, and its version', async () => {
-    const post = await createSpacePost({ mentorCritiqueCount: 1, version: 2 });
+    const post = await createSpacePost({ images: [buildImage()], mentorCritiqueCount: 1, version: 2 });
     await renderSpace();
 
     const card = await findCard(post);
