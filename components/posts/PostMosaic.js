@@ -25,7 +25,7 @@ export default function PostMosaic({ images, label }) {
   const sideImages = images.slice(1, 1 + SIDE_IMAGE_MAX_COUNT);
 
   return (
-    <View style={[styles.mosaic, { aspectRatio: getAspectRatio(images) }]}>
+    <View testID="mosaic" style={[styles.mosaic, { aspectRatio: getAspectRatio(images) }]}>
       <Thumbnail image={images[0]} style={styles.cover} />
       {sideImages.length > 0 && (
         <View style={styles.sideColumn}>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR_MS } from '../../../functions/shared/time';
+import { createPost } from '../../../services/posts/postWrites';
 import {
   buildImage,
   createId,
@@ -97,6 +98,24 @@ describe('a new post', () => {
     await addImages(app, 6);
 
     expect(screen.queryByLabelText(app.t('images.add'))).toBeNull();
+  });
+
+  test('sending a public post again, as a retry does, succeeds and leaves one post', async () => {
+    const post = {
+      postId: createId('post'),
+      spaceId: space.id,
+      kind: 'work',
+      title,
+      body: 'Body',
+      lang: 'en',
+      images: [],
+      feedbackTopics: [],
+    };
+    await createPost(member, member.uid, post);
+
+    await createPost(member, member.uid, post);
+
+    expect(await findMemberPosts()).toHaveLength(1);
   });
 
   test('a post in a Pro space whose response is lost is created once', async () => {
