@@ -12,6 +12,8 @@ import {
 import { createLike } from '../support/posts.js';
 
 const LIKE_COUNT = 200;
+// Each like runs several triggers, and the emulator runs only a few at a time.
+const ALL_LIKES_TIMEOUT_MS = 110_000;
 
 let author;
 
@@ -57,6 +59,7 @@ test('200 concurrent likes count 200', async () => {
 
   await waitUntil(
     async () => (await findDocuments('countedLikes', { postId: post.id })).length === LIKE_COUNT,
+    { timeoutMs: ALL_LIKES_TIMEOUT_MS },
   );
   expect(await getDocument(`posts/${post.id}`)).toMatchObject({ likeCount: LIKE_COUNT });
 });
