@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '../../context/AccountContext';
+import { getSubmissionKey } from '../../hooks/challenges/useSubmission';
 import BottomBar from '../ui/BottomBar';
 import Button from '../ui/Button';
 
@@ -8,25 +10,25 @@ import Button from '../ui/Button';
 export default function ChallengeFooter({ challengeId, blocker, hasSubmission }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (hasSubmission && blocker) return null;
+  const hasDraft = useAccount().draftArea.readValue(getSubmissionKey(challengeId)) !== null;
+  const openForm = () => navigation.navigate('SubmitChallenge', { challengeId });
+
+  function getButtonProps() {
+    if (blocker === 'proRequired' && !hasSubmission) {
+      const onPress = () => navigation.navigate('Paywall');
+      return { variant: 'pro', icon: 'lock-closed', label: t('challenges.enterWithPro'), onPress };
+    }
+    if (blocker && hasDraft) return { variant: 'secondary', label: t('challenges.viewDraft') };
+    if (hasSubmission) return blocker ? null : { variant: 'secondary', label: t('challenges.edit') };
+    return { label: t('challenges.submit'), disabled: blocker !== null };
+  }
+
+  const buttonProps = getButtonProps();
+  if (!buttonProps) return null;
 
   return (
     <BottomBar>
-      {blocker === 'proRequired' ? (
-        <Button
-          variant="pro"
-          icon="lock-closed"
-          label={t('challenges.enterWithPro')}
-          onPress={() => navigation.navigate('Paywall')}
-        />
-      ) : (
-        <Button
-          variant={hasSubmission ? 'secondary' : 'primary'}
-          label={hasSubmission ? t('challenges.edit') : t('challenges.submit')}
-          disabled={blocker !== null}
-          onPress={() => navigation.navigate('SubmitChallenge', { challengeId })}
-        />
-      )}
+      <Button onPress={openForm} {...buttonProps} />
     </BottomBar>
   );
 }

@@ -13,8 +13,9 @@ import UserText from '../ui/UserText';
 
 export default function ChallengeHeading({ challenge, phase }) {
   const { t } = useTranslation();
-  const { getLocalizedText, formatDay, formatTime } = useLocale();
+  const { getLocalizedText, formatDay, formatDate, formatTime } = useLocale();
   const member = useMember();
+  const isLocked = !canAccess(member, challenge);
   const count = getChallengeXp(challenge);
   const dateMs = phase === 'upcoming' ? challenge.opensAt : challenge.closesAt;
 
@@ -24,14 +25,18 @@ export default function ChallengeHeading({ challenge, phase }) {
         {getLocalizedText(challenge, 'title')}
       </UserText>
       <Row isWrapping>
-        {!canAccess(member, challenge) && <ProTag />}
+        {isLocked && <ProTag />}
         <Tag
           color="accent"
-          label={member.isPro ? t('challenges.xp', { count }) : t('challenges.proXp', { count })}
+          label={member.isPro || isLocked ? t('challenges.xp', { count }) : t('challenges.proXp', { count })}
         />
         {typeof dateMs === 'number' && (
           <Text variant="caption" color="muted">
-            {t(`challenges.dates.${phase}`, { day: formatDay(dateMs), time: formatTime(dateMs) })}
+            {t(`challenges.dates.${phase}`, {
+              day: formatDay(dateMs),
+              date: formatDate(dateMs),
+              time: formatTime(dateMs),
+            })}
           </Text>
         )}
       </Row>

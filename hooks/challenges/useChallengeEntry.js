@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { useMember } from '../../context/AccountContext';
 import { getChallengePhase, getSubmissionBlocker } from '../../functions/shared/challenges';
 import { useNow } from '../useNow';
@@ -16,6 +18,13 @@ export function useChallengeEntry(challengeId) {
   const challenge = challengeQuery.data;
   const submission = submissionQuery.data;
 
+  // A refusal can mean that staff have changed the deadline or the gate since the challenge was fetched.
+  const isRefused = unsentItem?.status === 'refused';
+  const refetchChallenge = challengeQuery.refetch;
+  useEffect(() => {
+    if (isRefused) refetchChallenge();
+  }, [isRefused, refetchChallenge]);
+
   function getEntry() {
     if (challenge === null) return null;
     if (challenge === undefined || submission === undefined) return undefined;
@@ -30,7 +39,7 @@ export function useChallengeEntry(challengeId) {
     isError: challengeQuery.isError || submissionQuery.isError,
     refetch() {
       submissionQuery.refetch();
-      return challengeQuery.refetch();
+      return refetchChallenge();
     },
   };
 }

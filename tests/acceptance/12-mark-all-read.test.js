@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { countUnreadAlerts, createAlerts } from '../support/alerts';
 import { createMember, renderApp, waitUntil } from '../support/app';
+import { createFakeNotifications } from '../support/fakes/expoNotifications';
 
 test('Mark all read shows 5 unread alerts as read, and clears the notifications and the icon badge', async () => {
   const member = await createMember({ locale: 'ar' });
@@ -21,4 +23,18 @@ test('Mark all read shows 5 unread alerts as read, and clears the notifications 
   expect(screen.getAllByText(app.t('alerts.sentences.review', { score: 4, total: 5 })).length).toBe(5);
   expect(system.getBadgeCount()).toBe(0);
   expect(system.getDeliveredNotifications()).toEqual([]);
+});
+
+test('having no unread alerts does not clear a delivered reminder', async () => {
+  const notifications = createFakeNotifications({ platform: Platform.OS, permission: 'granted' });
+  const reminder = await notifications.system.deliverPush({ title: 'Building a palette' });
+
+  const app = await renderApp({
+    member: await createMember(),
+    route: ['Alerts'],
+    services: { notifications },
+  });
+  await screen.findByText(app.t('alerts.emptyTitle'));
+
+  expect(notifications.system.getDeliveredNotifications()).toEqual([reminder]);
 });

@@ -7,6 +7,8 @@ import {
   createMember,
   createPost,
   findDocuments,
+  pressControl,
+  pressText,
   renderApp,
   waitForDocument,
   waitUntil,
@@ -14,7 +16,7 @@ import {
 import { createChallenge } from '../support/challenges';
 import { createFakeNotifications } from '../support/fakes/expoNotifications';
 import { createLike } from '../support/posts';
-import { pressButton, signOutThroughSettings } from '../support/practiceScreens';
+import { signOutThroughSettings } from '../support/practiceScreens';
 
 function findBell(app, unreadCount) {
   return screen.findByRole('button', { name: app.t('alerts.bellUnread', { total: unreadCount }) });
@@ -73,7 +75,7 @@ describe('the list', () => {
     const alert = await createAlert(member, { refId: challenge.id });
     const app = await openAlerts(member);
 
-    fireEvent.press(await screen.findByText(app.t('alerts.sentences.review', { score: 4, total: 5 })));
+    await pressText(app.t('alerts.sentences.review', { score: 4, total: 5 }));
 
     expect(await screen.findByRole('heading', { name: challenge.titleEn })).toBeOnTheScreen();
     await waitForDocument(`alerts/${alert.id}`, { read: true });
@@ -84,7 +86,7 @@ describe('the list', () => {
     await createAlert(member, { type: 'reminder', refId: 'deleted', title: 'Palette', startsAt: new Date() });
     const app = await openAlerts(member);
 
-    fireEvent.press(await screen.findByText(/^Palette starts at/));
+    await pressText(/^Palette starts at/);
 
     expect(await screen.findByText(app.t('live.goneTitle'))).toBeOnTheScreen();
   });
@@ -111,7 +113,7 @@ describe('the unread count', () => {
     const app = await renderApp({ member });
 
     fireEvent.press(await findBell(app, '99+'));
-    await pressButton(app.t('alerts.markAllRead'));
+    await pressControl(app.t('alerts.markAllRead'));
 
     await waitUntil(async () => (await countUnreadAlerts(member)) === 0);
     await waitUntil(() => app.services.push.getBadgeCount() === 0);
@@ -125,7 +127,7 @@ describe('the unread count', () => {
     await screen.findByRole('button', { name: app.t('alerts.markAllRead') });
     await app.goOffline();
 
-    await pressButton(app.t('alerts.markAllRead'));
+    await pressControl(app.t('alerts.markAllRead'));
     await waitUntil(() => app.services.push.getBadgeCount() === 0);
     await createAlert(member);
     await app.goOnline();

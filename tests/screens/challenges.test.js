@@ -5,7 +5,10 @@ import {
   adminFirestore,
   createMember,
   createPost,
+  fillField,
   getDocument,
+  pressControl,
+  pressText,
   queuePickedImages,
   renderApp,
   waitForDocument,
@@ -18,7 +21,6 @@ import {
   createSubmission,
   getQueueFrontDate,
 } from '../support/challenges';
-import { pressButton } from '../support/practiceScreens';
 
 const NOTE = 'I wanted the pages to read as an open fan.';
 const REVIEW = 'The pages read at once.';
@@ -28,23 +30,22 @@ function openChallenge(member, challengeId) {
 }
 
 async function fillSubmission(app) {
-  await pressButton(app.t('challenges.submit'));
+  await pressControl(app.t('challenges.submit'));
   queuePickedImages(2);
-  await pressButton(app.t('images.add'));
+  await pressControl(app.t('images.add'));
   await screen.findByRole('button', { name: app.t('images.remove', { position: 2 }) });
-  fireEvent.changeText(screen.getByLabelText(app.t('challenges.note')), NOTE);
+  await screen.findByRole('button', { name: app.t('challenges.send'), disabled: false });
+  await fillField(app.t('challenges.note'), NOTE);
 }
 
 async function fillReview(app) {
-  fireEvent.press(
-    await screen.findByRole('radio', { name: app.t('review.scoreOf', { score: 4, total: 5 }) }),
-  );
-  fireEvent.changeText(screen.getByLabelText(app.t('review.text')), REVIEW);
+  await pressControl(app.t('review.scoreOf', { score: 4, total: 5 }), 'radio');
+  await fillField(app.t('review.text'), REVIEW);
 }
 
 async function pinNote(app, text) {
-  await pressButton(app.t('images.pinHint'));
-  fireEvent.changeText(await screen.findByLabelText(app.t('review.pinNote', { number: 1 })), text);
+  await pressControl(app.t('images.pinHint'));
+  await fillField(app.t('review.pinNote', { number: 1 }), text);
 }
 
 test("a submission goes from a member through a mentor's review to the alert and the XP", async () => {
@@ -54,22 +55,22 @@ test("a submission goes from a member through a mentor's review to the alert and
   const submissionPath = `submissions/${getSubmissionId(challenge.id, member.uid)}`;
 
   let app = await renderApp({ member });
-  fireEvent.press(await screen.findByText(challenge.titleEn));
+  await pressText(challenge.titleEn);
   await fillSubmission(app);
-  await pressButton(app.t('challenges.send'));
+  await pressControl(app.t('challenges.send'));
   await waitForDocument(`users/${member.uid}`, { xp: 50 });
   await adminFirestore.doc(submissionPath).update({ submittedAt: getQueueFrontDate() });
 
   app = await renderApp({ member: mentor, route: ['ReviewQueue'] });
-  fireEvent.press(await screen.findByText(member.displayName));
-  await pressButton(app.t('review.start'));
+  await pressText(member.displayName);
+  await pressControl(app.t('review.start'));
   await fillReview(app);
   await pinNote(app, 'This page is too thin.');
-  await pressButton(app.t('review.send'));
+  await pressControl(app.t('review.send'));
   await screen.findByText(app.t('review.sent'));
 
   app = await renderApp({ member, route: ['Alerts'] });
-  fireEvent.press(await screen.findByText(app.t('alerts.sentences.review', { score: 4, total: 5 })));
+  await pressText(app.t('alerts.sentences.review', { score: 4, total: 5 }));
   expect(await screen.findByText(REVIEW)).toBeOnTheScreen();
   expect(screen.getByText('This page is too thin.')).toBeOnTheScreen();
   expect(screen.getByText(app.t('challenges.bonusXp', { count: 25 }))).toBeOnTheScreen();
@@ -94,7 +95,7 @@ describe('a challenge', () => {
   test('a Pro challenge leads a free member to the paywall', async () => {
     const app = await openChallenge(member, (await createChallenge({ proOnly: true })).id);
 
-    await pressButton(app.t('challenges.enterWithPro'));
+    await pressControl(app.t('challenges.enterWithPro'));
 
     await waitFor(() => expect(app.getCurrentRoute().name).toBe('Paywall'));
   });
@@ -110,9 +111,9 @@ describe('a challenge', () => {
 
   test('a submission without images is not sent', async () => {
     const app = await openChallenge(member, (await createChallenge()).id);
-    await pressButton(app.t('challenges.submit'));
+    await pressControl(app.t('challenges.submit'));
 
-    await pressButton(app.t('challenges.send'));
+    await pressControl(app.t('challenges.send'));
 
     expect(await screen.findByText(app.t('challenges.imagesRequired'))).toBeOnTheScreen();
   });
@@ -129,13 +130,26 @@ describe('a challenge', () => {
     expect(screen.getByRole('button', { name: app.t('images.remove', { position: 2 }) })).toBeOnTheScreen();
   });
 
+  test('a draft can still be read after the deadline', async () => {
+    const challenge = await createChallenge();
+    const app = await openChallenge(member, challenge.id);
+    await fillSubmission(app);
+    await closeChallenge(challenge.id);
+
+    await app.restartApp();
+    app.navigateTo('Challenge', { challengeId: challenge.id });
+    await pressControl(app.t('challenges.viewDraft'));
+
+    expect(await screen.findByDisplayValue(NOTE)).toBeOnTheScreen();
+  });
+
   test('an edit changes the note and keeps the images', async () => {
     const submission = await createSubmission({ userId: member.uid });
     const app = await openChallenge(member, submission.challengeId);
 
-    await pressButton(app.t('challenges.edit'));
+    await pressControl(app.t('challenges.edit'));
     fireEvent.changeText(await screen.findByDisplayValue(submission.note), NOTE);
-    await pressButton(app.t('challenges.saveChanges'));
+    await pressControl(app.t('challenges.saveChanges'));
 
     await waitForDocument(`submissions/${submission.id}`, { note: NOTE, imageUrls: submission.imageUrls });
   });
@@ -156,7 +170,7 @@ describe('a challenge', () => {
     const app = await openChallenge(member, challenge.id);
     await fillSubmission(app);
     await app.goOffline();
-    await pressButton(app.t('challenges.send'));
+    await pressControl(app.t('challenges.send'));
     await screen.findByText(app.t('challenges.waitingForConnection'));
     return { app, challenge };
   }
@@ -177,9 +191,9 @@ describe('a challenge', () => {
   test('a submission queued offline can be edited before it is sent', async () => {
     const { app, challenge } = await queueSubmissionOffline();
 
-    await pressButton(app.t('common.edit'));
+    await pressControl(app.t('common.edit'));
     fireEvent.changeText(await screen.findByDisplayValue(NOTE), 'Second thoughts');
-    await pressButton(app.t('challenges.send'));
+    await pressControl(app.t('challenges.send'));
     await app.goOnline();
 
     await waitForDocument(`submissions/${getSubmissionId(challenge.id, member.uid)}`, {
@@ -219,7 +233,7 @@ describe('the review queue', () => {
 
   async function openSubmission(submission) {
     const app = await renderApp({ member: mentor, route: ['ReviewQueue'] });
-    fireEvent.press(await screen.findByText(submission.authorName));
+    await pressText(submission.authorName);
     await screen.findByText(submission.note);
     return app;
   }
@@ -245,7 +259,7 @@ describe('the review queue', () => {
     const post = await createPost({ authorId: 'author', createdAt: getQueueFrontDate() });
     const app = await renderApp({ member: mentor, route: ['ReviewQueue'] });
 
-    fireEvent.press(await screen.findByRole('tab', { name: app.t('review.needsCritique') }));
+    await pressControl(app.t('review.needsCritique'), 'tab');
 
     expect(await screen.findByText(post.title)).toBeOnTheScreen();
     await adminFirestore.doc(`posts/${post.id}`).delete();
@@ -273,7 +287,7 @@ describe('the review queue', () => {
   test('an incomplete review shows what is missing', async () => {
     const app = await openSubmission(await createQueuedSubmission(buildClaim(mentor)));
 
-    await pressButton(app.t('review.send'));
+    await pressControl(app.t('review.send'));
 
     expect(await screen.findByText(app.t('review.scoreRequired'))).toBeOnTheScreen();
     expect(screen.getByText(app.t('review.textErrors.required'))).toBeOnTheScreen();
@@ -287,7 +301,7 @@ describe('the review queue', () => {
 
     await app.restartApp();
     app.navigateTo('ReviewQueue');
-    fireEvent.press(await screen.findByText(submission.authorName));
+    await pressText(submission.authorName);
 
     expect(await screen.findByDisplayValue(REVIEW)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Too thin')).toBeOnTheScreen();
@@ -299,7 +313,7 @@ describe('the review queue', () => {
     await fillReview(app);
     app.failCalls('completeSubmissionReview');
 
-    await pressButton(app.t('review.send'));
+    await pressControl(app.t('review.send'));
 
     await screen.findByText(app.t('refusals.network'));
     expect(screen.getByDisplayValue(REVIEW)).toBeOnTheScreen();
@@ -309,8 +323,8 @@ describe('the review queue', () => {
     const submission = await createQueuedSubmission(buildClaim(mentor));
     const app = await openSubmission(submission);
 
-    await pressButton(app.t('review.release'));
-    await pressButton(app.t('review.releaseConfirm'));
+    await pressControl(app.t('review.release'));
+    await pressControl(app.t('review.releaseConfirm'));
 
     await waitForDocument(submission.path, { state: 'submitted', reviewerId: null });
   });

@@ -1,9 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/shared/time';
-import { adminFirestore, createMember, renderApp, waitForDocument, waitUntil } from '../support/app';
-import { pressButton, signOutThroughSettings } from '../support/practiceScreens';
+import {
+  adminFirestore,
+  createMember,
+  pressControl,
+  pressText,
+  renderApp,
+  waitForDocument,
+  waitUntil,
+} from '../support/app';
+import { signOutThroughSettings } from '../support/practiceScreens';
 import { createFakeNotifications } from '../support/fakes/expoNotifications';
 import {
   createLiveSession,
@@ -53,7 +61,7 @@ describe('the Live tab', () => {
     const session = await createLiveSession({ startsInMs: -10 * MINUTE_MS });
     const app = await openLiveTab();
 
-    await pressButton(app.t('live.join'));
+    await pressControl(app.t('live.join'));
 
     await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(session.streamUrl));
   });
@@ -62,7 +70,7 @@ describe('the Live tab', () => {
     const session = await createLiveSession({ startsInMs: -DAY_MS, recordingItemId: 'recording' });
     const app = await openLiveTab();
 
-    fireEvent.press(await screen.findByText(session.title));
+    await pressText(session.title);
 
     await waitFor(() =>
       expect(app.getCurrentRoute()).toMatchObject({ name: 'Course', params: { itemId: 'recording' } }),
@@ -75,7 +83,7 @@ describe('the Live tab', () => {
     await screen.findByText(session.title);
     await app.goOffline();
 
-    await pressButton(app.t('live.rsvp'));
+    await pressControl(app.t('live.rsvp'));
     await screen.findByText(app.t('live.goingCount', { count: 5 }));
     await app.restartApp();
     await app.goOnline();
@@ -91,7 +99,7 @@ describe('a session', () => {
   ])('%s on a Pro session leads a free member to the paywall', async (_action, startsInMs, labelKey) => {
     const app = await openSession(await createLiveSession({ proOnly: true, startsInMs }));
 
-    await pressButton(app.t(labelKey));
+    await pressControl(app.t(labelKey));
 
     await waitFor(() => expect(app.getCurrentRoute().name).toBe('Paywall'));
   });
@@ -100,7 +108,7 @@ describe('a session', () => {
     const session = await createLiveSession();
     const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({});
     const app = await openSession(session);
-    await pressButton(app.t('common.share'));
+    await pressControl(app.t('common.share'));
     const sharedUrl = shareSpy.mock.lastCall[0].message.split('\n').at(-1);
 
     await renderApp({ member: await createMember(), initialUrl: sharedUrl });
@@ -114,7 +122,7 @@ describe('a session', () => {
     await screen.findByText(session.title);
     await updateLiveSession(session, { startsAt: new Date(Date.now() - DAY_MS) });
 
-    await pressButton(app.t('live.rsvp'));
+    await pressControl(app.t('live.rsvp'));
 
     expect(await screen.findByText(app.t('refusals.sessionEnded'))).toBeOnTheScreen();
     await waitForReminders(app, []);
@@ -141,7 +149,7 @@ describe('reminders', () => {
     const notifications = createFakeNotifications({ promptAnswer: 'denied' });
     const app = await openSession(session, { member, services: { notifications } });
 
-    await pressButton(app.t('live.rsvp'));
+    await pressControl(app.t('live.rsvp'));
 
     await waitForDocument(getRsvpPath(member, session));
     expect(await screen.findByText(app.t('live.remindersDenied'))).toBeOnTheScreen();

@@ -39,6 +39,7 @@ async function missDeadline(context) {
   await reference.update({ closesAt: new Date() });
   await pressElement(t('challenges.send'));
   await findElement(t('challenges.discard')).waitFor();
+  await context.waitUntilSettled();
   await reference.update({ closesAt });
 }
 
