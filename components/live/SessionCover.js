@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import Artwork from '../ui/Artwork';
+import Cover from '../learn/Cover';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -16,12 +16,8 @@ export default function SessionCover({ session, isLive = false, style, children 
   const styles = useStyles();
 
   return (
-    <View style={[styles.cover, style]}>
-      {session.coverUrl ? (
-        <Artwork url={session.coverUrl} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Icon name="radio-outline" size={32} color="muted" />
-      )}
+    <Cover url={session.coverUrl} style={style}>
+      {!session.coverUrl && !children && <Icon name="radio-outline" size={32} color="muted" />}
       {isLive && (
         <Row gap="xs" style={styles.liveTag}>
           <View style={styles.liveDot} />
@@ -31,17 +27,11 @@ export default function SessionCover({ session, isLive = false, style, children 
         </Row>
       )}
       {children}
-    </View>
+    </Cover>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cover: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.input,
-  },
   liveTag: {
     position: 'absolute',
     top: SPACING.md,
