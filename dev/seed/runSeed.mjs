@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs';
-
 import { importContent } from '../../functions/content/importContent.js';
 import { DAY_MS, HOUR_MS } from '../../functions/shared/time.js';
 import { waitForTriggers } from '../emulators/waitForTriggers.mjs';
@@ -13,10 +11,8 @@ const FEATURES_THAT_NEED_POSTS = ['posts', 'comments', 'safety', 'alerts'];
 const FIRST_CHALLENGE_AGE_MS = 12 * DAY_MS - 6 * HOUR_MS;
 
 async function seedFeature(feature, context) {
-  const moduleUrl = new URL(`./${feature}.mjs`, import.meta.url);
-  if (!existsSync(moduleUrl)) return;
-  const { default: seed } = await import(moduleUrl);
-  await seed(context);
+  const { default: runFeatureSeed } = await import(`./${feature}.mjs`);
+  await runFeatureSeed(context);
 }
 
 /** Fills an empty suite. With `isEmpty` the community has members and content, and no posts. */

@@ -2,7 +2,6 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { PROJECT_ID } from '../../dev/emulators/suiteEnvironment.mjs';
 import { waitForTriggers as waitForSuiteTriggers } from '../../dev/emulators/waitForTriggers.mjs';
 import { toDocument } from '../../functions/core/documents.js';
 import { waitUntil } from './waitUntil.js';
@@ -50,16 +49,6 @@ export function waitForDocument(documentPath, expectedFields = {}) {
 /** Waits until no trigger is queued, so that a test can assert that something did not happen. */
 export function waitForTriggers() {
   return waitForSuiteTriggers(adminFirestore);
-}
-
-/** Deletes every Firestore document of this worker's suite. Call it before creating members. */
-export async function wipeDatabase() {
-  await waitForTriggers();
-  await fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
-    { method: 'DELETE' },
-  );
-  await waitForTriggers();
 }
 
 export async function closeAdmin() {

@@ -120,7 +120,6 @@ export class File {
 }
 
 export const Paths = { document: new Directory(DOCUMENT_URI), cache: new Directory(CACHE_URI) };
-export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
 
 /** Writes a file as a native module does, and returns its URI. */
 export function writeCacheFile(name, contents = name) {

@@ -43,9 +43,3 @@ export async function launchImageLibraryAsync({ allowsMultipleSelection, selecti
 export async function getPendingResultAsync() {
   return null;
 }
-
-export const UIImagePickerPreferredAssetRepresentationMode = {
-  Automatic: 'automatic',
-  Compatible: 'compatible',
-  Current: 'current',
-};
