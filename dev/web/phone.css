@@ -22,3 +22,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* react-native-web ignores `thumbColor` while a Switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}
