@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useCourse } from '../../hooks/learn/useCatalogue';
+import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { useIsLocked } from '../../hooks/learn/useIsLocked';
 import { useProgressById } from '../../hooks/learn/useProgress';
 import { countCompleted, getCourseFraction } from '../../utils/learnProgress';
@@ -14,11 +15,11 @@ import Text from '../ui/Text';
 import UserText from '../ui/UserText';
 import Cover from './Cover';
 import LearnCard from './LearnCard';
-import TitleText from './TitleText';
 
 export default function CourseCard({ course }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const getTitle = useGetTitle();
   const isLocked = useIsLocked(course);
   const loadedItems = useCourse(course.id).data?.items;
   const items = loadedItems ?? [];
@@ -38,7 +39,9 @@ export default function CourseCard({ course }) {
       <Cover url={course.coverUrl} />
       <View style={styles.summary}>
         <Row>
-          <TitleText document={course} variant="heading" numberOfLines={2} style={styles.fill} />
+          <UserText lang={course.lang} variant="heading" numberOfLines={2} containerStyle={styles.fill}>
+            {getTitle(course)}
+          </UserText>
           {isLocked && <ProTag />}
         </Row>
         {course.description && (
