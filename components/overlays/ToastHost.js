@@ -34,7 +34,7 @@ export default function ToastHost() {
       key={toast.key}
       entering={FadeInUp.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, { top: insets.top + SPACING.sm }]}
+      style={[styles.toast, { top: insets.top }]}
     >
       <Icon name={ICONS_BY_TONE[toast.tone]} size={20} color={toast.tone} />
       <Text variant="label" style={styles.message}>
@@ -47,8 +47,10 @@ export default function ToastHost() {
 const useStyles = createThemedStyles((colors) => ({
   toast: {
     position: 'absolute',
-    start: SPACING.lg,
-    end: SPACING.lg,
+    start: SPACING.sm,
+    end: SPACING.sm,
+    // Covers a header's controls whole.
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
