@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -6,52 +7,46 @@ import PagedList from '../ui/PagedList';
 import Skeleton from '../ui/Skeleton';
 import PostTile, { TILE_STYLE } from './PostTile';
 
-const COLUMN_COUNT = 2;
-const SKELETON_TILE_COUNT = 6;
+const SKELETON_ROW_COUNT = 3;
 
-function getCellStyle(index) {
-  return index % COLUMN_COUNT === 0 ? styles.startCell : styles.endCell;
+// FlashList positions its own columns from the left, whereas a row follows the layout direction.
+function toRows(posts) {
+  return posts.flatMap((post, index) =>
+    index % 2 === 0 ? [{ id: post.id, startPost: post, endPost: posts[index + 1] }] : [],
+  );
 }
 
-function renderTile({ item, index }) {
+function GridRow({ start, end }) {
   return (
-    <View style={getCellStyle(index)}>
-      <PostTile post={item} />
+    <View style={styles.row}>
+      <View style={styles.cell}>{start}</View>
+      <View style={styles.cell}>{end}</View>
     </View>
   );
+}
+
+function renderRow({ item: { startPost, endPost } }) {
+  return <GridRow start={<PostTile post={startPost} />} end={endPost && <PostTile post={endPost} />} />;
 }
 
 function GridSkeleton() {
-  return (
-    <View style={styles.skeleton}>
-      {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-        <View key={index} style={[getCellStyle(index), styles.skeletonCell]}>
-          <Skeleton height="auto" style={TILE_STYLE} />
-        </View>
-      ))}
-    </View>
-  );
+  const tile = <Skeleton height="auto" style={TILE_STYLE} />;
+  return Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+    <GridRow key={index} start={tile} end={tile} />
+  ));
 }
 
-/** The posts of `filter` as tiles. Other props go to PagedList. */
+/** The posts of `filter` as two columns of tiles. Other props go to PagedList. */
 export default function PostGrid({ filter, ...listProps }) {
   const { query, posts } = usePostList(filter);
+  const rows = useMemo(() => posts && toRows(posts), [posts]);
 
   return (
-    <PagedList
-      query={query}
-      items={posts}
-      numColumns={COLUMN_COUNT}
-      renderItem={renderTile}
-      skeleton={<GridSkeleton />}
-      {...listProps}
-    />
+    <PagedList query={query} items={rows} renderItem={renderRow} skeleton={<GridSkeleton />} {...listProps} />
   );
 }
 
 const styles = StyleSheet.create({
-  startCell: { paddingTop: SPACING.sm, paddingStart: SPACING.lg, paddingEnd: SPACING.xs },
-  endCell: { paddingTop: SPACING.sm, paddingStart: SPACING.xs, paddingEnd: SPACING.lg },
-  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
-  skeletonCell: { width: `${100 / COLUMN_COUNT}%` },
+  row: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  cell: { flex: 1 },
 });
