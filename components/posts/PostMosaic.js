@@ -20,7 +20,7 @@ function Thumbnail({ image, style }) {
   return <Artwork testID="thumbnail" url={image.thumbUrl} blurhash={image.blurhash} style={style} />;
 }
 
-/** A post's cover under an optional `label`, beside its next two images and, with more, their total. */
+/** A post's cover, beside its next two images and, with more, their total. `label` sits in a corner. */
 export default function PostMosaic({ images, label }) {
   const sideImages = images.slice(1, 1 + SIDE_IMAGE_MAX_COUNT);
 
@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
   cover: { flex: 1 },
   sideColumn: { width: `${(1 - COVER_WIDTH_SHARE) * 100}%`, gap: IMAGE_GAP },
   sideImage: { flex: 1 },
-  label: { position: 'absolute', bottom: SPACING.sm, start: SPACING.sm },
+  label: { position: 'absolute', top: SPACING.sm, end: SPACING.sm },
   count: { position: 'absolute', bottom: SPACING.sm, end: SPACING.sm },
 });
