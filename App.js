@@ -32,7 +32,7 @@ preventAutoHideAsync();
 /** `services` comes from the entry point. `navigationRef` lets it navigate from outside React. */
 export default function App({ services, navigationRef }) {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  useEffect(() => subscribeToDeviceEvents(), []);
+  useEffect(() => subscribeToDeviceEvents(services.firebase.firestore), [services]);
   if (!areFontsLoaded && !fontError) return null;
 
   return (

@@ -5,7 +5,8 @@ import { createRefusal, getErrorReason, isRefusal } from '../firebase/errors';
 import { createItemStore } from './createItemStore';
 
 const MAX_ATTEMPT_COUNT = 3;
-const FIRST_RETRY_DELAY_MS = 1000;
+// A phone reports a connection seconds before it can route, so the three attempts span nine seconds.
+const FIRST_RETRY_DELAY_MS = 3000;
 const MAX_RETRY_DELAY_MS = 60_000;
 const NEW_ITEM_STATE = { status: 'pending', attemptCount: 0, reason: null };
 

@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork } from 'firebase/firestore';
 import { Platform } from 'react-native';
 
 import { createFakeBilling } from '../../../dev/fakes/billing';
@@ -75,7 +75,8 @@ export async function renderApp({
 
   async function setOnline(isOnline) {
     phone.network.isOnline = isOnline;
-    await (isOnline ? enableNetwork : disableNetwork)(currentLaunch.services.firebase.firestore);
+    // Reconnecting Firestore is the app's job.
+    if (!isOnline) await disableNetwork(currentLaunch.services.firebase.firestore);
     act(() => setConnected(isOnline));
   }
 
