@@ -3,10 +3,16 @@ import { doc } from 'firebase/firestore';
 
 import { subscribeToDocument } from '../firebase/documents';
 import { readJson, writeJson } from '../storage/jsonStorage';
-import { LAST_MEMBER_KEY } from '../storage/storageKeys';
+import { LAST_MEMBER_KEY, QUERY_KEY_PATTERN } from '../storage/storageKeys';
 
 function getMemberSession(member) {
   return { status: member.status === 'active' ? 'active' : 'restricted', uid: member.id, member };
+}
+
+// A session can end without the Sign out button. Drafts and unsent items stay, since its member may return.
+async function removeCachedResults(storage) {
+  const keys = (await storage.getAllKeys()).filter((key) => QUERY_KEY_PATTERN.test(key));
+  if (keys.length > 0) await storage.multiRemove(keys);
 }
 
 /**
@@ -47,6 +53,8 @@ export function subscribeToSession({ firebase: { auth, firestore }, storage }, o
       storage.removeItem(LAST_MEMBER_KEY).catch(console.warn);
       onSession({ status: uid ? 'connecting' : 'signedOut', uid, member: null });
     }
+
+    if (!uid) removeCachedResults(storage).catch(console.warn);
 
     currentUid = uid;
     if (uid) {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   Timestamp,
+  adminAuth,
   adminFirestore,
   createMember,
   createPost,
@@ -36,6 +37,17 @@ test('gated content leaves the phone when Pro lapses', async () => {
 
   expect(await screen.findByText(app.t('states.upgrade'))).toBeOnTheScreen();
   expect(await readStoredText(app)).not.toContain(post.body);
+});
+
+test('cached content leaves the phone when the session is revoked', async () => {
+  const member = await createMember();
+  const { app, post } = await openStoredPost({ member, proOnly: false });
+
+  await adminAuth.deleteUser(member.uid);
+  await app.restartApp();
+
+  await screen.findByLabelText(app.t('accounts.password'));
+  await waitUntil(async () => !(await readStoredText(app)).includes(post.body));
 });
 
 test('the app opens when every value of the account is corrupt', async () => {
