@@ -4,7 +4,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { renderScreenLayout } from './screenLayout';
 
 const Stack = createNativeStackNavigator();
-const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take the drags meant for images and sliders.
+  fullScreenGestureEnabled: false,
+};
 
 export default function StackNavigator({ routes }) {
   const isMotionReduced = useReducedMotion();

@@ -71,6 +71,7 @@ export default function FloatingVideo({ isMini }) {
     <DirectionView
       direction="ltr"
       aria-modal={isFullscreen}
+      collapsable={false}
       style={[
         StyleSheet.absoluteFill,
         isMini ? styles.miniLayer : styles.layer,

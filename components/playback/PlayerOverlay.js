@@ -26,7 +26,7 @@ export default function PlayerOverlay() {
   const isHidden = isMini && isKeyboardVisible;
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer, isHidden && styles.hidden]}>
+    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.layer, isHidden && styles.hidden]}>
       {isMini && !isHidden && <MiniPlayer channel={isVideo ? video : audio} medium={medium} />}
       {isVideo && <FloatingVideo isMini={isMini} />}
     </View>

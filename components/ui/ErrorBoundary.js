@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +27,11 @@ export default class ErrorBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  // An error before the first screen would otherwise leave the splash screen over the message.
+  componentDidCatch() {
+    hideSplashScreen();
   }
 
   render() {
