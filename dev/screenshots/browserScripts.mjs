@@ -42,3 +42,19 @@ export function isPageSettled({ quietMs, allowsBusy }) {
   );
   return (allowsBusy || !isBusy) && !hasPendingImage && performance.now() - window.lastMutationMs > quietMs;
 }
+
+/** Returns a message for each visible control that has no accessible name or is under `minSize` points. */
+export function findControlProblems(minSize) {
+  const controls = document.querySelectorAll(
+    'button, input, textarea, [role="button"], [role="tab"], [role="radio"], [role="checkbox"], [role="switch"]',
+  );
+
+  return [...controls]
+    .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden="true"]'))
+    .flatMap((control) => {
+      const name = (control.getAttribute('aria-label') ?? control.textContent).trim();
+      const { offsetWidth: width, offsetHeight: height } = control;
+      if (!name) return [`A control has no name: ${control.outerHTML.slice(0, 120)}`];
+      return Math.min(width, height) < minSize ? [`The control "${name}" is ${width} × ${height}`] : [];
+    });
+}

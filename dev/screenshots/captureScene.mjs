@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { resolveStatePath } from '../scripts/paths.mjs';
 import { MEMBERS } from '../seed/members.mjs';
-import { isNavigationReady, preparePage } from './browserScripts.mjs';
+import { findControlProblems, isNavigationReady, preparePage } from './browserScripts.mjs';
 import { createSceneContext } from './createSceneContext.mjs';
 import { applyVariant } from './variants.mjs';
 
 const ACTION_TIMEOUT_MS = 25_000;
 const VARIANT_QUIET_MS = 200;
+const TOUCH_TARGET_SIZE = 44;
 const TAB_NAMES = ['Home', 'Learn', 'Live', 'Chat', 'Profile'];
 // The keys of services/storage/storageKeys.js, which only the app's bundler can import.
 const STORAGE_KEY_PREFIX = 'mashq:v1:';
@@ -94,6 +95,7 @@ export async function captureScene(scene, variants, { browser, appUrl, suite, se
       await context.waitUntilSettled(VARIANT_QUIET_MS);
     }
     await page.screenshot({ path: getScreenshotPath(scene, variant) });
+    errors.push(...(await page.evaluate(findControlProblems, TOUCH_TARGET_SIZE)));
   }
   await page.close();
   return errors;
