@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useContactSupport } from '../../hooks/accounts/useContactSupport';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
 import Card from '../ui/Card';
@@ -30,7 +32,7 @@ export default function SuspensionNotice({ reason }) {
           />
         )}
       </EmptyState>
-      <Card>
+      <Card style={styles.options}>
         <ListRow
           icon="mail-outline"
           label={t('safety.suspension.appeal')}
@@ -58,3 +60,7 @@ export default function SuspensionNotice({ reason }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { paddingVertical: SPACING.xs },
+});

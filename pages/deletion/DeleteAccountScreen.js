@@ -33,11 +33,10 @@ export default function DeleteAccountScreen() {
 
   if (step === 'choice') {
     return (
-      <StepScreen
-        key={step}
-        footerAction={{ label: t('deletion.continue'), onPress: () => setStep('identity') }}
-      >
+      <StepScreen key={step}>
         <DeletionChoice deletesContent={deletesContent} onChange={setDeletesContent} />
+        {/* After the choice and not in a footer, so that a small phone cannot hide the choice. */}
+        <Button label={t('deletion.continue')} onPress={() => setStep('identity')} />
       </StepScreen>
     );
   }
