@@ -14,6 +14,13 @@ export default function CodeInput({ code, isInvalid, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
+  // Digits that do not fit start a new code, so typing or pasting replaces a wrong one.
+  function handleChangeText(text) {
+    const digits = normalizeSignInCode(text);
+    const startIndex = digits.length > SIGN_IN_CODE_LENGTH ? code.length : 0;
+    onChange(digits.slice(startIndex, startIndex + SIGN_IN_CODE_LENGTH));
+  }
+
   return (
     <DirectionView direction="ltr">
       <View aria-hidden style={styles.boxes}>
@@ -31,7 +38,7 @@ export default function CodeInput({ code, isInvalid, onChange }) {
       <TextInput
         label={t('accounts.code.label')}
         value={code}
-        onChangeText={(text) => onChange(normalizeSignInCode(text).slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={handleChangeText}
         selection={{ start: code.length, end: code.length }}
         direction="ltr"
         inputMode="numeric"

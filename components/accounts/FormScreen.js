@@ -2,14 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import EmphasizedText from '../ui/EmphasizedText';
+import Logo from '../ui/Logo';
 import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';
 import Text from '../ui/Text';
 
-/** One step of signing in or setting up: a large title and a sentence over the form. */
-export default function FormScreen({ title, message, children, ...screenProps }) {
+/** One step of signing in or setting up: a large title and a sentence over the form. `trailing` ends the header. */
+export default function FormScreen({ title, message, trailing = <Logo />, children, ...screenProps }) {
   return (
-    <Screen {...screenProps}>
+    <Screen actions={<View style={styles.trailing}>{trailing}</View>} {...screenProps}>
       <ScrollContent contentStyle={styles.content}>
         <View style={styles.introduction}>
           <Text role="heading" variant="display">
@@ -24,6 +25,7 @@ export default function FormScreen({ title, message, children, ...screenProps })
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.xl },
-  introduction: { gap: SPACING.xs, marginBottom: SPACING.md },
+  trailing: { paddingEnd: SPACING.md },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
+  introduction: { gap: SPACING.xs, marginBottom: SPACING.sm },
 });

@@ -13,5 +13,5 @@ export default function OnboardingStep({ position, ...props }) {
     </Text>
   );
 
-  return <FormScreen actions={progress} {...props} />;
+  return <FormScreen trailing={progress} {...props} />;
 }

@@ -13,8 +13,8 @@ export default function PasswordField(props) {
   return (
     <Field
       label={t('accounts.password')}
-      // Alignment that followed the typed letters would give away their script.
-      direction={direction}
+      // A right-to-left line would show the punctuation at the end of a password at its start.
+      direction={isVisible && props.value !== '' ? 'ltr' : direction}
       secureTextEntry={!isVisible}
       autoComplete="current-password"
       autoCapitalize="none"

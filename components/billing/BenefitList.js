@@ -30,6 +30,6 @@ export default function BenefitList() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, marginBottom: SPACING.sm },
+  list: { gap: SPACING.md, marginVertical: SPACING.sm },
   label: { flex: 1 },
 });

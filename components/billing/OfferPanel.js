@@ -45,6 +45,7 @@ export default function OfferPanel() {
   const services = useServices();
   const account = useAccount();
   const offerQuery = useOffer();
+  const isOnline = useIsOnline();
   const { runRequest, runningName, feedbackProps } = useFormRequests({
     async purchaseSubscription() {
       if (await purchaseSubscription(services, account)) playSuccessHaptic();
@@ -59,7 +60,7 @@ export default function OfferPanel() {
       <Button
         variant="pro"
         label={t('billing.subscribe')}
-        disabled={!offerQuery.data}
+        disabled={!offerQuery.data || !isOnline}
         isLoading={runningName === 'purchaseSubscription'}
         onPress={() => runRequest('purchaseSubscription')}
       />

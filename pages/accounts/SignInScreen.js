@@ -5,6 +5,7 @@ import CredentialFields from '../../components/accounts/CredentialFields';
 import FormFeedback from '../../components/accounts/FormFeedback';
 import RequestCodeButton from '../../components/accounts/RequestCodeButton';
 import SignInHero from '../../components/accounts/SignInHero';
+import StatusBarScrim from '../../components/accounts/StatusBarScrim';
 import Button from '../../components/ui/Button';
 import Row from '../../components/ui/Row';
 import ScrollContent from '../../components/ui/ScrollContent';
@@ -33,36 +34,41 @@ export default function SignInScreen({ navigation }) {
   const openWithEmail = (routeName) => navigation.navigate(routeName, { email: emailInput.value });
 
   return (
-    <ScrollContent contentStyle={styles.content}>
-      <SignInHero />
-      <View style={styles.form}>
-        <Text role="heading" variant="display">
-          {t('accounts.signIn.headline')}
-        </Text>
-        <CredentialFields emailInput={emailInput} passwordInput={passwordInput} onSubmit={submitForm} />
-        <FormFeedback {...form.feedbackProps} />
-        <Button
-          variant="link"
-          label={t('accounts.signIn.forgotPassword')}
-          onPress={() => openWithEmail('ForgotPassword')}
-          style={styles.forgotPassword}
-        />
-        <Button
-          label={t('accounts.signIn.submit')}
-          isLoading={form.runningName === 'signIn'}
-          onPress={submitForm}
-        />
-        <RequestCodeButton form={form} />
-        <Row isWrapping gap="xs" style={styles.signUp}>
-          <Text color="secondary">{t('accounts.signIn.newMember')}</Text>
+    <>
+      <ScrollContent contentStyle={styles.content}>
+        <SignInHero />
+        <View style={styles.form}>
+          <Text role="heading" variant="display">
+            {t('accounts.signIn.headline')}
+          </Text>
+          <CredentialFields emailInput={emailInput} passwordInput={passwordInput} onSubmit={submitForm} />
+          <FormFeedback {...form.feedbackProps} />
           <Button
             variant="link"
-            label={t('accounts.signIn.signUp')}
-            onPress={() => openWithEmail('SignUp')}
+            label={t('accounts.signIn.forgotPassword')}
+            onPress={() => openWithEmail('ForgotPassword')}
+            style={styles.forgotPassword}
           />
-        </Row>
-      </View>
-    </ScrollContent>
+          <Button
+            label={t('accounts.signIn.submit')}
+            isLoading={form.runningName === 'signIn'}
+            onPress={submitForm}
+          />
+          <RequestCodeButton form={form} />
+          <Row isWrapping gap="xs" style={styles.signUp}>
+            <Text variant="label" weight="regular" color="secondary">
+              {t('accounts.signIn.newMember')}
+            </Text>
+            <Button
+              variant="link"
+              label={t('accounts.signIn.signUp')}
+              onPress={() => openWithEmail('SignUp')}
+            />
+          </Row>
+        </View>
+      </ScrollContent>
+      <StatusBarScrim />
+    </>
   );
 }
 

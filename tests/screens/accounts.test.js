@@ -1,14 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
+import { Linking } from 'react-native';
 
+import { PROJECT_ID } from '../../dev/emulators/suiteEnvironment.mjs';
+import { hashText } from '../../functions/accounts/hashText';
+import { SIGN_IN_CODE_RESEND_DELAY_MS } from '../../functions/shared/accountFields';
 import { createI18n } from '../../i18n/createI18n';
 import { createEmail, getSentCode, getWrongCode } from '../support/accounts';
 import { fillField, findTabBar, pressControl, submitSignInForm } from '../support/accountsScreens';
 import {
   adminAuth,
+  adminFirestore,
   createAccount,
   createMember,
   getDocument,
+  getSentEmails,
   renderApp,
   waitForDocument,
   waitUntil,
@@ -27,7 +33,7 @@ async function openCodeScreen(email) {
 }
 
 async function countResetLinks(email) {
-  const response = await fetch(`http://${EMULATOR_HOSTS.auth}/emulator/v1/projects/demo-mashq/oobCodes`);
+  const response = await fetch(`http://${EMULATOR_HOSTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
   return (await response.json()).oobCodes.filter((link) => link.email === email).length;
 }
 
@@ -174,6 +180,26 @@ describe('signing in with a code', () => {
     expect(await screen.findByText(t('refusals.codeIncorrect'))).toBeOnTheScreen();
   });
 
+  test('the right code pasted after a wrong one replaces it', async () => {
+    const { app, code } = await openCodeScreen((await createMember()).email);
+    await fillField(t('accounts.code.label'), getWrongCode(code));
+    await screen.findByText(t('refusals.codeIncorrect'));
+    await fillField(t('accounts.code.label'), `${getWrongCode(code)}${code}`);
+
+    expect(await findTabBar(app)).toBeOnTheScreen();
+  });
+
+  test('a new code can be requested after the wait', async () => {
+    const email = createEmail();
+    await openCodeScreen(email);
+    await adminFirestore.doc(`signInCodes/${hashText(email)}`).update({ resendAt: new Date(0) });
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + SIGN_IN_CODE_RESEND_DELAY_MS);
+    await screen.findByText(t('accounts.code.resend')).finally(() => clock.mockRestore());
+    await pressControl(t('accounts.code.resend'));
+
+    await waitUntil(() => getSentEmails(email).length === 2);
+  });
+
   test('a member whose password was revoked is told, and gets a reset link', async () => {
     const { email } = await createMember({ emailVerified: false });
     const { app, code } = await openCodeScreen(email);
@@ -206,7 +232,51 @@ describe('forgot password', () => {
   });
 });
 
+describe('confirming identity', () => {
+  async function openReauthentication() {
+    const member = await createMember({ emailVerified: false });
+    await renderApp({ member, route: ['DeleteAccount'] });
+    await pressControl(t('deletion.continue'));
+    return member;
+  }
+
+  test('a wrong password is refused', async () => {
+    await openReauthentication();
+    await fillField(t('accounts.password'), 'not the password');
+    await pressControl(t('accounts.reauthentication.submit'));
+
+    expect(await screen.findByText(t('refusals.credentialsIncorrect'))).toBeOnTheScreen();
+  });
+
+  test('an emailed code confirms it without ending the session', async () => {
+    const member = await openReauthentication();
+    await pressControl(t('accounts.code.request'));
+    await screen.findByLabelText(t('accounts.code.label'));
+    await fillField(t('accounts.code.label'), getSentCode(member.email));
+
+    expect(await screen.findByText(t('deletion.confirmTitle'))).toBeOnTheScreen();
+  });
+});
+
 describe('settings', () => {
+  test('Contact starts an email to the support address', async () => {
+    const app = await renderApp({ member: await createMember(), route: ['Settings'] });
+    await pressControl(t('settings.contact'));
+
+    await waitUntil(() =>
+      expect(Linking.openURL).toHaveBeenCalledWith(`mailto:${app.services.supportEmail}`),
+    );
+  });
+
+  test('Change password emails a link after a confirmation', async () => {
+    const member = await createMember();
+    await renderApp({ member, route: ['Settings'] });
+    await pressControl(t('settings.password.title'));
+    await pressControl(t('accounts.forgotPassword.submit'));
+
+    await waitUntil(async () => (await countResetLinks(member.email)) === 1);
+  });
+
   test('choosing Arabic reloads once and keeps the member signed in, in Arabic', async () => {
     const member = await createMember();
     const app = await renderApp({ member, route: ['Settings'] });

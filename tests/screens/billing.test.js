@@ -4,8 +4,16 @@ import { createFakeReceipt } from '../../dev/fakes/billing';
 import { DAY_MS, HOUR_MS } from '../../functions/shared/time';
 import { createI18n } from '../../i18n/createI18n';
 import { createUnavailableBilling } from '../../services/billing/unavailableBilling';
-import { pressControl } from '../support/accountsScreens';
-import { createId, createMember, getDocument, renderApp, waitForDocument, waitUntil } from '../support/app';
+import { findTabBar, pressControl, submitSignInForm } from '../support/accountsScreens';
+import {
+  createId,
+  createMember,
+  getDocument,
+  renderApp,
+  waitForDocument,
+  waitForTriggers,
+  waitUntil,
+} from '../support/app';
 
 const { t } = createI18n('en');
 
@@ -125,6 +133,24 @@ describe('renewal', () => {
     await waitUntil(
       async () => (await getDocument(`users/${member.uid}`)).proUntil.toMillis() === renewedExpiryMs,
     );
+  });
+
+  test('a receipt that arrives after sign-out is not sent for the next member', async () => {
+    let answerAsStore;
+    const storeAnswer = new Promise((resolve) => {
+      answerAsStore = resolve;
+    });
+    const billing = { ...createUnavailableBilling(), restore: () => storeAnswer };
+    const member = await createMember({ tier: 'pro', proUntil: Date.now() + HOUR_MS });
+    const app = await renderApp({ member, route: ['Settings'], services: { billing } });
+    await pressControl(t('accounts.signOut.action'));
+    await submitSignInForm(app, await createMember());
+    await findTabBar(app);
+
+    answerAsStore({ receipt: createFakeReceipt(createId()) });
+    await waitForTriggers();
+
+    expect(app.getCallCount('activateSubscription')).toBe(0);
   });
 
   test('the store is not asked while the subscription has weeks left', async () => {
