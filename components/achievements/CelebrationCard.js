@@ -18,8 +18,10 @@ export default function CelebrationCard({ emblem, title, caption }) {
   if (!emblem) {
     return (
       <View style={[styles.surface, styles.pill]}>
-        <Icon name="sparkles" color="accent" />
-        <Text variant="heading">{title}</Text>
+        <Icon name="sparkles" color="onAccent" />
+        <Text variant="heading" color="onAccent">
+          {title}
+        </Text>
       </View>
     );
   }
@@ -45,12 +47,21 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: SPACING.xl,
     borderRadius: RADIUS.sheet,
+    boxShadow: FLOATING_SHADOW,
+  },
+  pill: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.accent,
+  },
+  card: {
+    width: 272,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xl,
     borderWidth: 1,
     borderColor: getTint(colors.accent, 0.55),
     backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
   },
-  pill: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.sm },
-  card: { width: 272, paddingTop: SPACING.lg, paddingBottom: SPACING.xl },
   emblem: { alignSelf: 'stretch', height: 152, alignItems: 'center', justifyContent: 'center' },
 }));

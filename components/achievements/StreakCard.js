@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { getCurrentStreakWeeks, getPracticeHistory } from '../../functions/shared/streak';
 import { useNow } from '../../hooks/useNow';
@@ -31,7 +32,7 @@ export default function StreakCard({ profile }) {
           <Text variant="label" style={styles.title}>
             {getStreakTitle(t, weekCount, profile.streakWeeks > 0)}
           </Text>
-          <Row gap="xs">
+          <Row gap="xs" style={styles.weeks}>
             {history.map((isPractised, index) => (
               <Rhombus
                 key={index}
@@ -54,4 +55,5 @@ export default function StreakCard({ profile }) {
 
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
+  weeks: { paddingVertical: SPACING.xs },
 });

@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { isStaff } from '../../functions/shared/entitlement';
-import { isolateText } from '../../utils/bidi';
 import LevelProgress from '../achievements/LevelProgress';
 import MemberTag from '../members/MemberTag';
 import Avatar from '../ui/Avatar';
 import ProTag from '../ui/ProTag';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
+import UserText from '../ui/UserText';
 
 /** Picture, name and level, for the curved header. Only the member's own document has `isPro`. */
 export default function ProfileSummary({ profile }) {
@@ -17,9 +16,14 @@ export default function ProfileSummary({ profile }) {
       <Avatar profile={profile} size={68} />
       <View style={styles.details}>
         <Row>
-          <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
-            {isolateText(profile.displayName)}
-          </Text>
+          <UserText
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            containerStyle={styles.name}
+          >
+            {profile.displayName}
+          </UserText>
           {isStaff(profile) ? <MemberTag profile={profile} /> : profile.isPro && <ProTag isLocked={false} />}
         </Row>
         <LevelProgress xp={profile.xp} />

@@ -14,6 +14,9 @@ const HISTORY_BY_MEMBER = {
     weeksAgo: [10, 9, 8, 7, 6, 5, 4, 3, 2, 1, 0],
     counters: { lessons: 22, courseItems: 9, challenges: 11, topReviews: 6, critiques: 27 },
   },
+  omar: { weeksAgo: [4, 3, 1], counters: { lessons: 15, challenges: 4, critiques: 12 } },
+  noor: { weeksAgo: [1, 0], counters: { lessons: 5, challenges: 2 } },
+  adam: { weeksAgo: [2, 1, 0], counters: { lessons: 8, challenges: 3 } },
   huda: { weeksAgo: [1, 0], counters: { lessons: 18, challenges: 7, helpfulCritiques: 5 } },
   maya: { weeksAgo: [3, 2, 1], counters: { lessons: 12, courseItems: 6, challenges: 5 } },
 };

@@ -27,7 +27,7 @@ export default function BadgesScreen({ route }) {
   const hasRemaining = isOwn && remainingBadges.length > 0;
 
   return (
-    <Screen title={t('achievements.badges.title')}>
+    <Screen title={isOwn ? t('achievements.badges.title') : profile?.displayName}>
       <QueryBoundary
         query={badgesQuery}
         skeleton={<SkeletonRows pictureSize={56} pictureRadius={RADIUS.field} />}

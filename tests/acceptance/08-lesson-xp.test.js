@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../support/accountsScreens';
-import { createMember, getDocument, renderApp } from '../support/app';
+import { createMember, getDocument, pressControl, renderApp } from '../support/app';
 import { createLesson } from '../support/learnFactories';
 
 test('completing a 20-XP lesson at 380 XP gives 400 XP and level 3', async () => {

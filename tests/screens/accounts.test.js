@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { Linking } from 'react-native';
 
@@ -7,14 +7,17 @@ import { hashText } from '../../functions/accounts/hashText';
 import { SIGN_IN_CODE_RESEND_DELAY_MS } from '../../functions/shared/accountFields';
 import { createI18n } from '../../i18n/createI18n';
 import { createEmail, getSentCode, getWrongCode } from '../support/accounts';
-import { fillField, findTabBar, pressControl, submitSignInForm } from '../support/accountsScreens';
+import { findTabBar, pressButtonOnceEnabled, submitSignInForm } from '../support/accountsScreens';
 import {
   adminAuth,
   adminFirestore,
   createAccount,
   createMember,
+  fillField,
   getDocument,
   getSentEmails,
+  pressControl,
+  pressText,
   renderApp,
   waitForDocument,
   waitUntil,
@@ -271,7 +274,7 @@ describe('settings', () => {
   test('Change password emails a link after a confirmation', async () => {
     const member = await createMember();
     await renderApp({ member, route: ['Settings'] });
-    await pressControl(t('settings.password.title'));
+    await pressButtonOnceEnabled(t('settings.password.title'));
     await pressControl(t('accounts.forgotPassword.submit'));
 
     await waitUntil(async () => (await countResetLinks(member.email)) === 1);
@@ -320,7 +323,7 @@ describe('settings', () => {
     ['legal.privacy.title', 'Legal'],
   ])('the row %s opens %s', async (labelKey, routeName) => {
     const app = await renderApp({ member: await createMember(), route: ['Settings'] });
-    fireEvent.press(await screen.findByText(t(labelKey)));
+    await pressText(t(labelKey));
 
     await waitUntil(() => app.getCurrentRoute().name === routeName);
   });
@@ -349,7 +352,7 @@ describe('signing out', () => {
     });
 
     test('cancelling keeps the item', async () => {
-      fireEvent.press(screen.getByText(t('common.cancel')));
+      await pressText(t('common.cancel'));
       await app.goOnline();
 
       await waitForDocument(`users/${member.uid}`, { notificationSettings: { like: false } });

@@ -4,11 +4,12 @@ import { createFakeReceipt } from '../../dev/fakes/billing';
 import { DAY_MS, HOUR_MS } from '../../functions/shared/time';
 import { createI18n } from '../../i18n/createI18n';
 import { createUnavailableBilling } from '../../services/billing/unavailableBilling';
-import { findTabBar, pressControl, submitSignInForm } from '../support/accountsScreens';
+import { findTabBar, pressButtonOnceEnabled, submitSignInForm } from '../support/accountsScreens';
 import {
   createId,
   createMember,
   getDocument,
+  pressControl,
   renderApp,
   waitForDocument,
   waitForTriggers,
@@ -53,10 +54,10 @@ describe('the paywall', () => {
   test('a cancelled purchase shows no error and activates nothing', async () => {
     const { app, purchase } = await openPaywall();
     purchase.mockResolvedValue(null);
-    await pressControl(t('billing.subscribe'));
+    await pressButtonOnceEnabled(t('billing.subscribe'));
     await screen.findByRole('button', { name: t('billing.subscribe'), busy: false });
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryAllByRole('alert').length).toBe(0);
     expect(app.getCallCount('activateSubscription')).toBe(0);
   });
 
@@ -72,7 +73,7 @@ describe('after a payment that did not reach the server', () => {
   async function payWithoutServer() {
     const paywall = await openPaywall();
     const restoreCalls = paywall.app.failCalls('activateSubscription');
-    await pressControl(t('billing.subscribe'));
+    await pressButtonOnceEnabled(t('billing.subscribe'));
     await screen.findByText(t('refusals.activationPending'));
     restoreCalls();
     return paywall;
@@ -80,7 +81,7 @@ describe('after a payment that did not reach the server', () => {
 
   test('Subscribe finishes it without a second purchase', async () => {
     const { purchase } = await payWithoutServer();
-    await pressControl(t('billing.subscribe'));
+    await pressButtonOnceEnabled(t('billing.subscribe'));
     await findMembership();
 
     expect(purchase).toHaveBeenCalledTimes(1);

@@ -4,14 +4,16 @@ import { AccessibilityInfo } from 'react-native';
 import { recordActivity } from '../../functions/achievements/recordActivity';
 import { getWeekIndex } from '../../functions/shared/streak';
 import { createI18n } from '../../i18n/createI18n';
-import { fillField, pressControl } from '../support/accountsScreens';
+import { pressButtonOnceEnabled } from '../support/accountsScreens';
 import { createBadge, deleteCreatedBadges } from '../support/achievements';
 import {
   createDocument,
   createId,
   createMember,
   createPost,
+  fillField,
   getDocument,
+  pressControl,
   queuePickedImages,
   renderApp,
   waitForDocument,
@@ -136,7 +138,7 @@ describe('editing the profile', () => {
   test('a name with markup is saved and shown as typed', async () => {
     const { app, member } = await openEditProfile();
     await fillField(t('accounts.displayName'), '<b>x</b> {{count}}');
-    await pressControl(t('common.save'));
+    await pressButtonOnceEnabled(t('common.save'));
     await waitUntil(() => app.getCurrentRoute().name === 'Profile');
 
     expect(await screen.findByText('<b>x</b> {{count}}')).toBeOnTheScreen();
@@ -148,7 +150,7 @@ describe('editing the profile', () => {
     const removeMedia = jest.spyOn(app.services.mediaStore, 'remove');
     queuePickedImages(1);
     await pressControl(t('profile.edit.choosePicture'));
-    await pressControl(t('common.save'));
+    await pressButtonOnceEnabled(t('common.save'));
 
     await waitUntil(() => expect(removeMedia).toHaveBeenCalledWith('file:///media/old.webp'));
     expect((await getDocument(`users/${member.uid}`)).avatarUrl).toMatch(/avatar-/);
@@ -157,7 +159,7 @@ describe('editing the profile', () => {
   test('the picture can be removed', async () => {
     const { member } = await openEditProfile({ avatarUrl: 'file:///media/old.webp' });
     await pressControl(t('profile.edit.removePicture'));
-    await pressControl(t('common.save'));
+    await pressButtonOnceEnabled(t('common.save'));
 
     await waitForDocument(`users/${member.uid}`, { avatarUrl: null });
   });
@@ -169,7 +171,7 @@ describe('editing the profile', () => {
     await pressControl(t('profile.edit.choosePicture'));
     await screen.findByRole('button', { name: t('profile.edit.removePicture') });
     await fillField(t('accounts.displayName'), 'Layla');
-    await pressControl(t('common.save'));
+    await pressButtonOnceEnabled(t('common.save'));
 
     expect(await screen.findByText(t('refusals.unknown'))).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Layla')).toBeOnTheScreen();

@@ -1,12 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-/** Waits for the enabled control with `name`, and presses it. */
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
+import { fillField, pressControl } from './app/controls';
 
-export async function fillField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export async function pressButtonOnceEnabled(name) {
+  await screen.findByRole('button', { name, disabled: false });
+  await pressControl(name);
 }
 
 export async function submitSignInForm({ t }, { email, password }) {
