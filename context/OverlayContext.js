@@ -10,7 +10,7 @@ function createOverlayStore() {
     imageViewer: null,
     /** `{ ownerId, height }` of the focused screen's tab bar or footer, safe area included. */
     bottomBar: null,
-    /** The room that the mini player takes above the bottom bar. */
+    /** The height that the mini player occupies above the bottom bar. */
     miniPlayerHeight: 0,
   }));
 }

@@ -6,7 +6,7 @@ import { keepFirstPage } from '../services/storage/persistQueries';
 // A refetch reloads every page in turn, so only a short list refreshes by itself.
 const AUTOMATIC_REFETCH_MAX_PAGE_COUNT = 2;
 
-function hasFewPages(query) {
+function canRefetchAutomatically(query) {
   return (query.state.data?.pages.length ?? 0) <= AUTOMATIC_REFETCH_MAX_PAGE_COUNT;
 }
 
@@ -27,8 +27,8 @@ export function usePagedQuery({ queryKey, fetchPage, ...options }) {
       queryFn: ({ pageParam }) => fetchPage(pageParam),
       initialPageParam: null,
       getNextPageParam: (lastPage) => lastPage.nextCursor,
-      refetchOnWindowFocus: hasFewPages,
-      refetchOnReconnect: hasFewPages,
+      refetchOnWindowFocus: canRefetchAutomatically,
+      refetchOnReconnect: canRefetchAutomatically,
       ...options,
     });
 

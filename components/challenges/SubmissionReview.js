@@ -25,12 +25,12 @@ import BriefButton from './BriefButton';
 import ReviewFields from './ReviewFields';
 import SubmittedWork from './SubmittedWork';
 
-function ClaimStatus({ submission, isMine, isTaken, onRelease }) {
+function ClaimStatus({ submission, hasOwnClaim, isTaken, onRelease }) {
   const { t } = useTranslation();
   const { formatTime } = useLocale();
 
   if (isTaken) return <Banner icon="lock-closed-outline" message={t('refusals.alreadyClaimed')} />;
-  if (isMine) {
+  if (hasOwnClaim) {
     return (
       <Banner
         icon="time-outline"
@@ -59,14 +59,14 @@ export default function SubmissionReview({ title, query }) {
   const { claim, release, send } = useReviewActions(submission.id, form);
 
   const isReviewed = submission.state === 'reviewed';
-  const isMine = isClaimedBy(submission, uid);
-  const isTaken = !isMine && hasActiveClaim(submission, nowMs);
+  const hasOwnClaim = isClaimedBy(submission, uid);
+  const isTaken = !hasOwnClaim && hasActiveClaim(submission, nowMs);
   // A claim can time out in the middle of a sentence, so a started draft stays on screen.
-  const hasForm = isMine || form.saveStatus !== 'empty';
+  const hasForm = hasOwnClaim || form.saveStatus !== 'empty';
 
   const footer = !isReviewed && (
     <BottomBar>
-      {isMine ? (
+      {hasOwnClaim ? (
         <Button label={t('review.send')} isLoading={send.isRunning} onPress={send.runAction} />
       ) : (
         <Button
@@ -100,14 +100,14 @@ export default function SubmissionReview({ title, query }) {
               pins={form.pins}
               selectedPinId={form.selectedPinId}
               onSelectPin={form.selectPin}
-              onAddPin={isMine ? form.addPin : undefined}
+              onAddPin={hasOwnClaim ? form.addPin : undefined}
               horizontalMargin={SPACING.lg}
             />
             {submission.note ? <UserText color="secondary">{submission.note}</UserText> : null}
             {hasForm && <ReviewFields form={form} />}
             <ClaimStatus
               submission={submission}
-              isMine={isMine}
+              hasOwnClaim={hasOwnClaim}
               isTaken={isTaken}
               onRelease={release.runAction}
             />

@@ -31,8 +31,8 @@ export default function CommentComposer({ post, target, onRequestPin, onQueued }
   const { kind, version, pin, parent } = target;
   const excessLength = draft.body.trim().length - COMMENT_MAX_LENGTH;
   const hasPinMode = target.isPlacingPin || Boolean(pin);
-  const hasRoomForPrompt = useWindowDimensions().height >= TALL_WINDOW_HEIGHT || draft.body === '';
-  const hasPrompt = kind === 'critique' && (isFocused || hasPinMode) && hasRoomForPrompt;
+  const canShowPrompt = useWindowDimensions().height >= TALL_WINDOW_HEIGHT || draft.body === '';
+  const hasPrompt = kind === 'critique' && (isFocused || hasPinMode) && canShowPrompt;
 
   // Choosing a point or a comment opens the keyboard; restoring one from the draft does not.
   const inputRef = useRef(null);

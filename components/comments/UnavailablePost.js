@@ -42,7 +42,7 @@ function ReasonState({ reason, postQuery }) {
   );
 }
 
-/** Shows the `reason` of useUnavailableReason. What the member had not sent yet stays within reach. */
+/** Shows the `reason` of useUnavailableReason. The member's unsent items stay visible. */
 export default function UnavailablePost({ postId, postQuery, reason }) {
   const unsentComments = useUnsentComments(postId);
   const unsentVersion = useUnsentVersion(postId);

@@ -36,8 +36,8 @@ function MiniPlayerProgress({ channel }) {
   );
 }
 
-/** Tells lists and floating buttons how much room to leave while the mini player is mounted. */
-function useReservedRoom() {
+/** Tells lists and floating buttons how much height to reserve while the mini player is mounted. */
+function useReservedHeight() {
   const overlayStore = useOverlayStore();
   useEffect(() => {
     overlayStore.setState({ miniPlayerHeight: MINI_PLAYER.height + MINI_PLAYER.margin });
@@ -52,7 +52,7 @@ export default function MiniPlayer({ channel, medium }) {
   const status = useChannelState(channel, (state) => state.status);
   const bottom = useBottomBarHeight() + MINI_PLAYER.margin;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: PLAYER_MAX_FONT_SCALE };
-  useReservedRoom();
+  useReservedHeight();
 
   return (
     <PlayerSurface testID="mini-player" style={[styles.player, { bottom }]}>

@@ -20,12 +20,12 @@ export default function PostCardHeader({ post, isLocked }) {
   const space = useSpace(post.spaceId);
   const showPostMenu = usePostMenu();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForTag = width / fontScale >= TAG_MIN_WINDOW_WIDTH;
+  const canShowTag = width / fontScale >= TAG_MIN_WINDOW_WIDTH;
   const language = t(`posts.languageTags.${post.lang}`);
   const caption = [
     space && getLocalizedText(space, 'name'),
     formatAge(post.createdAt),
-    !hasRoomForTag && language,
+    !canShowTag && language,
   ];
 
   return (
@@ -35,7 +35,7 @@ export default function PostCardHeader({ post, isLocked }) {
       style={styles.header}
       trailing={
         <Row style={styles.trailing}>
-          {hasRoomForTag && (isLocked ? <ProTag /> : <Tag label={language} color="secondary" />)}
+          {canShowTag && (isLocked ? <ProTag /> : <Tag label={language} color="secondary" />)}
           <IconButton
             icon="ellipsis-horizontal"
             size={20}

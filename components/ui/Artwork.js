@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { MOTION_DURATION_MS } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 
-/** A remote or local picture. Give it a size in `style`, so that its room is reserved before it loads. */
+/** A remote or local picture. Give it a size in `style`, so that its area is reserved before it loads. */
 export default function Artwork({ url, blurhash, style, ...props }) {
   const { colors } = useTheme();
 

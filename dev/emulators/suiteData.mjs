@@ -20,7 +20,7 @@ export async function requestEmulator(port, method, urlPath, body) {
 /** Deletes every account and document without running a trigger for any of them. */
 export async function clearSuite(suite) {
   await requestEmulator(suite.ports.auth, 'DELETE', `/emulator/v1/projects/${PROJECT_ID}/accounts`);
-  // A reset also forgets the triggers and the rules, and only disabled triggers are registered again.
+  // A reset also clears the triggers and the rules, and only disabled triggers are registered again.
   await requestEmulator(suite.ports.hub, 'PUT', '/functions/disableBackgroundTriggers');
   await requestEmulator(suite.ports.firestore, 'POST', '/reset');
   await reloadFunctions(suite);

@@ -16,7 +16,7 @@ export function isPortFree(port, host = LOOPBACK_HOST) {
   });
 }
 
-export async function findFreePort() {
+async function findFreePort() {
   const port = randomInt(MIN_PORT, MAX_PORT);
   if (assignedPorts.has(port)) return findFreePort();
   assignedPorts.add(port);

@@ -12,9 +12,9 @@ import { getImages } from '../shared/images.js';
 import { REVIEW_MAX_LENGTH, REVIEW_PIN_MAX_COUNT, REVIEW_PIN_MAX_LENGTH } from '../shared/limits.js';
 
 function assertPinsOnImages(pins, imageCount) {
-  const strayPin = pins.find((pin) => pin.imageIndex >= imageCount);
-  if (strayPin) {
-    const message = `imageIndex must be below ${imageCount}, received ${strayPin.imageIndex}`;
+  const invalidPin = pins.find((pin) => pin.imageIndex >= imageCount);
+  if (invalidPin) {
+    const message = `imageIndex must be below ${imageCount}, received ${invalidPin.imageIndex}`;
     throw createRefusal('invalidInput', message, { field: 'pins' });
   }
 }

@@ -2,7 +2,7 @@ import { getPreviewText } from './recentMessages.js';
 
 const LABELS_BY_LOCALE = {
   ar: { image: 'صورة', voice: 'رسالة صوتية' },
-  en: { image: 'Photo', voice: 'Voice note' },
+  en: { image: 'Image', voice: 'Voice note' },
 };
 
 /** Returns the `{ title, body }` of the push for `message`. */

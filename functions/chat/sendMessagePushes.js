@@ -6,7 +6,7 @@ import { getHiddenTargetId } from '../shared/safety.js';
 import { buildMessagePush } from './buildMessagePush.js';
 import { getConversationReference, getMessageReference } from './conversationAccess.js';
 
-async function isSilenced({ recipientId, conversationId, senderId }) {
+async function isPushSuppressed({ recipientId, conversationId, senderId }) {
   const reportedSenderId = getHiddenTargetId({ targetType: 'user', targetId: senderId });
   const [recipient, senderReport] = await Promise.all([
     readDocument(getReference('users', recipientId)),
@@ -20,7 +20,7 @@ async function isSilenced({ recipientId, conversationId, senderId }) {
 }
 
 async function sendMessagePush({ recipientId, conversation, message, sender, dependencies }) {
-  if (await isSilenced({ recipientId, conversationId: conversation.id, senderId: sender.id })) return;
+  if (await isPushSuppressed({ recipientId, conversationId: conversation.id, senderId: sender.id })) return;
 
   await sendPushToUser({
     userId: recipientId,

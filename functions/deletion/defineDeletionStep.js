@@ -2,7 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { runTransaction, toDocument } from '../core/documents.js';
 
-export const DELETION_PAGE_SIZE = 100;
+const DELETION_PAGE_SIZE = 100;
 
 /** Returns a `buildQuery` for the documents of `collection` whose `field` holds the member's uid. */
 export function matchField(collection, field) {

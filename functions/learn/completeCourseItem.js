@@ -6,7 +6,7 @@ import { getReference, readDocument, requireDocument } from '../core/documents.j
 import { createRefusal } from '../core/refusal.js';
 import { idSchema } from '../core/schemas.js';
 import { getCourseItemLength, getProgressId, parseCourseItem } from '../shared/learnDocuments.js';
-import { isWatchedEnough } from '../shared/watchedRanges.js';
+import { meetsCompletionRatio } from '../shared/watchedRanges.js';
 import { readCourseOfItem } from './readCourseOfItem.js';
 import { recordCompletion } from './recordCompletion.js';
 
@@ -22,7 +22,7 @@ export const completeCourseItem = defineCallable({
 
     const progress = await readDocument(getReference('progress', getProgressId(caller.id, item.id)));
     const length = getCourseItemLength(item) ?? input.durationSec;
-    if (!isWatchedEnough(progress?.watchedRanges, length)) {
+    if (!meetsCompletionRatio(progress?.watchedRanges, length)) {
       throw createRefusal('notWatched', `watchedRanges of item ${item.id} cover under 90% of ${length}`);
     }
 

@@ -13,7 +13,7 @@ export function getLikeAlertId(postId) {
 
 /**
  * Returns `{ alert, isUnread }` for a new like of `post` by `actorId`, or null when its author should not
- * hear of it. `isUnread` says that the author has yet to read the post's current alert.
+ * be alerted. `isUnread` says that the author has yet to read the post's current alert.
  */
 export async function prepareLikeAlert(post, actorId) {
   if (post.status !== 'visible' || !post.authorId || post.authorId === actorId) return null;

@@ -33,7 +33,7 @@ function getOrphanedFileUrls({ targetType, target, reports }) {
   return [...capturedUrls].filter((url) => !targetUrls.includes(url));
 }
 
-/** Closes a page of reports. Each gives up its copy of the content, but for an excerpt that explains it. */
+/** Closes a page of reports. Each drops its copy of the content, except for an excerpt. */
 export function settleReports(transaction, { settlement, target, reports }) {
   const { targetType, action, handledBy, handledAt } = settlement;
 

@@ -15,7 +15,7 @@ export function isBlank(text) {
   return text.replace(INVISIBLE_CHARACTERS, '') === '';
 }
 
-export function toLatinDigits(text) {
+function toLatinDigits(text) {
   // Both digit blocks start at a multiple of 16, so the low four bits are the value.
   return text.replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
 }

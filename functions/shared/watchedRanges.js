@@ -42,6 +42,6 @@ export function getWatchedRatio(ranges, length) {
   return watchedLength / length;
 }
 
-export function isWatchedEnough(ranges, length) {
+export function meetsCompletionRatio(ranges, length) {
   return getWatchedRatio(ranges, length) >= COMPLETION_RATIO;
 }

@@ -18,7 +18,7 @@ export function useUnreadAlertsListener() {
   const { firestore } = useServices().firebase;
   const { uid, queryClient } = useAccount();
 
-  function subscribe(onData, onError) {
+  function subscribeToAlerts(onData, onError) {
     function handleAlerts(newestUnread) {
       onData(newestUnread);
       queryClient.invalidateQueries({ queryKey: ALERTS_KEY });
@@ -26,7 +26,7 @@ export function useUnreadAlertsListener() {
     return subscribeToNewestUnreadAlerts(firestore, uid, handleAlerts, onError);
   }
 
-  useLiveQuery({ queryKey: NEWEST_UNREAD_KEY, subscribe });
+  useLiveQuery({ queryKey: NEWEST_UNREAD_KEY, subscribe: subscribeToAlerts });
 }
 
 /**

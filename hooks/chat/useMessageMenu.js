@@ -36,7 +36,7 @@ export function useMessageMenu(message, onDeleted) {
     });
     if (!isConfirmed) return;
 
-    // The message may have been delivered while the question was open.
+    // The message may have been delivered while the confirmation was open.
     if (outbox.store.getState().items.some((item) => item.id === id)) {
       outbox.discardItem(id);
     } else {

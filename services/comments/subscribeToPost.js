@@ -10,6 +10,6 @@ export function subscribeToPost(firestore, postId, onChange) {
     onChange(fields);
   }
 
-  // The listener only adds freshness. A member who has lost access hears of it from the next fetch.
+  // The listener only refreshes the post. The next fetch reports a loss of access.
   return subscribeToDocument(doc(firestore, 'posts', postId), handlePost, () => {});
 }

@@ -1,4 +1,4 @@
-import { isWatchedEnough } from '../../functions/shared/watchedRanges';
+import { meetsCompletionRatio } from '../../functions/shared/watchedRanges';
 import { applyProgressChange, canComplete } from '../../utils/learnProgress';
 import { callFunction } from '../firebase/callFunction';
 import { getProgressQueryKey, writeProgress } from './progress';
@@ -16,7 +16,7 @@ const saveProgress = {
   async sendItem({ payload, firebase, uid }) {
     const { itemId, itemType, length, isPro } = payload;
     const progress = await writeProgress(firebase.firestore, uid, payload);
-    const isFinished = itemType === 'courseItem' && isWatchedEnough(progress.watchedRanges, length);
+    const isFinished = itemType === 'courseItem' && meetsCompletionRatio(progress.watchedRanges, length);
     if (!isFinished || !canComplete(progress, isPro)) return progress;
 
     await callFunction(firebase.functions, 'completeCourseItem', { itemId, durationSec: length });

@@ -47,7 +47,7 @@ export function createLinkInbox(storage) {
       return () => subscription.remove();
     },
 
-    /** Returns the waiting link, or null, and forgets it. */
+    /** Returns the pending link, or null, and deletes it. */
     async takeLink() {
       await storeLaunchUrl();
       const url = await readJson(storage, PENDING_LINK_KEY);

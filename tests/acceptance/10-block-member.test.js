@@ -13,11 +13,11 @@ import { createComment } from '../support/comments';
 import { confirmBlock } from '../support/safetyScreens';
 
 test("blocking B hides B's posts and comments, and makes the direct chat read-only", async () => {
-  const [member, memberB, bystander] = await createProMembers(3);
+  const [member, memberB, otherMember] = await createProMembers(3);
   const { id: spaceId } = await createSpace();
-  const otherPost = await createPost({ authorId: bystander.uid, spaceId });
+  const otherPost = await createPost({ authorId: otherMember.uid, spaceId });
   const postByB = await createPost({ authorId: memberB.uid, spaceId });
-  const otherComment = await createComment(otherPost, { authorId: bystander.uid });
+  const otherComment = await createComment(otherPost, { authorId: otherMember.uid });
   const commentByB = await createComment(otherPost, { authorId: memberB.uid });
   const conversationId = await openDirectChat(member, memberB);
   await sendMessage(memberB, conversationId, 'A message from B');

@@ -1,5 +1,5 @@
 import { consumeSignInCode, issueSignInCode } from '../../functions/accounts/signInCodes.js';
-import { createEmail, getWrongCode } from '../support/accounts.js';
+import { createEmail, getIncorrectCode } from '../support/accounts.js';
 import { expectRefusal } from '../support/index.js';
 
 /** Returns the refusal reason of each attempt, or "accepted". */
@@ -18,7 +18,7 @@ test('wrong codes that arrive together still lock the code at the fifth', async 
   const email = createEmail();
   const code = await issueSignInCode(email);
 
-  const outcomes = await attemptCodeTogether(email, getWrongCode(code), 8);
+  const outcomes = await attemptCodeTogether(email, getIncorrectCode(code), 8);
 
   expect(outcomes.filter((outcome) => outcome === 'codeIncorrect')).toHaveLength(4);
   await expectRefusal(consumeSignInCode(email, code), 'codeLocked');

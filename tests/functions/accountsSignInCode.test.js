@@ -7,7 +7,7 @@ import {
 import { hashText } from '../../functions/accounts/hashText.js';
 import { requestSignInCode } from '../../functions/accounts/requestSignInCode.js';
 import { HOUR_MS, MINUTE_MS } from '../../functions/shared/time.js';
-import { createEmail, getSentCode, getWrongCode } from '../support/accounts.js';
+import { createEmail, getSentCode, getIncorrectCode } from '../support/accounts.js';
 import {
   adminAuth,
   adminFirestore,
@@ -177,7 +177,7 @@ describe('verifying a code', () => {
       email = createEmail();
       code = await receiveCode(email);
       for (let attempt = 1; attempt <= 4; attempt += 1) {
-        await expectRefusal(verifyCode(email, getWrongCode(code)), 'codeIncorrect');
+        await expectRefusal(verifyCode(email, getIncorrectCode(code)), 'codeIncorrect');
       }
     });
 
@@ -186,7 +186,7 @@ describe('verifying a code', () => {
     });
 
     test('a fifth wrong try locks out the right code', async () => {
-      await expectRefusal(verifyCode(email, getWrongCode(code)), 'codeLocked');
+      await expectRefusal(verifyCode(email, getIncorrectCode(code)), 'codeLocked');
       await expectRefusal(verifyCode(email, code), 'codeLocked');
     });
 
@@ -194,7 +194,7 @@ describe('verifying a code', () => {
       await setResendTime(email, 0);
       const newCode = await receiveCode(email);
 
-      await expectRefusal(verifyCode(email, getWrongCode(newCode)), 'codeIncorrect');
+      await expectRefusal(verifyCode(email, getIncorrectCode(newCode)), 'codeIncorrect');
     });
   });
 });

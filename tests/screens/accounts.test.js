@@ -6,7 +6,7 @@ import { PROJECT_ID } from '../../dev/emulators/suiteEnvironment.mjs';
 import { hashText } from '../../functions/accounts/hashText';
 import { SIGN_IN_CODE_RESEND_DELAY_MS } from '../../functions/shared/accountFields';
 import { createI18n } from '../../i18n/createI18n';
-import { createEmail, getSentCode, getWrongCode } from '../support/accounts';
+import { createEmail, getSentCode, getIncorrectCode } from '../support/accounts';
 import { findTabBar, pressButtonOnceEnabled, submitSignInForm } from '../support/accountsScreens';
 import {
   adminAuth,
@@ -178,16 +178,16 @@ describe('signing in with a code', () => {
 
   test('a wrong code shows its error under the form', async () => {
     const { code } = await openCodeScreen(createEmail());
-    await fillField(t('accounts.code.label'), getWrongCode(code));
+    await fillField(t('accounts.code.label'), getIncorrectCode(code));
 
     expect(await screen.findByText(t('refusals.codeIncorrect'))).toBeOnTheScreen();
   });
 
   test('the right code pasted after a wrong one replaces it', async () => {
     const { app, code } = await openCodeScreen((await createMember()).email);
-    await fillField(t('accounts.code.label'), getWrongCode(code));
+    await fillField(t('accounts.code.label'), getIncorrectCode(code));
     await screen.findByText(t('refusals.codeIncorrect'));
-    await fillField(t('accounts.code.label'), `${getWrongCode(code)}${code}`);
+    await fillField(t('accounts.code.label'), `${getIncorrectCode(code)}${code}`);
 
     expect(await findTabBar(app)).toBeOnTheScreen();
   });

@@ -10,6 +10,6 @@ export function getSentCode(email) {
   return getSentEmails(email).at(-1).text.match(/\d{6}/)[0];
 }
 
-export function getWrongCode(code) {
+export function getIncorrectCode(code) {
   return code === '000000' ? '000001' : '000000';
 }

@@ -110,9 +110,9 @@ async function addSafetyActivity({ member, peer, post, peerPost, directId, messa
   await sendReport(peer, { targetType: 'user', targetId: member.uid });
   await applyAction(member, await reportPost(member, peerPost, { note: privateText }), 'dismiss');
 
-  const stranger = await createMember();
-  await blockMember(member, stranger);
-  await blockMember(stranger, member);
+  const blockedMember = await createMember();
+  await blockMember(member, blockedMember);
+  await blockMember(blockedMember, member);
 }
 
 async function addAccountActivity({ member }) {

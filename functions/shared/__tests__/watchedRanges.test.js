@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getWatchedRatio, isWatchedEnough, mergeRanges } from '../watchedRanges.js';
+import { getWatchedRatio, meetsCompletionRatio, mergeRanges } from '../watchedRanges.js';
 
 test('overlapping and touching ranges merge into one', () => {
   expect(mergeRanges([20, 30, 0, 10], [5, 20], [40, 50])).toEqual([0, 30, 40, 50]);
@@ -17,12 +17,12 @@ test('seconds beyond the length do not count', () => {
 test.each([
   [89, false],
   [90, true],
-])('%d of 100 seconds gives isWatchedEnough %s', (watchedSec, expected) => {
-  expect(isWatchedEnough([0, watchedSec], 100)).toBe(expected);
+])('%d of 100 seconds gives meetsCompletionRatio %s', (watchedSec, expected) => {
+  expect(meetsCompletionRatio([0, watchedSec], 100)).toBe(expected);
 });
 
 test.each([[null], [undefined], [0]])('a length of %s is never watched enough', (length) => {
-  expect(isWatchedEnough([0, 100], length)).toBe(false);
+  expect(meetsCompletionRatio([0, 100], length)).toBe(false);
 });
 
 test('malformed ranges are ignored', () => {

@@ -138,11 +138,11 @@ describe('a failure', () => {
   });
 
   test('does not leave the previous video playing', async () => {
-    const deadMedium = createMedium('video');
-    setMediaResponse(deadMedium.url, { failure: 'rejection' });
+    const failingMedium = createMedium('video');
+    setMediaResponse(failingMedium.url, { failure: 'rejection' });
     await startMedium(video, createMedium('video'));
 
-    await startMedium(video, deadMedium);
+    await startMedium(video, failingMedium);
 
     expect(getVideoPlayer().playing).toBe(false);
   });

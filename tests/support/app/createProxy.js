@@ -28,7 +28,7 @@ export async function createProxy(targetHost, getFault) {
       targetResponse.pipe(response);
     });
     targetRequest.on('error', () => response.destroy());
-    // Buffered, so that a client that gives up cannot leave half a request in the emulator's queue.
+    // Buffered, so that a client that aborts cannot leave half a request in the emulator's queue.
     request.toArray().then(
       (chunks) => targetRequest.end(Buffer.concat(chunks)),
       () => targetRequest.destroy(),
