@@ -10,12 +10,13 @@ import { useAlertSentence } from '../../hooks/alerts/useAlertSentence';
 import { useMarkAlertsRead } from '../../hooks/alerts/useMarkAlertsRead';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useProfile } from '../../hooks/useProfile';
-import { isolateText } from '../../utils/bidi';
 import Artwork from '../ui/Artwork';
 import EmphasizedText from '../ui/EmphasizedText';
 import Rhombus from '../ui/Rhombus';
+import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import UserText from '../ui/UserText';
 import AlertIcon from './AlertIcon';
 
 const UNREAD_DOT_SIZE = 10;
@@ -29,8 +30,8 @@ function AlertRow({ alert }) {
   const actor = useProfile(alert.actorId);
   const sentence = useAlertSentence(alert, actor);
   // A reminder's sentence already holds its title.
-  const postTitle = alert.type !== 'reminder' && alert.title && isolateText(alert.title);
-  const caption = [formatAge(alert.createdAt), postTitle].filter(Boolean).join(' · ');
+  const postTitle = alert.type === 'reminder' ? null : alert.title;
+  const age = formatAge(alert.createdAt);
 
   function openAlert() {
     if (!alert.read) markAlertRead(alert).catch(showError);
@@ -40,7 +41,7 @@ function AlertRow({ alert }) {
 
   return (
     <Touchable
-      label={[!alert.read && t('alerts.unread'), sentence, caption].filter(Boolean).join('. ')}
+      label={[!alert.read && t('alerts.unread'), sentence, postTitle, age].filter(Boolean).join('. ')}
       onPress={openAlert}
       style={styles.row}
     >
@@ -49,9 +50,16 @@ function AlertRow({ alert }) {
         <EmphasizedText variant="label" weight="regular" color={alert.read ? 'secondary' : 'text'}>
           {sentence}
         </EmphasizedText>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {caption}
-        </Text>
+        <Row gap="xs">
+          <Text variant="caption" color="muted">
+            {postTitle ? `${age} ·` : age}
+          </Text>
+          {postTitle ? (
+            <UserText variant="caption" color="muted" numberOfLines={1} containerStyle={styles.postTitle}>
+              {postTitle}
+            </UserText>
+          ) : null}
+        </Row>
       </View>
       {alert.thumbUrl ? <Artwork url={alert.thumbUrl} style={styles.thumbnail} /> : null}
       {!alert.read && <Rhombus size={UNREAD_DOT_SIZE} />}
@@ -70,5 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
+  postTitle: { flexShrink: 1 },
   thumbnail: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, borderRadius: SPACING.sm },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -9,14 +8,12 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { canAccess } from '../../functions/shared/entitlement';
 import Icon from '../ui/Icon';
 import ProTag from '../ui/ProTag';
-import Tag from '../ui/Tag';
 import Touchable from '../ui/Touchable';
 import SessionCover from './SessionCover';
 import SessionSummary from './SessionSummary';
 
 /** Opens the recording in the course player, which applies its own gate, or else the session's page. */
 export default function PastSessionRow({ session, style }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDay } = useLocale();
@@ -38,7 +35,6 @@ export default function PastSessionRow({ session, style }) {
         ) : null}
       </SessionCover>
       <SessionSummary session={session} titleVariant="label" detail={formatDay(session.startsAt)} />
-      {!recordingItemId && <Tag label={t('live.noRecording')} color="muted" style={styles.tag} />}
       {Boolean(recordingItemId) && isLocked && <ProTag />}
     </Touchable>
   );
@@ -53,5 +49,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: colors.mediaOverlay,
   },
-  tag: { maxWidth: '30%' },
 }));

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '../../../functions/shared/time.js';
+
 const LAST_CHALLENGE = ['Challenge', { challengeId: 'bookshop-logo' }];
 const CURRENT_CHALLENGE = ['Challenge', { challengeId: 'oud-poster' }];
 const TEXTS = {
@@ -36,7 +38,7 @@ async function missDeadline(context) {
   const closesAt = (await reference.get()).get('closesAt');
 
   await fillSubmission(context);
-  await reference.update({ closesAt: new Date() });
+  await reference.update({ closesAt: new Date(Date.now() - HOUR_MS) });
   await pressElement(t('challenges.send'));
   await findElement(t('challenges.discard')).waitFor();
   await context.waitUntilSettled();
