@@ -51,7 +51,7 @@ function AlertRow({ alert }) {
           {sentence}
         </EmphasizedText>
         <Row gap="xs">
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" style={styles.age}>
             {postTitle ? `${age} ·` : age}
           </Text>
           {postTitle ? (
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
+  age: { flexShrink: 0 },
   postTitle: { flexShrink: 1 },
   thumbnail: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, borderRadius: SPACING.sm },
 });
