@@ -17,7 +17,7 @@ export default function ReminderHint() {
     <Banner
       icon="notifications-off-outline"
       message={t('live.remindersOff')}
-      action={{ label: t('alerts.turnOn'), onPress: () => navigation.navigate('Settings') }}
+      action={{ label: t('alerts.turnOn'), onPress: () => navigation.navigate('NotificationSettings') }}
     />
   );
 }

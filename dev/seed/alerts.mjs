@@ -16,9 +16,10 @@ async function buildAlerts({ firestore, members, getImage }) {
   const letterStudy = await describePost(firestore, 'letter-study');
   const oudPoster = await describePost(firestore, 'oud-poster');
   const seaPoster = await describePost(firestore, 'sea-poster');
+  const desertPalette = await describePost(firestore, 'desert-palette');
   const { title, startsAt } = await readFields(firestore, 'liveSessions/hierarchy-clinic');
   const { nameAr, nameEn } = await readFields(firestore, 'badges/top-review');
-  const { mentor, layla, huda, longName } = members;
+  const { mentor, layla, noor, huda, longName } = members;
 
   return [
     { ageHours: 1, type: 'reply', variant: 'critique', actorId: mentor.uid, ...letterStudy },
@@ -31,9 +32,9 @@ async function buildAlerts({ firestore, members, getImage }) {
       likeCount: 6,
       ...seaPoster,
     },
-    { ageHours: 2.5, type: 'reply', variant: 'revision', actorId: layla.uid, ...oudPoster },
+    { ageHours: 1.5, type: 'reply', variant: 'revision', actorId: layla.uid, ...oudPoster },
     { ageHours: 3, type: 'reply', variant: 'reply', actorId: longName.uid, ...letterStudy },
-    { ageHours: 26, type: 'reply', variant: 'helpful', actorId: layla.uid, ...oudPoster },
+    { ageHours: 25, type: 'reply', variant: 'helpful', actorId: noor.uid, ...desertPalette },
     { ageHours: 71, type: 'badge', refId: 'top-review', nameAr, nameEn },
     {
       ageHours: 72,
