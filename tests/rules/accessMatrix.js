@@ -21,17 +21,17 @@ const SERVER_ONLY_COLLECTIONS = [
 
 /** The document carries the caller's uid, which must not give them any more access. */
 function createPlainRow(collection, allowed, fields) {
-  const build = (uid) => ({ path: `${collection}/${uid}`, fields: { userId: uid, ...fields } });
-  return { name: `${collection}${fields ? ` ${JSON.stringify(fields)}` : ''}`, build, allowed };
+  const buildDocument = (uid) => ({ path: `${collection}/${uid}`, fields: { userId: uid, ...fields } });
+  return { name: `${collection}${fields ? ` ${JSON.stringify(fields)}` : ''}`, buildDocument, allowed };
 }
 
 /** Returns a row for the caller's own document, and one for the same document of another member. */
-function createOwnedRows({ name, build, allowed, allowedForOthers = {} }) {
+function createOwnedRows({ name, buildDocument, allowed, allowedForOthers = {} }) {
   return [
-    { name: `own ${name}`, build, allowed },
+    { name: `own ${name}`, buildDocument, allowed },
     {
       name: `another member's ${name}`,
-      build: (_uid, now) => build('other', now),
+      buildDocument: (_uid, now) => buildDocument('other', now),
       allowed: allowedForOthers,
     },
   ];
@@ -40,7 +40,7 @@ function createOwnedRows({ name, build, allowed, allowedForOthers = {} }) {
 function createRelationRows({ collection, ownerField = 'userId', target }) {
   return createOwnedRows({
     name: collection,
-    build: (uid, now) => ({
+    buildDocument: (uid, now) => ({
       path: `${collection}/${uid}_${Object.values(target)[0]}`,
       fields: { [ownerField]: uid, ...target, createdAt: now },
       filter: [ownerField, '==', uid],
@@ -52,7 +52,7 @@ function createRelationRows({ collection, ownerField = 'userId', target }) {
 function createPostRows({ spaceId, allowed, allowedForOthers }) {
   return createOwnedRows({
     name: `posts in a ${spaceId} space`,
-    build: (uid, now) => ({
+    buildDocument: (uid, now) => ({
       path: `posts/by-${uid}`,
       fields: buildPost({ authorId: uid, spaceId, createdAt: now }),
       filter: ['authorId', '==', uid],
@@ -63,7 +63,7 @@ function createPostRows({ spaceId, allowed, allowedForOthers }) {
 }
 
 /**
- * One row per kind of document. `build(uid, now)` returns its `path` and valid `fields`, and optionally the
+ * One row per kind of document. `buildDocument(uid, now)` returns its `path` and valid `fields`, and optionally the
  * `filter` of a list, the `change` of an update and `related` documents. `allowed` lists the callers who
  * may perform each operation; an operation that is absent is denied to all.
  */
@@ -83,12 +83,19 @@ export const ACCESS_MATRIX = [
 
   ...createOwnedRows({
     name: 'users',
-    build: (uid) => ({ path: `users/${uid}`, fields: USERS[uid] ?? USERS.free, change: { locale: 'en' } }),
+    buildDocument: (uid) => ({
+      path: `users/${uid}`,
+      fields: USERS[uid] ?? USERS.free,
+      change: { locale: 'en' },
+    }),
     allowed: { get: [...MEMBERS, 'suspended', 'deleted'], update: MEMBERS },
   }),
   ...createOwnedRows({
     name: 'hiddenTargets',
-    build: (uid) => ({ path: `users/${uid}/hiddenTargets/post_public`, fields: { targetId: 'public' } }),
+    buildDocument: (uid) => ({
+      path: `users/${uid}/hiddenTargets/post_public`,
+      fields: { targetId: 'public' },
+    }),
     allowed: { ...readBy(MEMBERS), delete: MEMBERS },
   }),
 
@@ -107,7 +114,7 @@ export const ACCESS_MATRIX = [
   ...createRelationRows({ collection: 'blocks', ownerField: 'blockerId', target: { blockedId: 'third' } }),
   ...createOwnedRows({
     name: 'progress',
-    build: (uid, now) => ({
+    buildDocument: (uid, now) => ({
       path: `progress/${uid}_video`,
       fields: { userId: uid, itemId: 'video', itemType: 'courseItem', positionSec: 40, updatedAt: now },
       filter: ['userId', '==', uid],
@@ -116,7 +123,7 @@ export const ACCESS_MATRIX = [
   }),
   ...createOwnedRows({
     name: 'deviceTokens',
-    build: (uid, now) => ({
+    buildDocument: (uid, now) => ({
       path: `deviceTokens/${uid}_token`,
       fields: { userId: uid, token: 'token', platform: 'ios', updatedAt: now },
       filter: ['userId', '==', uid],
@@ -126,7 +133,7 @@ export const ACCESS_MATRIX = [
 
   ...createOwnedRows({
     name: 'submissions',
-    build: (uid) => ({
+    buildDocument: (uid) => ({
       path: `submissions/logo_${uid}`,
       fields: { userId: uid },
       filter: ['userId', '==', uid],
@@ -136,7 +143,7 @@ export const ACCESS_MATRIX = [
   }),
   ...createOwnedRows({
     name: 'rsvps',
-    build: (uid) => ({
+    buildDocument: (uid) => ({
       path: `rsvps/session_${uid}`,
       fields: { userId: uid },
       filter: ['userId', '==', uid],
@@ -145,7 +152,7 @@ export const ACCESS_MATRIX = [
   }),
   ...createOwnedRows({
     name: 'alerts',
-    build: (uid) => ({
+    buildDocument: (uid) => ({
       path: `alerts/for-${uid}`,
       fields: { userId: uid, read: false },
       filter: ['userId', '==', uid],
@@ -155,7 +162,7 @@ export const ACCESS_MATRIX = [
   }),
   ...createOwnedRows({
     name: 'conversations',
-    build: (uid) => ({
+    buildDocument: (uid) => ({
       path: `conversations/with-${uid}`,
       fields: { memberIds: [uid] },
       filter: ['memberIds', 'array-contains', uid],
@@ -164,7 +171,7 @@ export const ACCESS_MATRIX = [
   }),
   ...createOwnedRows({
     name: 'messages',
-    build: (uid) => ({
+    buildDocument: (uid) => ({
       path: `conversations/with-${uid}/messages/first`,
       fields: { senderId: uid, text: 'Hello' },
       related: { [`conversations/with-${uid}`]: { memberIds: [uid] } },

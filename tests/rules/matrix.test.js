@@ -16,8 +16,8 @@ const OPERATIONS = {
   create: (uid, document) => setDoc(getReference(uid, document.path), document.fields),
 };
 
-function prepareDocuments(build, operation) {
-  const documents = CALLERS.map((uid) => build(uid, new Date())).map((document) => ({
+function prepareDocuments(buildDocument, operation) {
+  const documents = CALLERS.map((uid) => buildDocument(uid, new Date())).map((document) => ({
     ...document.related,
     [document.path]: operation === 'create' ? null : document.fields,
   }));
@@ -34,10 +34,10 @@ async function isAllowed(request) {
   }
 }
 
-async function getAllowedCallers(build, operation) {
-  await prepareDocuments(build, operation);
+async function getAllowedCallers(buildDocument, operation) {
+  await prepareDocuments(buildDocument, operation);
   const results = await Promise.all(
-    CALLERS.map((uid) => isAllowed(OPERATIONS[operation](uid, build(uid, serverTimestamp())))),
+    CALLERS.map((uid) => isAllowed(OPERATIONS[operation](uid, buildDocument(uid, serverTimestamp())))),
   );
   return CALLERS.filter((_uid, index) => results[index]);
 }
@@ -45,7 +45,7 @@ async function getAllowedCallers(build, operation) {
 test.each(ACCESS_MATRIX)('each operation on $name is allowed to exactly its callers', async (row) => {
   const callersByOperation = {};
   for (const operation of Object.keys(OPERATIONS)) {
-    callersByOperation[operation] = await getAllowedCallers(row.build, operation);
+    callersByOperation[operation] = await getAllowedCallers(row.buildDocument, operation);
   }
 
   expect(callersByOperation).toEqual({
