@@ -47,13 +47,9 @@ export function createDelivery({ services, uid, queryClient, handlers }) {
     handlers[item.type].onSent?.({ ...context, result });
   }
 
+  // Uploaded copies stay: after a lost response, a document on the server may point at them.
   function releaseItemFiles(item) {
     deleteAttachmentFiles(device.attachmentFiles, item.attachments);
-    // Only a refusal proves that no document on the server points at the uploaded copies.
-    if (item.status !== 'refused') return;
-    getAttachmentFiles(item.attachments)
-      .filter(({ url }) => url)
-      .forEach(({ url }) => mediaStore.remove(url).catch(console.warn));
   }
 
   return { deliverItem, releaseItemFiles };

@@ -190,8 +190,10 @@ test('a queued file uploads from the document directory of the current launch', 
   expect(harness.mediaStore.upload.mock.calls[0][0]).toBe('file:///moved/note.m4a');
 });
 
-test('discarding a failed item keeps its uploads, which the server may have accepted', async () => {
-  sendItem.mockRejectedValue(NETWORK_ERROR);
+test('discarding an item keeps its uploads, which an unanswered attempt may have stored', async () => {
+  sendItem
+    .mockRejectedValueOnce(NETWORK_ERROR)
+    .mockRejectedValue(createRefusal('proRequired', 'Pro has lapsed'));
   await enqueueMessage('m1', { attachments: [IMAGE] });
   await advanceTime();
 
