@@ -28,6 +28,14 @@ export function usePendingPostMenu(item) {
     });
   }
 
+  function discardItem(options) {
+    outbox.discardItem(item.id, options);
+    if (item.type !== 'createPost') return;
+
+    const payload = { postId: item.payload.postId };
+    outbox.enqueueItem({ type: 'withdrawPost', targetKey: item.targetKey, payload }).catch(showError);
+  }
+
   async function moveToDraft() {
     const draftKey = getDraftKey(editedPostId);
     const currentDraft = { attachments: [], ...draftArea.readValue(draftKey) };
@@ -39,7 +47,7 @@ export function usePendingPostMenu(item) {
       throw createRefusal('storageFull', `draft ${draftKey} was not stored`);
     }
     deleteAttachmentFiles(attachmentFiles, currentDraft.attachments);
-    outbox.discardItem(item.id, { keepsFiles: true });
+    discardItem({ keepsFiles: true });
     navigation.navigate('Compose', { postId: editedPostId });
   }
 
@@ -50,7 +58,7 @@ export function usePendingPostMenu(item) {
       confirmLabel: t('posts.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) outbox.discardItem(item.id);
+    if (isConfirmed) discardItem();
   }
 
   return function showPendingPostMenu() {

@@ -2,7 +2,7 @@ import { fetchDocument } from '../firebase/documents';
 import { addCachedPost, getPostListQueryKey, removeSavedPost, updateCachedPost } from './postCache';
 import { SAVED_FILTER } from './postFilters';
 import { addReactions } from './postQueries';
-import { createPost, setRelation, updatePost } from './postWrites';
+import { createPost, setRelation, updatePost, withdrawPost } from './postWrites';
 import { recordSentReaction } from './reactions';
 import { FOLLOWS_QUERY_KEY, applyFollow } from './spaces';
 
@@ -34,6 +34,13 @@ export default {
       return fetchDocument(firebase.firestore, 'posts', changes.postId);
     },
     onSent: ({ queryClient, result }) => updateCachedPost(queryClient, result.id, result),
+  },
+
+  withdrawPost: {
+    isBackground: true,
+    sendItem: ({ firebase, payload }) => withdrawPost(firebase, payload.postId),
+    onSent: ({ queryClient, payload }) =>
+      updateCachedPost(queryClient, payload.postId, { status: 'deleted' }),
   },
 
   setLike: createToggleHandler('likes', 'postId', ({ queryClient, payload }) =>

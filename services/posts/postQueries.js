@@ -110,12 +110,27 @@ export async function fetchPost(reader, postId) {
   return completePost;
 }
 
-/** Reports `{ id, authorId, createdAt }` of the newest post of `filter`, or null while it has none. */
-export function subscribeToNewestPost(reader, filter, onData, onError) {
+/**
+ * Reports null, and then `{ id, authorId, createdAt }` of the first post of `filter` to appear after
+ * `afterMs`. It stops there, because every like of a post that it listened to would cost a read.
+ */
+export function subscribeToNewerPost(reader, { filter, afterMs }, onData, onError) {
+  const newerQuery = query(
+    createListQuery(reader, filter),
+    // `createdAt` has microseconds, so the bound is the millisecond after `afterMs`.
+    where('createdAt', '>=', new Date(Math.floor(afterMs) + 1)),
+  );
+
   function handlePage({ items: [post] }) {
+    if (post) unsubscribe();
     onData(post ? { id: post.id, authorId: post.authorId, createdAt: post.createdAt } : null);
   }
 
-  const pageOptions = { orderField: 'createdAt', pageSize: 1 };
-  return subscribeToPage(createListQuery(reader, filter), pageOptions, handlePage, onError);
+  const unsubscribe = subscribeToPage(
+    newerQuery,
+    { orderField: 'createdAt', pageSize: 1 },
+    handlePage,
+    onError,
+  );
+  return unsubscribe;
 }

@@ -1,4 +1,4 @@
-import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { deleteDoc, doc, serverTimestamp, setDoc, waitForPendingWrites } from 'firebase/firestore';
 
 import { buildPostFields } from '../../functions/shared/posts';
 import { callFunction } from '../firebase/callFunction';
@@ -25,6 +25,17 @@ export function updatePost({ functions }, changes) {
 
 export function deletePost({ functions }, postId) {
   return callFunction(functions, 'deletePost', { postId });
+}
+
+/**
+ * Deletes a discarded post if an earlier attempt published it after all. A `setDoc` cannot be cancelled,
+ * and a response can be lost.
+ */
+export async function withdrawPost(firebase, postId) {
+  await waitForPendingWrites(firebase.firestore);
+  await deletePost(firebase, postId).catch((error) => {
+    if (getErrorReason(error) !== 'notFound') throw error;
+  });
 }
 
 /** Creates or deletes a like, save or follow. `target` is `{ postId }` or `{ spaceId }`. */

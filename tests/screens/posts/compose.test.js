@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
 import { HOUR_MS } from '../../../functions/shared/time';
 import { createPost } from '../../../services/posts/postWrites';
@@ -22,6 +23,13 @@ import { addImages, fillComposeForm, findCard, getCardIds, pressMenuAction } fro
 let member;
 let space;
 let title;
+
+async function discardPendingPost(app) {
+  await pressControl(app.t('posts.pending.options'));
+  await pressText(app.t('posts.discard'));
+  await screen.findByText(app.t('posts.pending.discardTitle'));
+  await pressText(app.t('posts.discard'));
+}
 
 beforeEach(async () => {
   [member, space] = await Promise.all([createMember(), createSpace()]);
@@ -200,12 +208,23 @@ describe('an unsent post', () => {
     await app.goOffline();
     await submitForm(app);
 
-    await pressControl(app.t('posts.pending.options'));
-    await pressText(app.t('posts.discard'));
-    await screen.findByText(app.t('posts.pending.discardTitle'));
-    await pressText(app.t('posts.discard'));
+    await discardPendingPost(app);
 
     await waitUntil(() => !screen.queryByText(title));
+  });
+
+  test('discarding it deletes the copy that an unanswered attempt published', async () => {
+    const app = await renderFilledForm();
+    // Firestore alone is unreachable, so the write waits in the SDK's own queue.
+    await disableNetwork(app.getFirebase().firestore);
+    await submitForm(app);
+    await discardPendingPost(app);
+
+    await enableNetwork(app.getFirebase().firestore);
+
+    await waitUntil(async () => {
+      expect(await findDocuments('posts', { authorId: member.uid })).toMatchObject([{ status: 'deleted' }]);
+    });
   });
 });
 
