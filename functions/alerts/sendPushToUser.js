@@ -1,7 +1,10 @@
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { getTokensValidAfterSec } from '../accounts/revokeAccess.js';
 import { getReference, readDocument } from '../core/documents.js';
 import { isNotificationEnabled, UNREAD_ALERT_MAX_COUNT } from '../shared/alerts.js';
+import { SECOND_MS, toMillis } from '../shared/time.js';
 
 const DEVICE_MAX_COUNT = 10;
 
@@ -12,19 +15,28 @@ async function fetchDeviceTokens(userId) {
     .orderBy('updatedAt', 'desc')
     .limit(DEVICE_MAX_COUNT)
     .get();
-  return docs.map((snapshot) => ({ token: snapshot.get('token'), platform: snapshot.get('platform') }));
+  if (docs.length === 0) return [];
+
+  // A password reset ends every session. A phone that signs in again stores its token again.
+  const { users } = await getAuth().getUsers([{ uid: userId }]);
+  const validAfterMs = getTokensValidAfterSec(users[0] ?? {}) * SECOND_MS;
+  return docs
+    .filter((snapshot) => toMillis(snapshot.get('updatedAt')) >= validAfterMs)
+    .map((snapshot) => ({ token: snapshot.get('token'), platform: snapshot.get('platform') }));
 }
 
-async function countUnreadAlerts(user) {
-  const { docs } = await getFirestore()
+async function countUnreadAlerts({ id, hiddenUserIds = [] }) {
+  const unreadQuery = getFirestore()
     .collection('alerts')
-    .where('userId', '==', user.id)
+    .where('userId', '==', id)
     .where('read', '==', false)
     .orderBy('createdAt', 'desc')
-    .select('actorId')
-    .limit(UNREAD_ALERT_MAX_COUNT)
-    .get();
-  return docs.filter((snapshot) => !user.hiddenUserIds?.includes(snapshot.get('actorId'))).length;
+    .limit(UNREAD_ALERT_MAX_COUNT);
+  // A count costs one read, where filtering costs one per alert.
+  if (hiddenUserIds.length === 0) return (await unreadQuery.count().get()).data().count;
+
+  const { docs } = await unreadQuery.select('actorId').get();
+  return docs.filter((snapshot) => !hiddenUserIds.includes(snapshot.get('actorId'))).length;
 }
 
 /**

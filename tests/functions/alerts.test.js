@@ -3,6 +3,7 @@ import { setAlert } from '../../functions/alerts/setAlert.js';
 import { MINUTE_MS } from '../../functions/shared/time.js';
 import { countUnreadAlerts, createAlert, createAlerts, createDeviceToken } from '../support/alerts.js';
 import {
+  adminAuth,
   adminFirestore,
   createId,
   createMember,
@@ -89,6 +90,16 @@ describe('pushes', () => {
     await raiseAlert(member);
 
     expect(getPushes()).toEqual([]);
+  });
+
+  test('a phone whose session was revoked gets no push', async () => {
+    const member = await createMember();
+    const token = await createDeviceToken(member, { updatedAt: new Date(Date.now() - MINUTE_MS) });
+    await adminAuth.revokeRefreshTokens(member.uid);
+
+    await raiseAlert(member, { type: 'review', score: 4 });
+
+    expect(getSentPushes(token)).toEqual([]);
   });
 
   test('a suspended member gets no push', async () => {

@@ -118,6 +118,7 @@ export function createFakeNotifications({
       if (permissionStatus === 'undetermined') permissionStatus = promptAnswer;
       return getPermissionResponse();
     },
+    unregisterForNotificationsAsync: async () => {},
     getDevicePushTokenAsync: async () => ({ type: platform, data: `${platform}-device-token` }),
     async setNotificationChannelAsync(channelId, channel) {
       channels.set(channelId, channel);
