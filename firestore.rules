@@ -107,9 +107,9 @@ service cloud.firestore {
         && !value.matches('[\\s\\p{Z}\\p{Cf}\\x{034F}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FE00}-\\x{FE0F}\\x{FFA0}]*');
     }
 
-    // A parent segment, plain or percent-encoded, would lead out of the prefix.
+    // The pattern is URL_ALIAS_PATTERN of functions/core/access.js.
     function isOwnMediaUrl(url, prefix) {
-      return url.size() <= 1000 && url[0:prefix.size()] == prefix && !url.matches('(?is).*([.]|%2e){2}.*');
+      return url.size() <= 1000 && url[0:prefix.size()] == prefix && !url.matches('(?is).*([?#\\\\\\s]|/([.]|%2e)+(/|$)|%[^/]*$).*');
     }
 
     // ---------- Members ----------

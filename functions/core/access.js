@@ -48,10 +48,19 @@ export function assertCanAccess(caller, item) {
   }
 }
 
+// A query, fragment, dot segment or escaped file name would be a second URL for a file, or lead out of the
+// prefix. Deletion and the evidence of reports compare URLs exactly.
+const URL_ALIAS_PATTERN = /[?#\\\s]|\/(\.|%2e)+(\/|$)|%[^/]*$/i;
+
 export function assertOwnMediaUrls(caller, urls) {
-  const foreignUrl = urls.find((url) => !url.startsWith(caller.mediaUrlPrefix) || url.includes('..'));
+  const foreignUrl = urls.find(
+    (url) => !url.startsWith(caller.mediaUrlPrefix) || URL_ALIAS_PATTERN.test(url),
+  );
   if (foreignUrl !== undefined) {
-    throw createRefusal('foreignMedia', `url must start with the caller's prefix, received ${foreignUrl}`);
+    throw createRefusal(
+      'foreignMedia',
+      `url must be a plain URL under the caller's prefix, received ${foreignUrl}`,
+    );
   }
 }
 

@@ -73,6 +73,7 @@ test.each([
   ['images without their details', { imageUrls: [OWN_URL] }],
   ["another member's thumbnail", buildImageFields(1, { thumbUrl: FOREIGN_URL })],
   ['a parent segment in a URL', buildImageFields(1, { url: `${OWN_URL}/../../key-of-other/a.jpg` })],
+  ['a query in a URL', buildImageFields(1, { url: `${OWN_URL}?alias` })],
   ['an encoded parent segment in a URL', buildImageFields(1, { url: `${OWN_URL}/%2E%2e/a.jpg` })],
   ['an image without a width', buildImageFields(1, { width: 0 })],
 ])('a post with %s is denied', async (_description, changes) => {
