@@ -2,6 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { z } from 'zod';
 
 import { defineCallable } from '../core/defineCallable.js';
+import { enforceClientRateLimit } from './enforceClientRateLimit.js';
 import { revokeAccess } from './revokeAccess.js';
 import { emailSchema, signInCodeSchema } from './schemas.js';
 import { consumeSignInCode } from './signInCodes.js';
@@ -26,6 +27,7 @@ export const verifySignInCode = defineCallable({
   access: 'public',
   schema: z.object({ email: emailSchema, code: signInCodeSchema }),
   async handler({ input: { email, code }, request }) {
+    await enforceClientRateLimit('verifySignInCode', request);
     await consumeSignInCode(email, code);
     const { uid, emailVerified } = await getOrCreateAccount(email);
 
