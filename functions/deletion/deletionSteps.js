@@ -117,6 +117,7 @@ export const DELETION_STEPS = [
   defineUnlinkStep('reports', 'handledBy'),
 
   // Last, because a trigger that was already running may still write these.
+  defineDeleteStep('alertedLikes', 'userId'),
   defineDeleteStep('xpAwards', 'userId'),
   defineDeleteStep('userBadges', 'userId'),
   defineDeleteStep('receipts', 'userId'),

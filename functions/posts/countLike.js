@@ -11,6 +11,8 @@ export const countLike = defineWriteTrigger({
     const { userId, postId } = after ?? before;
     const postReference = getReference('posts', postId);
     const markerReference = getReference('countedLikes', params.likeId);
+    // Outlives the like, so that unliking and liking again does not alert the author twice.
+    const alertMarkerReference = getReference('alertedLikes', params.likeId);
 
     // The post and its alert are read outside the transaction: every like of the post writes them, and
     // transactions that each held a read lock on them would abort one another.
@@ -19,13 +21,20 @@ export const countLike = defineWriteTrigger({
     const likeAlert = after && (await prepareLikeAlert(post, userId));
 
     await runTransaction(async (transaction) => {
-      const [like, marker] = await transaction.getAll(getReference('likes', params.likeId), markerReference);
+      const [like, marker, alertMarker] = await transaction.getAll(
+        getReference('likes', params.likeId),
+        markerReference,
+        alertMarkerReference,
+      );
       if (like.exists === marker.exists) return;
 
       transaction.update(postReference, { likeCount: FieldValue.increment(like.exists ? 1 : -1) });
       if (like.exists) transaction.create(markerReference, { postId });
       else transaction.delete(markerReference);
-      if (like.exists && likeAlert) writeLikeAlert(transaction, likeAlert);
+      if (like.exists && likeAlert && !alertMarker.exists) {
+        writeLikeAlert(transaction, likeAlert);
+        transaction.create(alertMarkerReference, { userId });
+      }
     });
   },
 });

@@ -24,8 +24,7 @@ export async function prepareLikeAlert(post, actorId) {
     readDocument(getReference('spaces', post.spaceId)),
     isBlockedPair(post.authorId, actorId),
   ]);
-  // Unliking and liking again must not alert the author each time.
-  if (isBlocked || currentAlert?.actorId === actorId) return null;
+  if (isBlocked) return null;
 
   const [cover] = isGated(space) ? [] : getImages(post);
   return {

@@ -13,7 +13,15 @@ const MEMBER_READABLE_COLLECTIONS = [
   ...['postPreviews', 'lessonPreviews', 'coursePreviews', 'courseItemPreviews', 'liveSessionPreviews'],
 ];
 const SERVER_ONLY_COLLECTIONS = [
-  ...['xpAwards', 'signInCodes', 'rateLimits', 'receipts', 'countedLikes', 'directConversations'],
+  ...[
+    'xpAwards',
+    'signInCodes',
+    'rateLimits',
+    'receipts',
+    'countedLikes',
+    'alertedLikes',
+    'directConversations',
+  ],
   ...['mediaDeletions', 'accountDeletionJobs', 'alertPushJobs', 'conversationDeletionJobs'],
   ...['courseItemPreviewsJobs', 'postAlertsDeletionJobs', 'postPreviewsJobs', 'reminderAlertJobs'],
   ...['reportSettlementJobs', 'rsvpSyncJobs', 'unknownCollection'],

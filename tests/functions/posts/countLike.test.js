@@ -81,6 +81,18 @@ describe('like alerts', () => {
     expect(await findAlerts(post)).toMatchObject([{ read: false }]);
   });
 
+  test('an earlier member who toggles their like raises no second alert', async () => {
+    const post = await createPost({ authorId: author.uid });
+    const earlierLike = await likePost(post);
+    await likePost(post);
+    await adminFirestore.doc(`alerts/like_${post.id}`).update({ read: true });
+
+    await unlikePost(earlierLike, 1);
+    await likePost(post, earlierLike.userId);
+
+    expect(await findAlerts(post)).toMatchObject([{ read: true }]);
+  });
+
   test('liking the same post again leaves a read alert read', async () => {
     const post = await createPost({ authorId: author.uid });
     const like = await likePost(post);
