@@ -12,7 +12,8 @@ import { buildReport } from './buildReport.js';
 import { REPORT_TARGETS } from './reportTargets.js';
 
 const reportSchema = z.object({
-  reportId: idSchema,
+  // Shorter than the hash that names an automatic report, so that no member can take that id first.
+  reportId: idSchema.max(40),
   targetId: idSchema,
   reason: z.enum(REPORT_REASONS),
   note: createOptionalTextSchema(REPORT_NOTE_MAX_LENGTH).nullish(),

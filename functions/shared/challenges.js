@@ -1,4 +1,5 @@
 import { canAccess } from './entitlement.js';
+import { parseNumber } from './learnDocuments.js';
 import { MINUTE_MS, toMillis } from './time.js';
 
 const DEFAULT_CHALLENGE_XP = 50;
@@ -13,7 +14,7 @@ export function getSubmissionId(challengeId, userId) {
 }
 
 export function getChallengeXp(challenge) {
-  return challenge.xp ?? DEFAULT_CHALLENGE_XP;
+  return Math.round(parseNumber(challenge.xp) ?? DEFAULT_CHALLENGE_XP);
 }
 
 /** Returns 'upcoming', 'open' or 'closed'. A challenge without a valid `closesAt` is closed. */

@@ -12,7 +12,7 @@ function parseText(value) {
 }
 
 /** Accepts a number from `minimum` up, also when it is stored as a string. */
-function parseNumber(value, minimum = 0) {
+export function parseNumber(value, minimum = 0) {
   const number = typeof value === 'number' ? value : Number(parseText(value) ?? NaN);
   return Number.isFinite(number) && number >= minimum ? number : null;
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
 
 import {
   Timestamp,
@@ -7,6 +8,7 @@ import {
   createMember,
   createPost,
   createSpace,
+  fillField,
   renderApp,
   waitForDocument,
   waitUntil,
@@ -89,4 +91,29 @@ test("the phone follows a language chosen on the member's other phone", async ()
   await adminFirestore.doc(`users/${member.uid}`).update({ locale: 'ar' });
 
   expect(await screen.findByRole('tab', { name: 'الرئيسية' })).toBeOnTheScreen();
+});
+
+test('a draft survives the reload that a change to Arabic causes', async () => {
+  const member = await createMember({ locale: 'en' });
+  const app = await renderApp({ member, route: ['Compose'] });
+  await fillField(app.t('posts.compose.title'), 'Half a title');
+  reloadAppAsync.mockClear();
+
+  await adminFirestore.doc(`users/${member.uid}`).update({ locale: 'ar' });
+  await waitUntil(() => reloadAppAsync.mock.calls.length > 0);
+  await app.restartApp();
+  app.navigateTo('Compose');
+
+  expect(await screen.findByDisplayValue('Half a title')).toBeOnTheScreen();
+});
+
+test("a title without words follows its post's language, not the interface's", async () => {
+  const post = await createPost({ authorId: null, title: '123 👍', lang: 'ar' });
+
+  await renderApp({
+    member: await createMember({ locale: 'en' }),
+    route: ['PostDetail', { postId: post.id }],
+  });
+
+  expect(await screen.findByText(post.title)).toHaveStyle({ writingDirection: 'rtl' });
 });
