@@ -256,7 +256,7 @@ describe('message menu', () => {
     await pressControl(app.t('common.delete'));
 
     await waitForStoredTexts([null]);
-    await waitFor(() => expect(screen.queryByText('Mistake')).toBeNull());
+    await waitUntil(() => screen.queryByText('Mistake') === null);
   });
 
   test("Block hides the member's messages in a group", async () => {
@@ -268,7 +268,7 @@ describe('message menu', () => {
     await chooseFromMenu('Rude', app.t('safety.block.action', { name: chat.peer.displayName }));
     await pressControl(app.t('safety.block.confirm'));
 
-    await waitFor(() => expect(screen.queryByText('Rude')).toBeNull());
+    await waitUntil(() => screen.queryByText('Rude') === null);
   });
 });
 
@@ -286,7 +286,7 @@ describe('safety', () => {
       reason: 'spam',
     });
 
-    await waitFor(() => expect(screen.queryByText('Spam')).toBeNull());
+    await waitUntil(() => screen.queryByText('Spam') === null);
   });
 
   test('a removed message reads "Removed by moderators"', async () => {

@@ -270,7 +270,7 @@ describe('groups', () => {
 
     await blockMember(peer, member);
 
-    await waitFor(() => expect(screen.queryByText(peer.displayName)).toBeNull());
+    await waitUntil(() => screen.queryByText(peer.displayName) === null);
   });
 
   test('leaving returns to the list, without the group', async () => {
