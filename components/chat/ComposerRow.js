@@ -48,7 +48,7 @@ export default function ComposerRow({
       {saveStatus === 'failed' && <ErrorText>{t('common.draftNotSaved')}</ErrorText>}
       <View style={styles.row}>
         {/* The input stays mounted under the recording bar, so the keyboard does not move the button. */}
-        <View aria-hidden={Boolean(recordingBar)} style={styles.fields}>
+        <View collapsable={false} aria-hidden={Boolean(recordingBar)} style={styles.fields}>
           {attachButton}
           <MemoizedInput
             label={t('chat.messageLabel')}

@@ -6,8 +6,8 @@ import { useHiddenFilter } from '../../hooks/safety/useHiddenFilter';
 import { getPeerId } from '../../utils/chat/conversationSummary';
 import Banner from '../ui/Banner';
 import BottomBar from '../ui/BottomBar';
+import UpgradeBanner from '../ui/UpgradeBanner';
 import Composer from './Composer';
-import UpgradeBanner from './UpgradeBanner';
 
 /** The composer, or the reason why the conversation is read-only. The server enforces the same cases. */
 export default function ConversationFooter({ conversation }) {
@@ -35,6 +35,7 @@ export default function ConversationFooter({ conversation }) {
   }
 
   const notice =
-    (conversation.type === 'direct' && renderPeerNotice()) || (!member.isPro && <UpgradeBanner />);
+    (conversation.type === 'direct' && renderPeerNotice()) ||
+    (!member.isPro && <UpgradeBanner message={t('chat.readOnlyWithoutPro')} />);
   return <BottomBar>{notice || <Composer conversationId={conversation.id} />}</BottomBar>;
 }

@@ -9,9 +9,9 @@ import EmptyState from '../ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import PagedList from '../ui/PagedList';
 import SkeletonRows from '../ui/SkeletonRows';
+import UpgradeBanner from '../ui/UpgradeBanner';
 import ChatLockedState from './ChatLockedState';
 import ConversationRow, { CONVERSATION_AVATAR_SIZE } from './ConversationRow';
-import UpgradeBanner from './UpgradeBanner';
 
 const renderRow = ({ item }) => <ConversationRow summary={item} />;
 
@@ -41,7 +41,9 @@ export default function ConversationList() {
       onEndReachedThreshold={0.5}
       header={
         <View style={styles.header}>
-          {!isPro && summaries?.length > 0 && <UpgradeBanner style={styles.banner} />}
+          {!isPro && summaries?.length > 0 && (
+            <UpgradeBanner message={t('chat.readOnlyWithoutPro')} style={styles.banner} />
+          )}
         </View>
       }
       skeleton={<SkeletonRows pictureSize={CONVERSATION_AVATAR_SIZE} />}

@@ -9,6 +9,7 @@ import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useLocale } from '../../context/LocaleContext';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { WEEK_MS } from '../../functions/shared/time';
 import { useConversationActions } from '../../hooks/chat/useConversationActions';
 import { useUnsentMessages } from '../../hooks/chat/useUnsentMessages';
 import { useNow } from '../../hooks/useNow';
@@ -29,12 +30,18 @@ import MessagePreview from './MessagePreview';
 export const CONVERSATION_AVATAR_SIZE = 52;
 
 function ActivityTime({ timeMs }) {
-  const { formatDay, formatTime } = useLocale();
+  const styles = useStyles();
+  const { formatDay, formatTime, formatPattern } = useLocale();
   const nowMs = useNow();
 
+  function formatActivityTime() {
+    if (isSameDay(timeMs, nowMs)) return formatTime(timeMs);
+    return nowMs - timeMs < WEEK_MS ? formatDay(timeMs, nowMs) : formatPattern(timeMs, 'd/M/yyyy');
+  }
+
   return (
-    <Text variant="caption" color="muted">
-      {isSameDay(timeMs, nowMs) ? formatTime(timeMs) : formatDay(timeMs, nowMs)}
+    <Text variant="caption" color="muted" style={styles.time}>
+      {formatActivityTime()}
     </Text>
   );
 }
@@ -106,6 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   fill: { flex: 1 },
   title: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   titleSkeleton: { marginVertical: 7 },
   mutedBadge: { backgroundColor: colors.muted },
 }));

@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
+import { useLocale } from '../../context/LocaleContext';
+import { getTextDirection } from '../../functions/shared/text';
 import { useProfile } from '../../hooks/useProfile';
+import { markLineDirection } from '../../utils/bidi';
 import { formatDuration } from '../../utils/format';
+import DirectionView from '../ui/DirectionView';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -28,6 +33,7 @@ function getContentText(t, message) {
 /** One line about a conversation's last `message`, which is null when there is none to show. */
 export default function MessagePreview({ message, isGroup }) {
   const { t } = useTranslation();
+  const { direction: layoutDirection } = useLocale();
   const isOwn = message?.senderId === useAccount().uid;
   const groupSender = useProfile(isGroup && !isOwn ? message?.senderId : null);
   const senderName = isOwn ? t('chat.you') : groupSender?.displayName;
@@ -35,24 +41,30 @@ export default function MessagePreview({ message, isGroup }) {
   const color = ['failed', 'refused'].includes(message?.status) ? 'danger' : 'secondary';
   const textProps = { variant: 'label', weight: 'regular', color, numberOfLines: 1 };
 
+  // Another member's name leads their text in that text's direction, so the two read as one line.
+  const direction = groupSender ? getTextDirection(message.text ?? '', layoutDirection) : layoutDirection;
+
   return (
-    <Row gap="xs" style={styles.line}>
-      {senderName && (
-        <Text {...textProps} style={styles.sender}>
-          {t('chat.senderPrefix', { name: senderName })}
-        </Text>
-      )}
-      {icon && <Icon name={icon} size={14} color={color} />}
-      {/* On its own, so that text in the other direction is cut at its end and not at its start. */}
-      <UserText {...textProps} containerStyle={styles.content}>
-        {getContentText(t, message)}
-      </UserText>
+    <Row style={styles.line}>
+      <DirectionView direction={direction} style={styles.parts}>
+        {senderName && (
+          <Text {...textProps} style={[styles.sender, { writingDirection: direction }]}>
+            {markLineDirection(t('chat.senderPrefix', { name: senderName }), direction)}
+          </Text>
+        )}
+        {icon && <Icon name={icon} size={14} color={color} />}
+        {/* On its own, so that text in the other direction is cut at its end and not at its start. */}
+        <UserText {...textProps} containerStyle={styles.content}>
+          {getContentText(t, message)}
+        </UserText>
+      </DirectionView>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flex: 1 },
-  sender: { maxWidth: '45%' },
+  parts: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  sender: { flexShrink: 0, maxWidth: 96 },
   content: { flexShrink: 1 },
 });

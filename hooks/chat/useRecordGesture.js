@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -19,6 +20,9 @@ export function useRecordGesture(recording) {
   const [isHandsFree, setIsHandsFree] = useState(false);
   const slideDistance = useSharedValue(0);
   const pressRef = useRef(null);
+
+  // Going back first ends the recording, which then waits in the draft.
+  usePreventRemove(isRecording && isHandsFree, recording.interruptRecording);
 
   function startRecording({ isTap }) {
     playTapHaptic();

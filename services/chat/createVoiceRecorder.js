@@ -104,6 +104,8 @@ export function createVoiceRecorder({ recorder, playback }) {
   function buildResult(uri) {
     const { outcome, durationMs, levels } = getState();
     if (outcome === 'cancelled' || outcome === 'failed') return { outcome };
+    // The first permission prompt interrupts the press before anything is recorded.
+    if (outcome === 'interrupted' && durationMs === 0) return { outcome: 'cancelled' };
     if (durationMs < NOTE_MIN_MS) return { outcome: 'tooShort' };
 
     const durationSec = Math.min(Math.round(durationMs / SECOND_MS), VOICE_NOTE_MAX_SECONDS);

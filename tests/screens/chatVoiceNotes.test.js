@@ -102,6 +102,16 @@ describe('recording', () => {
     expect(screen.getByRole('button', { name: app.t('chat.record') })).toBeVisible();
   });
 
+  test('going back during a recording that was started by a tap keeps the note', async () => {
+    const app = await renderConversation(chat);
+    touchRecordButton(app).releaseAfter(0.1);
+    await speakFor(6);
+
+    app.goBack();
+
+    expect(await findPlayButton(app, '0:06')).toBeVisible();
+  });
+
   test('a denied microphone offers the settings', async () => {
     setMicrophonePermission('denied');
     const app = await renderConversation(chat);

@@ -99,6 +99,15 @@ test('letting go while the recorder prepares leaves nothing prepared', async () 
   expect(recorder.state).toBe('idle');
 });
 
+test('an interruption before the recording starts is a cancellation', async () => {
+  const resultPromise = voiceRecorder.recordNote();
+
+  voiceRecorder.interruptRecording();
+  await settlePlayers();
+
+  expect(await resultPromise).toEqual({ outcome: 'cancelled' });
+});
+
 test('a denied microphone records nothing', async () => {
   setMicrophonePermission('undetermined', 'denied');
 
