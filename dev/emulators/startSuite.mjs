@@ -74,7 +74,8 @@ async function waitUntilReady(suite, cli) {
   const deadlineMs = Date.now() + START_TIMEOUT_SEC * 1000;
   for (;;) {
     const log = readFileSync(getLogPath(suite), 'utf8');
-    if (log.includes(FUNCTIONS_LOAD_FAILURE) || cli.exitCode !== null || Date.now() > deadlineMs) {
+    const hasExited = cli.exitCode !== null || cli.signalCode !== null;
+    if (log.includes(FUNCTIONS_LOAD_FAILURE) || hasExited || Date.now() > deadlineMs) {
       throw new Error(`The Firebase emulators did not start:\n${log.slice(-LOG_TAIL_LENGTH)}`);
     }
     if (log.includes('All emulators ready')) return;
@@ -110,15 +111,19 @@ export async function startSuite({
   });
   const cli = spawnCli(suite, { isParallel, dataDirectory });
 
+  const readyPromise = waitUntilReady(suite, cli);
+
   let stopPromise;
   function stopSuite() {
-    stopPromise ??= stopProcess(cli, 'SIGINT')
+    // A CLI that is interrupted while it starts can leave the Firestore emulator running.
+    stopPromise ??= Promise.allSettled([readyPromise])
+      .then(() => stopProcess(cli, 'SIGINT'))
       .then(stopSmtpServer)
       .then(() => rmSync(suite.directory, { recursive: true, force: true }));
     return stopPromise;
   }
   addCleanup(stopSuite);
 
-  await waitUntilReady(suite, cli);
+  await readyPromise;
   return { ...suite, stopSuite };
 }
