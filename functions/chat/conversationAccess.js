@@ -1,5 +1,4 @@
-import { assertNotBlocked } from '../core/access.js';
-import { getReference, readDocument, requireDocument } from '../core/documents.js';
+import { getReference, requireDocument } from '../core/documents.js';
 import { createRefusal } from '../core/refusal.js';
 
 export function getConversationReference(conversationId) {
@@ -34,13 +33,19 @@ export async function requireOwnGroup({ conversationId, userId, transaction }) {
 
 /** Refuses unless every id in `userIds` is an active member with no block between them and `callerId`. */
 export async function assertReachableMembers({ callerId, userIds, transaction }) {
-  await Promise.all(
-    userIds.map(async (userId) => {
-      const user = await readDocument(getReference('users', userId), transaction);
-      if (user?.status !== 'active') {
-        throw createRefusal('memberUnavailable', `users/${userId} is not an active member`);
-      }
-      await assertNotBlocked(callerId, userId, transaction);
-    }),
-  );
+  if (userIds.length === 0) return;
+
+  const userReferences = userIds.map((userId) => getReference('users', userId));
+  const blockReferences = userIds.flatMap((userId) => [
+    getReference('blocks', `${callerId}_${userId}`),
+    getReference('blocks', `${userId}_${callerId}`),
+  ]);
+  const snapshots = await transaction.getAll(...userReferences, ...blockReferences);
+
+  const inactiveUser = snapshots.slice(0, userIds.length).find((user) => user.get('status') !== 'active');
+  if (inactiveUser) {
+    throw createRefusal('memberUnavailable', `users/${inactiveUser.id} is not an active member`);
+  }
+  const block = snapshots.slice(userIds.length).find((snapshot) => snapshot.exists);
+  if (block) throw createRefusal('blocked', `blocks/${block.id} exists`);
 }
