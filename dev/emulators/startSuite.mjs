@@ -125,5 +125,6 @@ export async function startSuite({
   addCleanup(stopSuite);
 
   await readyPromise;
+  if (stopPromise) throw new Error('The emulators were stopped while they started.');
   return { ...suite, stopSuite };
 }
