@@ -49,7 +49,7 @@ const PROPERTIES_MISSING_FROM_HERMES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['.mashq', 'dist', 'android', 'ios', 'coverage', '**/.expo']),
+  globalIgnores(['.mashq', '**/dist', 'android', 'ios', 'coverage', '**/.expo']),
   expoConfig,
   {
     rules: {
