@@ -9,7 +9,7 @@ import {
 } from '../firebase/documents';
 import { getErrorReason } from '../firebase/errors';
 import { prefetchProfiles } from '../members/profileQueries';
-import { getFilterConditions } from './postFilters';
+import { getFilterConditions, isLockedFor } from './postFilters';
 
 // `reader` is `{ firestore, account, isPro }`. Each fetched post gains the reader's `isLiked` and `isSaved`,
 // and `fetchedAt`, the phone's time.
@@ -103,7 +103,13 @@ async function fetchPostOrPreview(firestore, postId) {
 
 /** Returns the post, its preview with `isLocked` when the gate refuses it, or null when it does not exist. */
 export async function fetchPost(reader, postId) {
-  const post = await fetchPostOrPreview(reader.firestore, postId);
+  const { firestore, account, isPro } = reader;
+  const [readablePost, preview] = await Promise.all([
+    fetchPostOrPreview(firestore, postId),
+    !isPro && fetchDocument(firestore, 'postPreviews', postId),
+  ]);
+  // The server's clock can trail the phone's, and what it serves just after a lapse would stay cached.
+  const post = preview && isLockedFor({ id: account.uid, isPro }, preview) ? preview : readablePost;
   if (!post) return null;
 
   const [completePost] = await completePosts(reader, [{ isLocked: false, ...post }]);
