@@ -118,7 +118,7 @@ describe('requesting a code', () => {
     const email = createEmail();
     const request = requestSignInCode.handler({
       input: { email, locale: 'en' },
-      request: { rawRequest: { ip: '127.0.0.1' } },
+      request: { rawRequest: { headers: {}, ip: '127.0.0.1' } },
       dependencies: { sendEmail: () => Promise.reject(new Error('SMTP server is unreachable')) },
     });
 
