@@ -7,9 +7,9 @@ import { useLocale } from '../../context/LocaleContext';
 import { getImages } from '../../functions/shared/images';
 import { useChallenge } from '../../hooks/challenges/useChallenges';
 import { useProfile } from '../../hooks/useProfile';
-import { isolateText } from '../../utils/bidi';
 import { formatWaitingTime } from '../../utils/challengeText';
 import Icon from '../ui/Icon';
+import NameText from '../ui/NameText';
 import Text from '../ui/Text';
 import ThumbnailCard from './ThumbnailCard';
 
@@ -29,12 +29,12 @@ function ReviewQueueRow({ submission, position, total, nowMs }) {
       }
     >
       <View style={styles.text}>
-        <Text variant="label" numberOfLines={1}>
-          {profile === null ? t('members.former') : isolateText(profile?.displayName ?? '')}
-        </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
-          {isolateText(getLocalizedText(challenge, 'title'))}
-        </Text>
+        <NameText variant="label">
+          {profile === null ? t('members.former') : (profile?.displayName ?? '')}
+        </NameText>
+        <NameText variant="caption" color="secondary">
+          {getLocalizedText(challenge, 'title')}
+        </NameText>
         <Text variant="caption" color={isClaimed ? 'accent' : 'muted'}>
           {isClaimed ? t('review.continue') : formatWaitingTime(t, nowMs - submission.submittedAt)}
         </Text>

@@ -7,9 +7,9 @@ import { useAccount } from '../../context/AccountContext';
 import { isStaff } from '../../functions/shared/entitlement';
 import { useVisibleMemberIds } from '../../hooks/chat/useVisibleMemberIds';
 import { useProfile } from '../../hooks/useProfile';
-import { isolateText } from '../../utils/bidi';
 import { getPeerId } from '../../utils/chat/conversationSummary';
 import MemberLine from '../members/MemberLine';
+import NameText from '../ui/NameText';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import GroupAvatar from './GroupAvatar';
@@ -44,9 +44,7 @@ function GroupTitle({ conversation }) {
     >
       <GroupAvatar conversationId={conversation.id} size={AVATAR_SIZE} />
       <View style={styles.text}>
-        <Text variant="label" numberOfLines={1}>
-          {isolateText(conversation.title)}
-        </Text>
+        <NameText variant="label">{conversation.title}</NameText>
         <Text variant="caption" color="muted" numberOfLines={1}>
           {t('chat.memberCount', { count: memberCount })}
         </Text>

@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { isStaff } from '../../functions/shared/entitlement';
 import { useProfile } from '../../hooks/useProfile';
-import { isolateText } from '../../utils/bidi';
 import MemberTag from '../members/MemberTag';
 import Avatar from '../ui/Avatar';
+import NameText from '../ui/NameText';
 import Row from '../ui/Row';
-import Text from '../ui/Text';
 
 /** Names the sender above their first message in a group. */
 export default function SenderLabel({ userId }) {
@@ -18,9 +17,9 @@ export default function SenderLabel({ userId }) {
   return (
     <Row style={styles.label}>
       <Avatar profile={profile} size={22} />
-      <Text variant="caption" weight="semibold" color="secondary" numberOfLines={1} style={styles.name}>
-        {profile === null ? t('members.former') : isolateText(profile?.displayName ?? '')}
-      </Text>
+      <NameText variant="caption" weight="semibold" color="secondary">
+        {profile === null ? t('members.former') : (profile?.displayName ?? '')}
+      </NameText>
       {isStaff(profile) && <MemberTag profile={profile} />}
     </Row>
   );
@@ -28,5 +27,4 @@ export default function SenderLabel({ userId }) {
 
 const styles = StyleSheet.create({
   label: { maxWidth: '100%', paddingBottom: SPACING.xs },
-  name: { flexShrink: 1 },
 });

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useProfile } from '../../hooks/useProfile';
 import Avatar from '../ui/Avatar';
+import NameText from '../ui/NameText';
 import Row from '../ui/Row';
 import Skeleton from '../ui/Skeleton';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
-import UserText from '../ui/UserText';
 import MemberTag from './MemberTag';
 
 /**
@@ -41,14 +41,9 @@ export default function MemberLine({
             {profile === undefined ? (
               <Skeleton width={96} style={styles.nameSkeleton} />
             ) : (
-              <UserText
-                variant="label"
-                color={profile ? 'text' : 'muted'}
-                numberOfLines={1}
-                containerStyle={styles.name}
-              >
+              <NameText variant="label" color={profile ? 'text' : 'muted'}>
                 {profile ? profile.displayName : t('members.former')}
-              </UserText>
+              </NameText>
             )}
             {hasTag && <MemberTag profile={profile} />}
           </Row>
@@ -73,6 +68,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
   },
   text: { flex: 1 },
-  name: { flexShrink: 1 },
   nameSkeleton: { marginVertical: 6 },
 });

@@ -10,12 +10,12 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalMedia } from '../../hooks/useLocalMedia';
 import { useOutbox, useUploadProgress } from '../../hooks/useOutbox';
 import { getRefusalMessage } from '../../hooks/useOverlays';
-import { isolateText } from '../../utils/bidi';
 import Artwork from '../ui/Artwork';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
+import NameText from '../ui/NameText';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -67,9 +67,7 @@ export default function PendingPostCard({ item }) {
           </View>
         )}
         <View style={styles.text}>
-          <Text variant="label" numberOfLines={1}>
-            {isolateText(item.payload.title)}
-          </Text>
+          <NameText variant="label">{item.payload.title}</NameText>
           <Text aria-live="polite" variant="caption" color={hasStopped ? 'danger' : 'muted'}>
             {getStatusMessage(t, item, isOnline)}
           </Text>

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import HeaderSurface from './HeaderSurface';
 import IconButton from './IconButton';
+import NameText from './NameText';
 import Row from './Row';
-import UserText from './UserText';
 
 /** `title` is a string or an element. `isModal` shows a cross; `onBack={null}` shows no button. */
 export default function ScreenHeader({
@@ -32,11 +32,9 @@ export default function ScreenHeader({
         )}
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <Row>
-              <UserText role="heading" variant="heading" numberOfLines={1} containerStyle={styles.titleText}>
-                {title}
-              </UserText>
-            </Row>
+            <NameText role="heading" variant="heading">
+              {title}
+            </NameText>
           ) : (
             title
           )}
@@ -52,5 +50,4 @@ const styles = StyleSheet.create({
   bar: { minHeight: 56, paddingStart: SPACING.xs, paddingEnd: SPACING.md },
   barWithoutBack: { paddingStart: SPACING.lg },
   title: { flex: 1 },
-  titleText: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import CredentialFields from '../../components/accounts/CredentialFields';
 import FormFeedback from '../../components/accounts/FormFeedback';
@@ -18,8 +18,12 @@ import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValid
 import { signInWithPassword } from '../../services/accounts/authentication';
 import { getCurrentPasswordError, getEmailError } from '../../utils/accountValidation';
 
+// Below this width the larger headline takes four lines and pushes the button off the screen.
+const DISPLAY_HEADLINE_MIN_WIDTH = 370;
+
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < DISPLAY_HEADLINE_MIN_WIDTH;
   const { firebase } = useServices();
   const emailInput = useValidatedInput(getEmailError);
   const passwordInput = useValidatedInput(getCurrentPasswordError);
@@ -38,7 +42,7 @@ export default function SignInScreen({ navigation }) {
       <ScrollContent contentStyle={styles.content}>
         <SignInHero />
         <View style={styles.form}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
             {t('accounts.signIn.headline')}
           </Text>
           <CredentialFields emailInput={emailInput} passwordInput={passwordInput} onSubmit={submitForm} />
