@@ -10,8 +10,6 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
-const RETRY_HIT_SLOP = { bottom: TOUCH_TARGET_SIZE / 2 };
-
 function StatusLine({ icon, color, children }) {
   return (
     <Row gap="xs" aria-live="polite" style={styles.line}>
@@ -32,7 +30,7 @@ export default function DeliveryStatus({ message }) {
 
   if (message.status === 'failed') {
     return (
-      <Touchable hitSlop={RETRY_HIT_SLOP} onPress={() => outbox.retryItem(message.id)}>
+      <Touchable style={styles.retry} onPress={() => outbox.retryItem(message.id)}>
         <StatusLine icon="alert-circle" color="danger">
           {t('chat.failed')}
         </StatusLine>
@@ -59,6 +57,7 @@ export default function DeliveryStatus({ message }) {
 }
 
 const styles = StyleSheet.create({
+  retry: { minHeight: TOUCH_TARGET_SIZE },
   line: { paddingTop: SPACING.xs },
   text: { flexShrink: 1 },
 });
