@@ -18,7 +18,12 @@ export default function SubmissionSteps({ state }) {
   const currentIndex = STATES.indexOf(state);
 
   return (
-    <Row accessible aria-label={t('challenges.status', { state: t(`challenges.states.${state}`) })} gap="xs">
+    <Row
+      accessible
+      aria-label={t('challenges.status', { state: t(`challenges.states.${state}`) })}
+      gap="xs"
+      isWrapping
+    >
       {STATES.map((stepState, index) => (
         <Fragment key={stepState}>
           {index > 0 && <View style={styles.connector} />}

@@ -28,6 +28,8 @@ export default function SegmentedControl({ segments, value, onChange, style }) {
                 weight={isSelected ? 'semibold' : 'regular'}
                 color={isSelected ? 'onPrimary' : 'secondary'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {segment.label}
               </Text>
