@@ -363,7 +363,7 @@ describe('signing out', () => {
       await screen.findByLabelText(t('accounts.email'));
       await app.goOnline();
       await submitSignInForm(app, await createMember());
-      await findTabBar(app);
+      await waitUntil(() => app.getCurrentRoute()?.name === 'Home');
       app.navigateTo('NotificationSettings');
 
       expect(await screen.findByRole('switch', { name: /Likes/, checked: true })).toBeOnTheScreen();
