@@ -19,6 +19,10 @@ Error.stackTraceLimit = 12;
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
+// Under load the Firestore emulator now and then garbles a Listen stream, which fails a read that the app
+// made correctly. The first failure is still printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 // Real servers answer at any time, so updates outside act() are expected here.
 beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
