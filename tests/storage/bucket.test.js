@@ -60,7 +60,8 @@ describe("another member's file", () => {
     const [owner, otherMember] = await Promise.all([createUploader(), createUploader()]);
     const { url } = await owner.store.upload(writeCacheFile('upload.webp', 'contents'), 'image');
 
-    await otherMember.store.remove(`${otherMember.mediaUrlPrefix}%2e%2e/${url.split('/members/')[1]}`);
+    const escapingUrl = `${otherMember.mediaUrlPrefix}%2e%2e/${url.split('/members/')[1]}`;
+    await expectRefusal(otherMember.store.remove(escapingUrl), 'foreignMedia');
     await waitForTriggers();
 
     expect(await readUrl(url)).toBe('contents');
