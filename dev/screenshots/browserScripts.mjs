@@ -43,8 +43,44 @@ export function isPageSettled({ quietMs, allowsBusy }) {
   return (allowsBusy || !isBusy) && !hasPendingImage && performance.now() - window.lastMutationMs > quietMs;
 }
 
-/** Returns a message for each visible control that has no accessible name or is under `minSize` points. */
+/** Enlarges text as a phone's text size setting does. The web build ignores the props that limit it. */
+export function scaleText(fontScale) {
+  // Those props never reach the DOM, so they are read from the element's React fibers.
+  function getElementScale(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(fontScale, maxFontSizeMultiplier);
+    }
+    return fontScale;
+  }
+
+  const textSizes = [...document.querySelectorAll('div[dir], span, h1, input, textarea')]
+    .filter((element) => !element.querySelector('div'))
+    .map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, scale: getElementScale(element) };
+    });
+  for (const { element, fontSize, lineHeight, scale } of textSizes) {
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+/** Returns a message for each visible control that has no name, is under `minSize` points or is cut off. */
 export function findControlProblems(minSize) {
+  function isInHorizontalScroller(element) {
+    const parent = element.parentElement;
+    if (!parent) return false;
+    return ['auto', 'scroll'].includes(getComputedStyle(parent).overflowX) || isInHorizontalScroller(parent);
+  }
+
+  function isCutOff(control) {
+    const { left, right } = control.getBoundingClientRect();
+    return (left < -1 || right > window.innerWidth + 1) && !isInHorizontalScroller(control);
+  }
+
   const controls = document.querySelectorAll(
     'button, input, textarea, [role="button"], [role="tab"], [role="radio"], [role="checkbox"], [role="switch"]',
   );
@@ -55,6 +91,7 @@ export function findControlProblems(minSize) {
       const name = (control.getAttribute('aria-label') ?? control.textContent).trim();
       const { offsetWidth: width, offsetHeight: height } = control;
       if (!name) return [`A control has no name: ${control.outerHTML.slice(0, 120)}`];
+      if (isCutOff(control)) return [`The control "${name}" extends past the side of the screen`];
       return Math.min(width, height) < minSize ? [`The control "${name}" is ${width} × ${height}`] : [];
     });
 }

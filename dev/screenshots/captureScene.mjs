@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { resolveStatePath } from '../scripts/paths.mjs';
 import { MEMBERS } from '../seed/members.mjs';
-import { findControlProblems, isNavigationReady, preparePage } from './browserScripts.mjs';
+import { findControlProblems, isNavigationReady, preparePage, scaleText } from './browserScripts.mjs';
 import { createSceneContext } from './createSceneContext.mjs';
 import { applyVariant } from './variants.mjs';
 
@@ -94,8 +94,13 @@ export async function captureScene(scene, variants, { browser, appUrl, suite, se
       await applyVariant(page, variant);
       await context.waitUntilSettled(VARIANT_QUIET_MS);
     }
+    if (variant.fontScale) {
+      await page.evaluate(scaleText, variant.fontScale);
+      await context.waitUntilSettled(VARIANT_QUIET_MS);
+    }
     await page.screenshot({ path: getScreenshotPath(scene, variant) });
-    errors.push(...(await page.evaluate(findControlProblems, TOUCH_TARGET_SIZE)));
+    const problems = await page.evaluate(findControlProblems, TOUCH_TARGET_SIZE);
+    errors.push(...problems.map((problem) => `${variant.name}: ${problem}`));
   }
   await page.close();
   return errors;
