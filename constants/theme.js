@@ -2,7 +2,8 @@
 const FIXED_COLORS = {
   scrim: 'rgba(4, 10, 20, 0.6)',
   mediaBackground: '#000000',
-  mediaOverlay: 'rgba(10, 22, 40, 0.78)',
+  mediaOverlay: 'rgba(10, 22, 40, 0.94)',
+  videoScrim: 'rgba(10, 22, 40, 0.78)',
   onMedia: '#FFFFFF',
   // Mid greys, so that both black and white artwork shows through a transparent image.
   artworkBackdrop: '#9AA3AF',
