@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -14,17 +15,14 @@ export function getErrorMessage(t, error) {
 }
 
 function createOverlayControls(store, t) {
-  let overlayCount = 0;
-  const createKey = () => `${Date.now()}:${(overlayCount += 1)}`;
-
   function openSheet(sheet) {
     Keyboard.dismiss();
     store.getState().sheet?.onDismiss?.();
-    store.setState({ sheet: { ...sheet, key: createKey() } });
+    store.setState({ sheet: { ...sheet, key: randomUUID() } });
   }
 
   function showToast(message, { tone = 'success' } = {}) {
-    store.setState({ toast: { message, tone, key: createKey() } });
+    store.setState({ toast: { message, tone, key: randomUUID() } });
   }
 
   return {

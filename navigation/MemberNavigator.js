@@ -29,7 +29,7 @@ export default function MemberNavigator({ navigationRef, linkInbox }) {
       prefixes: [LINK_PREFIX],
       config: { initialRouteName: 'Tabs', screens: { Tabs: '', ...LINK_PATHS_BY_ROUTE } },
       filter: isSharedLink,
-      getInitialURL: linkInbox.takeLink,
+      getInitialURL: linkInbox.consumeLink,
     }),
     [linkInbox],
   );

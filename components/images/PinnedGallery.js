@@ -22,7 +22,7 @@ function OverlayButton({ text, icon, style, ...props }) {
 /**
  * Shows `images` one at a time, never cropped, with `pins`: `{ id, number, note, imageIndex, x, y }`.
  * A tap opens the viewer, or calls `onAddPin({ imageIndex, x, y })` while that is set. Selecting a pin
- * turns to its image. `horizontalMargin` is the padding of the parent, which also rounds the corners.
+ * shows its image. `horizontalMargin` is the padding of the parent, which also rounds the corners.
  */
 export default function PinnedGallery({
   images,
@@ -51,12 +51,12 @@ export default function PinnedGallery({
 
   const imageIndex = Math.min(requestedIndex, images.length - 1);
   const position = { position: imageIndex + 1, total: images.length };
-  const turnImage = (step) => setRequestedIndex((imageIndex + step + images.length) % images.length);
+  const stepImageIndex = (step) => setRequestedIndex((imageIndex + step + images.length) % images.length);
   const openViewer = () => showImages(images, { initialIndex: imageIndex });
 
   return (
     <View style={[styles.gallery, horizontalMargin > 0 && styles.rounded]}>
-      <SwipeArea isEnabled={images.length > 1} onSwipe={turnImage}>
+      <SwipeArea isEnabled={images.length > 1} onSwipe={stepImageIndex}>
         <PinnedImage
           image={images[imageIndex]}
           width={width}
@@ -98,7 +98,7 @@ export default function PinnedGallery({
           text={t('common.positionOf', position)}
           icon="images-outline"
           label={t('images.next')}
-          onPress={() => turnImage(1)}
+          onPress={() => stepImageIndex(1)}
           style={styles.bottomEnd}
         />
       )}

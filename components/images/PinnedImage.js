@@ -22,17 +22,17 @@ function toFraction(offset, length) {
 export default function PinnedImage({ image, width, label, pins, selectedPinId, onPress, onSelectPin }) {
   const { t } = useTranslation();
   const height = (width * image.height) / image.width;
-  const touchedPoint = useRef(CENTER_POINT);
+  const touchedPointRef = useRef(CENTER_POINT);
 
   // The point is where the finger lands; it drifts before it lifts.
   function recordTouch({ nativeEvent: { locationX, locationY } }) {
     if (locationX === undefined) return;
-    touchedPoint.current = { x: toFraction(locationX, width), y: toFraction(locationY, height) };
+    touchedPointRef.current = { x: toFraction(locationX, width), y: toFraction(locationY, height) };
   }
 
   function handlePress() {
-    onPress(touchedPoint.current);
-    touchedPoint.current = CENTER_POINT;
+    onPress(touchedPointRef.current);
+    touchedPointRef.current = CENTER_POINT;
   }
 
   return (

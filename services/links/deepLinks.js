@@ -48,7 +48,7 @@ export function createLinkInbox(storage) {
     },
 
     /** Returns the pending link, or null, and deletes it. */
-    async takeLink() {
+    async consumeLink() {
       await storeLaunchUrl();
       const url = await readJson(storage, PENDING_LINK_KEY);
       if (url) await storage.removeItem(PENDING_LINK_KEY);
