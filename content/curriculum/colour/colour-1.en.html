@@ -48,7 +48,7 @@
 </p>
 <p>
   Rest your eyes between attempts, because they adapt to a colour and make it seem quieter than it is. Turn
-  off your screen’s night mode, which shifts everything towards yellow.
+  off your screen’s blue-light filter, which shifts everything towards yellow.
 </p>
 <blockquote><p>When a design works in grey, choosing its colours is much easier.</p></blockquote>
 <h2>Exercise</h2>
