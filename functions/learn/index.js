@@ -2,6 +2,7 @@ import { courseGateSync, courseItemPreview, coursePreview, lessonPreview } from 
 
 export { completeCourseItem } from './completeCourseItem.js';
 export { completeLesson } from './completeLesson.js';
+export { syncModuleTitles } from './syncModuleTitles.js';
 
 export const publishLessonPreview = lessonPreview.trigger;
 export const publishCoursePreview = coursePreview.trigger;

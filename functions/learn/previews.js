@@ -1,6 +1,7 @@
 import { defineGateSync, definePreview, pickFields } from '../core/definePreview.js';
+import { getReference, readDocument } from '../core/documents.js';
 import { isGated } from '../shared/entitlement.js';
-import { parseCourse, parseCourseItem, parseLesson } from '../shared/learnDocuments.js';
+import { parseCourse, parseCourseItem, parseLesson, parseModule } from '../shared/learnDocuments.js';
 import { getSearchTokens } from '../shared/searchTokens.js';
 import { readCourseOfItem } from './readCourseOfItem.js';
 
@@ -20,16 +21,25 @@ function getReadingMinutes(lesson) {
   return Math.ceil(wordCount / WORDS_PER_MINUTE);
 }
 
+/** Both titles are null when `moduleId` is missing or names no module. */
+async function readModuleOfLesson({ moduleId }, transaction) {
+  const source = moduleId && (await readDocument(getReference('modules', moduleId), transaction));
+  return parseModule(source ?? {});
+}
+
 export const lessonPreview = definePreview({
   sourceCollection: 'lessons',
   previewCollection: 'lessonPreviews',
-  buildPreview(source) {
+  async buildPreview(source, transaction) {
     const lesson = parseLesson(source);
+    const { titleAr: moduleTitleAr, titleEn: moduleTitleEn } = await readModuleOfLesson(lesson, transaction);
     return {
       ...pickFields(lesson, LESSON_FIELDS),
+      moduleTitleAr,
+      moduleTitleEn,
       hasAudio: lesson.audioUrl !== null,
       readingMinutes: getReadingMinutes(lesson),
-      searchTokens: getSearchTokens(lesson.titleAr, lesson.titleEn),
+      searchTokens: getSearchTokens(lesson.titleAr, lesson.titleEn, moduleTitleAr, moduleTitleEn),
     };
   },
 });

@@ -3,6 +3,7 @@
 import { isGated } from './entitlement.js';
 import { isBlank } from './text.js';
 
+export const MODULE_LESSON_MAX_COUNT = 50;
 const DEFAULT_LESSON_XP = 20;
 /** A document without a position sorts after the others. */
 const LAST_ORDER = Number.MAX_SAFE_INTEGER;

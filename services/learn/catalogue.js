@@ -1,11 +1,16 @@
 import { collection, documentId, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 
-import { parseClip, parseCourseItem, parseLesson, parseModule } from '../../functions/shared/learnDocuments';
+import {
+  MODULE_LESSON_MAX_COUNT,
+  parseClip,
+  parseCourseItem,
+  parseLesson,
+  parseModule,
+} from '../../functions/shared/learnDocuments';
 import { PAGE_SIZE } from '../../functions/shared/limits';
 import { fetchDocument, fetchDocuments, fetchDocumentsById, fetchPage } from '../firebase/documents';
 import { createRefusal, getErrorReason } from '../firebase/errors';
 
-const MODULE_LESSON_MAX_COUNT = 50;
 const COURSE_ITEM_MAX_COUNT = 200;
 
 async function fetchLessonPreviews(firestore, moduleIds) {

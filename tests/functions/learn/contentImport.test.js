@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { importContent } from '../../functions/content/importContent.js';
-import { createId } from '../support/createId.js';
+import { importContent } from '../../../functions/content/importContent.js';
+import { createId } from '../../support/createId.js';
 
 const MEDIA_BASE_URL = 'https://media.example.com/art';
 

@@ -1,11 +1,12 @@
-import { adminFirestore, createDocument, getDocument, waitForDocument } from '../support/index.js';
+import { adminFirestore, createDocument, getDocument, waitForDocument } from '../../support/index.js';
 import {
   createCourse,
   createDeck,
   createLesson,
   createMediaUrl,
+  createModule,
   createVideo,
-} from '../support/learnFactories.js';
+} from '../../support/learnFactories.js';
 
 test('a lesson preview describes the lesson without its body or audio', async () => {
   const lesson = await createLesson({
@@ -22,6 +23,8 @@ test('a lesson preview describes the lesson without its body or audio', async ()
     order: 1,
     titleAr: 'لون',
     titleEn: 'Hue',
+    moduleTitleAr: null,
+    moduleTitleEn: null,
     coverUrl: null,
     proOnly: true,
     xp: 20,
@@ -29,6 +32,23 @@ test('a lesson preview describes the lesson without its body or audio', async ()
     readingMinutes: 3,
     searchTokens: ['لو', 'لون', 'hu', 'hue'],
   });
+});
+
+test('a lesson is searchable by the title of its module', async () => {
+  const curriculumModule = await createModule({ titleEn: 'Typography' });
+
+  const lesson = await createLesson({ moduleId: curriculumModule.id });
+
+  expect((await getDocument(`lessonPreviews/${lesson.id}`)).searchTokens).toContain('typography');
+});
+
+test('renaming a module replaces its title in the search tokens of its lessons', async () => {
+  const curriculumModule = await createModule({ titleAr: null, titleEn: 'Old' });
+  const lesson = await createLesson({ moduleId: curriculumModule.id, titleAr: null, titleEn: 'Hue' });
+
+  await adminFirestore.doc(`modules/${curriculumModule.id}`).update({ titleEn: 'New' });
+
+  await waitForDocument(`lessonPreviews/${lesson.id}`, { searchTokens: ['hu', 'hue', 'ne', 'new'] });
 });
 
 test('a course item preview holds neither the media URL nor the slides', async () => {

@@ -1,4 +1,4 @@
-import { createId, createMember, expectRefusal, getDocument } from '../support/index.js';
+import { createId, createMember, expectRefusal, getDocument } from '../../support/index.js';
 import {
   createCourse,
   createDeck,
@@ -6,7 +6,7 @@ import {
   createProgress,
   createVideo,
   getProgressPath,
-} from '../support/learnFactories.js';
+} from '../../support/learnFactories.js';
 
 async function getUserXp(member) {
   return (await getDocument(`users/${member.uid}`)).xp;
@@ -17,19 +17,24 @@ describe('completeLesson', () => {
     return member.callFunction('completeLesson', { lessonId: lesson.id });
   }
 
-  test('marks the lesson as completed and keeps the voice-over position', async () => {
+  test('marks the lesson as completed', async () => {
+    const [member, lesson] = await Promise.all([createMember(), createLesson()]);
+
+    await completeLesson(member, lesson);
+
+    expect(await getDocument(getProgressPath(member, lesson))).toMatchObject({ completed: true });
+  });
+
+  test('keeps the voice-over position', async () => {
     const [member, lesson] = await Promise.all([createMember(), createLesson()]);
     await createProgress(member, lesson, { positionSec: 42 });
 
     await completeLesson(member, lesson);
 
-    expect(await getDocument(getProgressPath(member, lesson))).toMatchObject({
-      completed: true,
-      positionSec: 42,
-    });
+    expect(await getDocument(getProgressPath(member, lesson))).toMatchObject({ positionSec: 42 });
   });
 
-  test('pays the XP of the lesson once when it is called twice', async () => {
+  test('awards the XP of the lesson once when it is called twice', async () => {
     const [member, lesson] = await Promise.all([createMember({ tier: 'pro' }), createLesson({ xp: 35 })]);
 
     await completeLesson(member, lesson);
@@ -63,7 +68,7 @@ describe('completeCourseItem', () => {
     return member.callFunction('completeCourseItem', { itemId: item.id, ...input });
   }
 
-  test('pays 10 XP for a video of which 90% was played', async () => {
+  test('awards 10 XP for a video of which 90% was played', async () => {
     const [member, video] = await Promise.all([createMember({ tier: 'pro' }), createVideo()]);
 
     await completeAfterWatching(member, video, { watchedRanges: [0, 300, 360, 600] });
