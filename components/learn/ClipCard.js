@@ -8,7 +8,7 @@ import { useClipPlayback } from '../../hooks/learn/useClipPlayback';
 import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { formatDuration } from '../../utils/format';
 import VideoControls from '../playback/VideoControls';
-import VideoPicture from '../playback/VideoPicture';
+import VideoSurface from '../playback/VideoSurface';
 import Icon from '../ui/Icon';
 import ProTag from '../ui/ProTag';
 import Row from '../ui/Row';
@@ -38,7 +38,7 @@ export default function ClipCard({ clip }) {
       <Cover url={clip.thumbUrl ?? source.thumbUrl}>
         {isOpen ? (
           <View style={[StyleSheet.absoluteFill, styles.player]}>
-            <VideoPicture />
+            <VideoSurface />
             <VideoControls />
           </View>
         ) : (

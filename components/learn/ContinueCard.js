@@ -6,7 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useMember } from '../../context/AccountContext';
 import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { useProgressById } from '../../hooks/learn/useProgress';
-import { findItemToContinue } from '../../utils/learnProgress';
+import { findItemToContinue } from '../../utils/learn/progress';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import ActionBadge from './ActionBadge';

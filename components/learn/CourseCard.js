@@ -7,7 +7,7 @@ import { useCourse } from '../../hooks/learn/useCatalogue';
 import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { useIsLocked } from '../../hooks/learn/useIsLocked';
 import { useProgressById } from '../../hooks/learn/useProgress';
-import { countCompleted, getCourseFraction } from '../../utils/learnProgress';
+import { countCompleted, getCourseFraction } from '../../utils/learn/progress';
 import ProgressBar from '../ui/ProgressBar';
 import ProTag from '../ui/ProTag';
 import Row from '../ui/Row';

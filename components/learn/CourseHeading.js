@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useLocale } from '../../context/LocaleContext';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { getLocaleDirection } from '../../functions/shared/text';
 import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { isolateText } from '../../utils/bidi';
+import DirectionView from '../ui/DirectionView';
 import Text from '../ui/Text';
 import UserText from '../ui/UserText';
 import TitleText from './TitleText';
 
-/** Names the course, or `item` with the course under it once the member has chosen one. */
+/** The title of `course`, or of its selected `item`. All lines align by the language of the course. */
 export default function CourseHeading({ course, item }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { locale } = useLocale();
   const getTitle = useGetTitle();
   const details = [
     item && course.title && isolateText(getTitle(course)),
@@ -20,7 +23,7 @@ export default function CourseHeading({ course, item }) {
   ].filter(Boolean);
 
   return (
-    <View style={styles.heading}>
+    <DirectionView direction={getLocaleDirection(course.lang ?? locale)} style={styles.heading}>
       <TitleText document={item ?? course} role="heading" variant="title" />
       <Text color="secondary">{details.join(' · ')}</Text>
       {course.description && (
@@ -34,7 +37,7 @@ export default function CourseHeading({ course, item }) {
           {course.description}
         </UserText>
       )}
-    </View>
+    </DirectionView>
   );
 }
 

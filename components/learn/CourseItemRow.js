@@ -8,18 +8,19 @@ import { useOpenCourseItem } from '../../hooks/learn/useOpenCourseItem';
 import { useProgress } from '../../hooks/learn/useProgress';
 import { useMediumStatus } from '../../hooks/playback/useMedium';
 import { formatDuration } from '../../utils/format';
-import { getCourseItemFraction } from '../../utils/learnProgress';
+import { getCourseItemFraction } from '../../utils/learn/progress';
 import Icon from '../ui/Icon';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import TouchableRow from '../ui/TouchableRow';
 import Cover from './Cover';
 import TitleText from './TitleText';
 
 function describeItem(t, item) {
-  if (item.type === 'video')
+  if (item.type === 'video') {
     return item.durationSec ? formatDuration(item.durationSec) : t('learn.course.video');
+  }
   const slidesLabel = item.slideCount > 0 && t('learn.course.slides', { count: item.slideCount });
   return [t('learn.course.deck'), slidesLabel].filter(Boolean).join(' · ');
 }
@@ -29,16 +30,17 @@ export default function CourseItemRow({ course, item, number }) {
   const isLocked = useIsLocked(course);
   const { runAction: openItem, isRunning: isOpening } = useOpenCourseItem(course);
   const progress = useProgress(item);
-  const isOpen = useMediumStatus(usePlayback().video, item.id) !== 'idle';
+  const status = useMediumStatus(usePlayback().video, item.id);
+  const isOpen = status !== 'idle';
   const details = [
     isOpening && t('common.loading'),
-    isOpen && t('learn.course.nowPlaying'),
+    isOpen && status !== 'ended' && t('learn.course.nowPlaying'),
     progress?.completed && t('learn.completed'),
     describeItem(t, item),
   ].filter(Boolean);
 
   return (
-    <Touchable aria-selected={isOpen} onPress={() => openItem(item.id)} style={styles.row}>
+    <TouchableRow aria-selected={isOpen} onPress={() => openItem(item.id)} style={styles.row}>
       <Cover url={item.thumbUrl} style={styles.cover} />
       <View style={styles.labels}>
         <TitleText
@@ -57,18 +59,12 @@ export default function CourseItemRow({ course, item, number }) {
           <ProgressBar fraction={getCourseItemFraction(item, progress)} style={styles.progress} />
         )}
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: 6,
-  },
+  row: { paddingVertical: 6 },
   cover: { width: 104, height: 62, borderRadius: RADIUS.thumbnail },
   labels: { flex: 1 },
   details: { flexShrink: 1 },

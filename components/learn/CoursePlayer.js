@@ -9,16 +9,16 @@ import HeaderSurface from '../ui/HeaderSurface';
 import PagedList from '../ui/PagedList';
 import CourseHeading from './CourseHeading';
 import CourseItemRow from './CourseItemRow';
-import CourseStage from './CourseStage';
+import CoursePoster from './CoursePoster';
 
-/** The stage and the parts of a loaded course. `requestedItem` is the item that the route's `params` name. */
+/** The poster and the items of a loaded course. `requestedItem` is the item that the route's `params` name. */
 export default function CoursePlayer({ courseQuery, requestedItem, params }) {
   const { t } = useTranslation();
   const course = courseQuery.data;
   const refreshList = useRefreshWithProgress(courseQuery);
   const medium = useOpenMedium(usePlayback().video);
   const isVideoOpen = medium?.hostId === course.id;
-  const chosenItem = isVideoOpen ? course.items.find((item) => item.id === medium.id) : requestedItem;
+  const selectedItem = isVideoOpen ? course.items.find((item) => item.id === medium.id) : requestedItem;
 
   const renderItem = useCallback(
     ({ item, index }) => <CourseItemRow course={course} item={item} number={index + 1} />,
@@ -28,7 +28,7 @@ export default function CoursePlayer({ courseQuery, requestedItem, params }) {
   return (
     <>
       <HeaderSurface>
-        <CourseStage
+        <CoursePoster
           course={course}
           requestedItem={requestedItem}
           params={params}
@@ -40,7 +40,7 @@ export default function CoursePlayer({ courseQuery, requestedItem, params }) {
         items={course.items}
         renderItem={renderItem}
         onRefresh={refreshList}
-        header={<CourseHeading course={course} item={chosenItem} />}
+        header={<CourseHeading course={course} item={selectedItem} />}
         emptyState={
           <EmptyState title={t('learn.course.noItemsTitle')} message={t('learn.course.noItemsMessage')} />
         }

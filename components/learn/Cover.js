@@ -5,7 +5,7 @@ import { VIDEO_ASPECT_RATIO } from '../../hooks/playback/usePlayerFrames';
 import Artwork from '../ui/Artwork';
 import Logo from '../ui/Logo';
 
-/** The picture of a lesson, course or clip, with `children` centred on it. Without a `url` it shows the logo. */
+/** The image of a lesson, course or clip, with `children` centred on it. Without a `url` it shows the logo. */
 export default function Cover({ url, style, children }) {
   const styles = useStyles();
 

@@ -6,7 +6,7 @@ import { FONTS, MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '../../constants/them
 import { useTheme } from '../../context/ThemeContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import { openWebLink } from '../../services/device/openWebLink';
-import { prepareLessonHtml } from '../../utils/prepareLessonHtml';
+import { prepareLessonHtml } from '../../utils/learn/prepareLessonHtml';
 import DirectionView from '../ui/DirectionView';
 import { LESSON_RENDERERS } from './lessonRenderers';
 

@@ -8,7 +8,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOutbox, useOutboxItems } from '../../hooks/useOutbox';
 import { playSuccessHaptic } from '../../services/device/haptics';
 import { enqueueLessonCompletion, isProgressItem } from '../../services/learn/progressOutbox';
-import { canComplete } from '../../utils/learnProgress';
+import { canComplete } from '../../utils/learn/progress';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { useIsLocked } from '../../hooks/learn/useIsLocked';
@@ -10,7 +9,7 @@ import Icon from '../ui/Icon';
 import ProTag from '../ui/ProTag';
 import Rhombus from '../ui/Rhombus';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import TouchableRow from '../ui/TouchableRow';
 import TitleText from './TitleText';
 
 const MARKER_SIZE = 28;
@@ -39,7 +38,7 @@ export default function LessonRow({ lesson, number, isCompleted }) {
     t('learn.minutes', { count: lesson.readingMinutes }),
     !isCompleted && lesson.xp > 0 && t('learn.xp', { count: lesson.xp }),
   ].filter(Boolean);
-  const spokenParts = [
+  const labelParts = [
     getTitle(lesson),
     ...details,
     isCompleted && t('learn.completed'),
@@ -48,8 +47,8 @@ export default function LessonRow({ lesson, number, isCompleted }) {
   ].filter(Boolean);
 
   return (
-    <Touchable
-      label={spokenParts.join(', ')}
+    <TouchableRow
+      label={labelParts.join(', ')}
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
       style={styles.row}
     >
@@ -62,19 +61,11 @@ export default function LessonRow({ lesson, number, isCompleted }) {
       </View>
       {lesson.hasAudio && <Icon name="headset-outline" size={18} color="muted" />}
       {isLocked && <ProTag />}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
+  row: { borderTopWidth: 1, borderTopColor: colors.border },
   labels: { flex: 1 },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useProgressById } from '../../hooks/learn/useProgress';
-import { countCompleted } from '../../utils/learnProgress';
+import { countCompleted } from '../../utils/learn/progress';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';

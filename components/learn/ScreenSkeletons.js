@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useStageHeight } from '../../hooks/playback/usePlayerFrames';
+import { useInlineVideoHeight } from '../../hooks/playback/usePlayerFrames';
 import Skeleton from '../ui/Skeleton';
 import SkeletonRows from '../ui/SkeletonRows';
 
@@ -26,7 +26,7 @@ export function LessonSkeleton() {
 export function CourseSkeleton() {
   return (
     <>
-      <Skeleton height={useStageHeight()} radius={0} />
+      <Skeleton height={useInlineVideoHeight()} radius={0} />
       <SkeletonRows rowCount={4} pictureSize={62} pictureRadius={RADIUS.thumbnail} />
     </>
   );

@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { usePlayback } from '../../context/PlaybackContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useGetTitle } from '../../hooks/learn/useGetTitle';
-import { useProgress, useSavedPosition } from '../../hooks/learn/useProgress';
+import { useProgress, useFetchSavedPosition } from '../../hooks/learn/useProgress';
 import { useMediumStatus } from '../../hooks/playback/useMedium';
 import { usePlayerHost } from '../../hooks/playback/usePlayerHost';
 import { useAction } from '../../hooks/useAction';
@@ -26,7 +26,7 @@ function ListenButton({ lesson }) {
   const styles = useStyles();
   const { audio } = usePlayback();
   const getTitle = useGetTitle();
-  const fetchSavedPosition = useSavedPosition();
+  const fetchSavedPosition = useFetchSavedPosition();
   const savedSec = useProgress(lesson)?.positionSec;
   const lengthLabel = lesson.audioDurationSec && formatDuration(lesson.audioDurationSec);
   const caption = savedSec ? t('learn.lesson.resumeAt', { time: formatDuration(savedSec) }) : lengthLabel;

@@ -8,17 +8,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useNextCourseItem } from '../../hooks/learn/useNextCourseItem';
 import { useFullscreen } from '../../hooks/playback/useFullscreen';
 import { useVideoFrame } from '../../hooks/playback/usePlayerFrames';
+import NextItemOffer from '../learn/NextItemOffer';
 import DirectionView from '../ui/DirectionView';
 import IconButton from '../ui/IconButton';
 import VideoControls from './VideoControls';
-import VideoPicture from './VideoPicture';
+import VideoSurface from './VideoSurface';
 
 // Reanimated skips the animation by itself when the system asks for reduced motion.
 const TIMING = { duration: MOTION_DURATION_MS };
 
-function CourseVideoControls({ isFullscreen, onToggleFullscreen }) {
+function CourseVideoControls({ isFullscreen, onToggleFullscreen, centerContent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -31,6 +33,7 @@ function CourseVideoControls({ isFullscreen, onToggleFullscreen }) {
   return (
     <VideoControls
       style={isFullscreen && safeAreaStyle}
+      centerContent={centerContent}
       leadingButton={
         <IconButton
           icon="chevron-down"
@@ -40,13 +43,15 @@ function CourseVideoControls({ isFullscreen, onToggleFullscreen }) {
         />
       }
       trailingButton={
-        <IconButton
-          icon={isFullscreen ? 'contract' : 'expand'}
-          size={20}
-          color="onMedia"
-          label={isFullscreen ? t('playback.exitFullscreen') : t('playback.enterFullscreen')}
-          onPress={onToggleFullscreen}
-        />
+        onToggleFullscreen && (
+          <IconButton
+            icon={isFullscreen ? 'contract' : 'expand'}
+            size={20}
+            color="onMedia"
+            label={isFullscreen ? t('playback.exitFullscreen') : t('playback.enterFullscreen')}
+            onPress={onToggleFullscreen}
+          />
+        )
       }
     />
   );
@@ -56,8 +61,11 @@ function CourseVideoControls({ isFullscreen, onToggleFullscreen }) {
 export default function FloatingVideo({ isMini }) {
   const styles = useStyles();
   const { direction } = useLocale();
-  const { isFullscreen, toggleFullscreen } = useFullscreen(!isMini);
-  const hostedLayout = isFullscreen ? 'fullscreen' : 'full';
+  const { course, nextItem } = useNextCourseItem(!isMini);
+  // The deck viewer supports only portrait, so the app rotates back before a deck is offered.
+  const allowsFullscreen = !isMini && nextItem?.type !== 'deck';
+  const { isFullscreen, toggleFullscreen } = useFullscreen(allowsFullscreen);
+  const hostedLayout = isFullscreen ? 'fullscreen' : 'inline';
   const { x, y, width, height, radius } = useVideoFrame(isMini ? 'mini' : hostedLayout);
 
   const frameStyle = useAnimatedStyle(() => ({
@@ -80,10 +88,14 @@ export default function FloatingVideo({ isMini }) {
     >
       {isFullscreen && <StatusBar hidden />}
       <Animated.View style={[styles.frame, frameStyle]}>
-        <VideoPicture />
+        <VideoSurface />
         {!isMini && (
           <DirectionView direction={direction} style={StyleSheet.absoluteFill}>
-            <CourseVideoControls isFullscreen={isFullscreen} onToggleFullscreen={toggleFullscreen} />
+            <CourseVideoControls
+              isFullscreen={isFullscreen}
+              onToggleFullscreen={allowsFullscreen ? toggleFullscreen : undefined}
+              centerContent={nextItem && <NextItemOffer course={course} item={nextItem} />}
+            />
           </DirectionView>
         )}
       </Animated.View>
@@ -93,7 +105,7 @@ export default function FloatingVideo({ isMini }) {
 
 const useStyles = createThemedStyles((colors) => ({
   layer: { pointerEvents: 'box-none' },
-  // Taps pass through the picture to the mini player under it.
+  // Taps pass through the video to the mini player under it.
   miniLayer: { pointerEvents: 'none' },
   backdrop: { backgroundColor: colors.mediaBackground },
   frame: { overflow: 'hidden', backgroundColor: colors.mediaBackground },

@@ -45,7 +45,7 @@ function useReservedHeight() {
   }, [overlayStore]);
 }
 
-/** Floats above the tab bar or the screen's footer. For a video, FloatingVideo lies over its picture. */
+/** Floats above the tab bar or the screen's footer. For a video, FloatingVideo overlays its artwork. */
 export default function MiniPlayer({ channel, medium }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -57,15 +57,18 @@ function VideoError({ onRetry }) {
   );
 }
 
-/** Lies over the video. `leadingButton` goes in the top corner and `trailingButton` after the seek bar. */
-export default function VideoControls({ leadingButton, trailingButton, style }) {
+/**
+ * Overlays the video. `leadingButton` goes in the top corner, `trailingButton` follows the seek bar, and
+ * `centerContent` replaces the play and skip buttons.
+ */
+export default function VideoControls({ leadingButton, trailingButton, centerContent, style }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { video } = usePlayback();
   const status = useChannelState(video, (state) => state.status);
   const { isHidden, toggleControls, setIsTouching } = useControlsVisibility(status);
 
-  // The native video view swallows touches, so this layer takes them.
+  // The native video view consumes touches, so this layer above it receives them.
   if (isHidden) {
     return (
       <Touchable
@@ -81,7 +84,7 @@ export default function VideoControls({ leadingButton, trailingButton, style }) 
       onTouchStart={() => setIsTouching(true)}
       onTouchEnd={() => setIsTouching(false)}
       onTouchCancel={() => setIsTouching(false)}
-      style={[StyleSheet.absoluteFill, styles.controls, status === 'error' && styles.failed, style]}
+      style={[StyleSheet.absoluteFill, styles.controls, style]}
     >
       <Touchable
         aria-hidden
@@ -97,7 +100,7 @@ export default function VideoControls({ leadingButton, trailingButton, style }) 
         <VideoError onRetry={video.resumePlayback} />
       ) : (
         <>
-          <TransportButtons channel={video} status={status} />
+          {centerContent ?? <TransportButtons channel={video} status={status} />}
           <DirectionView direction="ltr" style={[styles.bottomBar, !trailingButton && styles.barEnd]}>
             <SeekBar isOnMedia channel={video} onSlidingChange={setIsTouching} />
             {trailingButton}
@@ -109,8 +112,7 @@ export default function VideoControls({ leadingButton, trailingButton, style }) 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  controls: { justifyContent: 'space-between', backgroundColor: colors.scrim },
-  failed: { backgroundColor: colors.mediaOverlay },
+  controls: { justifyContent: 'space-between', backgroundColor: colors.videoScrim },
   topBar: { paddingHorizontal: SPACING.xs, pointerEvents: 'box-none' },
   transport: { flexDirection: 'row', alignSelf: 'center', alignItems: 'center', gap: SPACING.xl },
   playButton: { width: 60, height: 60 },

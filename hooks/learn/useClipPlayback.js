@@ -9,7 +9,7 @@ import { useFetchCourseItem } from './useFetchCourseItem';
 import { useGetTitle } from './useGetTitle';
 import { useIsLocked } from './useIsLocked';
 
-/** A clip plays its range of the source video inside its card, and stops when that card is gone. */
+/** A clip plays its range of the source video inside its card, and stops when that card unmounts or blurs. */
 export function useClipPlayback(clip) {
   const { video } = usePlayback();
   const getTitle = useGetTitle();
@@ -17,13 +17,13 @@ export function useClipPlayback(clip) {
   const isLocked = useIsLocked(clip.source);
   const mediumId = `clip:${clip.id}`;
   const isOpen = useMediumStatus(video, mediumId) !== 'idle';
-  const isOnScreenRef = useRef(false);
+  const isFocusedRef = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      isOnScreenRef.current = true;
+      isFocusedRef.current = true;
       return () => {
-        isOnScreenRef.current = false;
+        isFocusedRef.current = false;
         video.stopMedium(mediumId);
       };
     }, [video, mediumId]),
@@ -32,7 +32,7 @@ export function useClipPlayback(clip) {
   const { runAction: playClip, isRunning: isOpening } = useAction(async () => {
     if (isLocked) throw createRefusal('proRequired', `clip ${clip.id} has a gated source`);
     const { mediaUrl, durationSec } = await fetchItem(clip.sourceItemId);
-    if (!isOnScreenRef.current) return;
+    if (!isFocusedRef.current) return;
 
     video.playMedium({
       kind: 'clip',

@@ -7,7 +7,8 @@ import { useAction } from '../useAction';
 import { useOverlays } from '../useOverlays';
 import { useFetchCourseItem } from './useFetchCourseItem';
 import { useGetTitle } from './useGetTitle';
-import { useSavedPosition } from './useProgress';
+import { useIsLocked } from './useIsLocked';
+import { useFetchSavedPosition } from './useProgress';
 
 /** Returns the action `(itemId, startSec?)`, which plays a video or shows a deck of `course`. */
 export function useOpenCourseItem(course) {
@@ -16,8 +17,9 @@ export function useOpenCourseItem(course) {
   const { video } = usePlayback();
   const { showImages, showError } = useOverlays();
   const getTitle = useGetTitle();
+  const isLocked = useIsLocked(course);
   const fetchItem = useFetchCourseItem();
-  const fetchSavedPosition = useSavedPosition();
+  const fetchSavedPosition = useFetchSavedPosition();
 
   function playVideo(item, progressTarget, startSec) {
     const medium = {
@@ -53,7 +55,7 @@ export function useOpenCourseItem(course) {
   }
 
   return useAction(async (itemId, startSec) => {
-    if (course.proOnly && !isPro) throw createRefusal('proRequired', `course ${course.id} is gated`);
+    if (isLocked) throw createRefusal('proRequired', `course ${course.id} is gated`);
     const { medium, status } = video.store.getState();
     if (medium?.id === itemId && status !== 'idle') return video.playMedium(medium, startSec);
 

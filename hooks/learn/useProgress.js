@@ -28,8 +28,8 @@ export function useProgress(item) {
   return useProgressById([item])[item.id];
 }
 
-/** Returns `fetchSavedPosition(itemId)`, which refreshes stale progress: another phone may be further on. */
-export function useSavedPosition() {
+/** Returns `fetchSavedPosition(itemId)`, which refreshes stale progress: another device may have saved later. */
+export function useFetchSavedPosition() {
   const { firestore } = useServices().firebase;
   const { uid, queryClient, outbox } = useAccount();
 

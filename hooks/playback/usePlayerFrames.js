@@ -12,24 +12,24 @@ export const MINI_PLAYER = {
   pictureWidth: 92,
   pictureHeight: 52,
 };
-const STAGE_MAX_HEIGHT_RATIO = 0.45;
+const INLINE_MAX_HEIGHT_RATIO = 0.45;
 
 /** Returns the height of the full-width player at the top of a course. */
-export function useStageHeight() {
+export function useInlineVideoHeight() {
   const { width, height } = useSafeAreaFrame();
-  return Math.round(Math.min(width / VIDEO_ASPECT_RATIO, height * STAGE_MAX_HEIGHT_RATIO));
+  return Math.round(Math.min(width / VIDEO_ASPECT_RATIO, height * INLINE_MAX_HEIGHT_RATIO));
 }
 
-/** Returns the video's rectangle in `layout` (full, fullscreen or mini), from the physical top left. */
+/** Returns the video's rectangle in `layout` (inline, fullscreen or mini), from the physical top left. */
 export function useVideoFrame(layout) {
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const stageHeight = useStageHeight();
+  const inlineHeight = useInlineVideoHeight();
   const bottomBarHeight = useBottomBarHeight();
   const { direction } = useLocale();
 
   if (layout === 'fullscreen') return { x: 0, y: 0, width, height, radius: 0 };
-  if (layout === 'full') return { x: 0, y: insets.top, width, height: stageHeight, radius: 0 };
+  if (layout === 'inline') return { x: 0, y: insets.top, width, height: inlineHeight, radius: 0 };
 
   const { margin, padding, pictureWidth, pictureHeight } = MINI_PLAYER;
   return {

@@ -1,9 +1,9 @@
 import { isRefusal } from '../firebase/errors';
 
-/** Fetches a query for a tap. Without a connection it gives the stored result instead of waiting. */
+/** Fetches a query for a tap. Without a connection it returns the stored result instead of waiting. */
 export async function fetchOrReadCache(queryClient, queryOptions) {
   const { queryKey } = queryOptions;
-  // A screen's query that is waiting for the connection would hold this fetch too.
+  // A screen's query that is waiting for the connection would block this fetch too.
   await queryClient.cancelQueries({ queryKey, fetchStatus: 'paused' });
   try {
     return await queryClient.fetchQuery({ ...queryOptions, networkMode: 'always', retry: false });

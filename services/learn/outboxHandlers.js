@@ -1,5 +1,5 @@
 import { meetsCompletionRatio } from '../../functions/shared/watchedRanges';
-import { applyProgressChange, canComplete } from '../../utils/learnProgress';
+import { applyProgressChange, canComplete } from '../../utils/learn/progress';
 import { callFunction } from '../firebase/callFunction';
 import { getProgressQueryKey, writeProgress } from './progress';
 

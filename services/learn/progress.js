@@ -3,7 +3,7 @@ import { collection, doc, limit, query, runTransaction, serverTimestamp, where }
 
 import { getProgressId } from '../../functions/shared/learnDocuments';
 import { IN_FILTER_MAX_COUNT } from '../../functions/shared/limits';
-import { applyProgressChange } from '../../utils/learnProgress';
+import { applyProgressChange } from '../../utils/learn/progress';
 import { fetchDocuments, toDocument } from '../firebase/documents';
 
 export const PROGRESS_QUERY_KEY = ['progress'];
@@ -30,13 +30,14 @@ function createProgressLoader(firestore, uid) {
   return new DataLoader(fetchProgressOfItems, { cache: false, maxBatchSize: IN_FILTER_MAX_COUNT });
 }
 
-/** The queries that start in one tick share one request. An item without progress gives null. */
+/** The queries that start in one tick share one request. An item without progress resolves to null. */
 export function getProgressQueryOptions(firestore, uid, itemId) {
   return {
     queryKey: getProgressQueryKey(itemId),
     queryFn({ client }) {
-      if (!loadersByQueryClient.has(client))
+      if (!loadersByQueryClient.has(client)) {
         loadersByQueryClient.set(client, createProgressLoader(firestore, uid));
+      }
       return loadersByQueryClient.get(client).load(itemId);
     },
   };

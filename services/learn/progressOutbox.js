@@ -1,4 +1,4 @@
-import { applyProgressChange } from '../../utils/learnProgress';
+import { applyProgressChange } from '../../utils/learn/progress';
 
 /** Playback that stopped this close to the end starts again from the beginning. */
 const END_MARGIN_SEC = 2;

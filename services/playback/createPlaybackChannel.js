@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-/** A dead URL or a stalled connection raises no error on some platforms. */
+/** An unreachable URL or a stalled connection raises no error on some platforms. */
 export const LOAD_TIMEOUT_MS = 20_000;
 /** Two ticks that are further apart than this have a seek between them. */
 const TICK_MAX_GAP_SEC = 3;
 
-/** True while the member expects to hear the medium. */
+/** True while playback is requested, which includes loading and buffering. */
 export function isRunning(status) {
   return status === 'loading' || status === 'playing';
 }
@@ -22,11 +22,11 @@ function getEndSec({ medium, durationSec }) {
  * `startSec` and `endSec` limit playback to a range.
  *
  * @param {(listener) => object} options.createEngine createVideoEngine or createAudioEngine
- * @param {(medium) => boolean} options.claimOutput silences other media; false refuses playback
+ * @param {(medium) => boolean} options.claimOutput stops other media; false refuses playback
  * @param {() => Promise<void>} [options.prepareOutput] runs before every start
- * @param {(move: { positionSec, playedFromSec? }) => void} options.onMove reports each tick and seek
+ * @param {(change: { positionSec, playedFromSec? }) => void} options.onPositionChange reports each tick and seek
  */
-export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput, onMove }) {
+export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput, onPositionChange }) {
   const store = createStore(() => ({
     medium: null,
     status: 'idle',
@@ -40,12 +40,12 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
   const rateByKind = {};
   let engine = null;
   let isFirstTickAfterSeek = false;
-  let loadTimer = null;
+  let loadTimeoutId = null;
 
   store.subscribe((state, previousState) => {
     if (state.status === previousState.status && state.medium === previousState.medium) return;
-    clearTimeout(loadTimer);
-    if (state.status === 'loading') loadTimer = setTimeout(handleError, LOAD_TIMEOUT_MS);
+    clearTimeout(loadTimeoutId);
+    if (state.status === 'loading') loadTimeoutId = setTimeout(handleError, LOAD_TIMEOUT_MS);
   });
 
   /** Seeks to `seekPositionSec` when one is given, then plays unless the member paused meanwhile. */
@@ -107,7 +107,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
 
     // A short stall can end without a play event.
     setState({ positionSec, status: status === 'loading' && !engine.isPlaying() ? 'loading' : 'playing' });
-    onMove({ positionSec, playedFromSec: isContinuous ? previousSec : undefined });
+    onPositionChange({ positionSec, playedFromSec: isContinuous ? previousSec : undefined });
     if (medium.endSec && positionSec >= medium.endSec) handleEnd();
   }
 
@@ -188,7 +188,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
     setState({ positionSec, status: status === 'ended' ? 'paused' : status });
     if (!isReady) return;
     seekEngine(positionSec);
-    onMove({ positionSec });
+    onPositionChange({ positionSec });
   }
 
   function setRate(rate) {
@@ -210,7 +210,7 @@ export function createPlaybackChannel({ createEngine, claimOutput, prepareOutput
     stopMedium(mediumId) {
       if (getState().medium?.id === mediumId) stopPlayback();
     },
-    /** Catches up with a lock-screen command for which iOS sent no event. */
+    /** Applies a lock-screen command for which iOS sent no event. */
     syncWithPlayer() {
       if (engine?.isPlaying()) handlePlay();
       else leavePlayingStatus('paused');

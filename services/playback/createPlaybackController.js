@@ -25,7 +25,7 @@ export function createPlaybackController({ onProgress }) {
   function createChannel(options) {
     const channel = createPlaybackChannel({
       ...options,
-      onMove: (move) => tracker.recordMove(channel.store.getState(), move),
+      onPositionChange: (change) => tracker.recordPositionChange(channel.store.getState(), change),
     });
     channel.store.subscribe(tracker.handleStateChange);
     return channel;

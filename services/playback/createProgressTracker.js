@@ -6,7 +6,7 @@ const SAVE_INTERVAL_SEC = 10;
 /**
  * Turns a channel's ticks and seeks into `onProgress({ medium, positionSec, durationSec, playedRanges })`
  * calls. `playedRanges` holds only what was played since the previous call. Nothing is reported for a
- * medium that never moved, so leaving before it loads keeps its saved position.
+ * medium whose position never changed, so leaving before it loads keeps its saved position.
  */
 export function createProgressTracker(onProgress) {
   let unsavedProgress = null;
@@ -20,7 +20,10 @@ export function createProgressTracker(onProgress) {
     onProgress(progress);
   }
 
-  function recordMove({ medium, status, durationSec }, { positionSec, playedFromSec = positionSec }) {
+  function recordPositionChange(
+    { medium, status, durationSec },
+    { positionSec, playedFromSec = positionSec },
+  ) {
     const playedRanges = mergeRanges(unsavedProgress?.playedRanges, [playedFromSec, positionSec]);
     unsavedProgress = { medium, positionSec, durationSec, playedRanges };
     unsavedSec += Math.max(0, positionSec - playedFromSec);
@@ -32,5 +35,5 @@ export function createProgressTracker(onProgress) {
     if (hasStopped || state.medium !== previousState.medium) flushProgress();
   }
 
-  return { recordMove, handleStateChange, flushProgress };
+  return { recordPositionChange, handleStateChange, flushProgress };
 }

@@ -41,3 +41,8 @@ export async function startVoiceOver({ t }, lesson) {
 export function playSeconds(player, seconds) {
   return act(() => player.advanceTime(seconds));
 }
+
+/** Returns the direction of the nearest DirectionView around `element`. */
+export function getLayoutDirection(element) {
+  return element.props.dir ?? getLayoutDirection(element.parent);
+}

@@ -1,4 +1,5 @@
 const PAIRING_VIDEO = ['Course', { itemId: 'pairing' }];
+const ARABIC_COURSE = ['Course', { courseId: 'bilingual-design' }];
 const DOT_LESSON = ['Lesson', { lessonId: 'typography-3' }];
 const END_OF_LESSON_PX = 20_000;
 
@@ -20,6 +21,14 @@ async function startVoiceOver(context) {
 async function playRoute(context, route) {
   await context.navigateTo(...route);
   await pausePlayback(context);
+}
+
+/** Plays the last second of `itemId`, and waits for the offer of the next item. */
+function playToEnd(itemId, durationSec) {
+  return async ({ navigateTo, findElement, t }) => {
+    await navigateTo('Course', { itemId, startSec: durationSec - 1 });
+    await findElement(t('learn.course.nextItem')).waitFor();
+  };
 }
 
 function blockMedia({ page }) {
@@ -44,13 +53,19 @@ export default [
   { name: 'curriculum-loading', route: 'Learn', state: 'loading' },
   { name: 'curriculum-error', route: 'Learn', state: 'error' },
   { name: 'curriculum-offline', route: 'Learn', state: 'offline' },
+  { name: 'curriculum-offline-uncached', route: 'Learn', state: 'offlineUncached' },
   { name: 'curriculum-empty', act: showWithoutDocuments('modules', 'curriculum') },
   { name: 'courses', route: 'Learn', act: openSegment('courses') },
   { name: 'courses-free', member: 'free', route: 'Learn', act: openSegment('courses') },
   { name: 'courses-loading', route: 'Learn', state: 'loading', act: openSegment('courses') },
+  { name: 'courses-error', route: 'Learn', state: 'error', act: openSegment('courses') },
+  { name: 'courses-offline', route: 'Learn', state: 'offlineUncached', act: openSegment('courses') },
   { name: 'courses-empty', act: showWithoutDocuments('coursePreviews', 'courses') },
   { name: 'clips', route: 'Learn', act: openSegment('clips') },
   { name: 'clips-free', member: 'free', route: 'Learn', act: openSegment('clips') },
+  { name: 'clips-loading', route: 'Learn', state: 'loading', act: openSegment('clips') },
+  { name: 'clips-error', route: 'Learn', state: 'error', act: openSegment('clips') },
+  { name: 'clips-offline', route: 'Learn', state: 'offlineUncached', act: openSegment('clips') },
   { name: 'clips-empty', act: showWithoutDocuments('clips', 'clips') },
   {
     name: 'clip-playing',
@@ -98,11 +113,15 @@ export default [
   },
   { name: 'lesson-locked', member: 'free', route: DOT_LESSON },
   { name: 'lesson-loading', route: DOT_LESSON, state: 'loading' },
+  { name: 'lesson-error', route: DOT_LESSON, state: 'error' },
   { name: 'lesson-offline', route: DOT_LESSON, state: 'offline' },
   { name: 'lesson-missing', route: ['Lesson', { lessonId: 'deleted' }] },
 
-  { name: 'course', route: ['Course', { courseId: 'bilingual-design' }] },
+  { name: 'course', route: ARABIC_COURSE },
+  { name: 'course-english', route: ['Course', { courseId: 'poster-basics' }] },
   { name: 'course-playing', act: (context) => playRoute(context, PAIRING_VIDEO) },
+  { name: 'course-next-video', act: playToEnd('two-scripts', 40) },
+  { name: 'course-next-deck', act: playToEnd('contrast', 90) },
   {
     name: 'course-fullscreen',
     async act(context) {
@@ -119,6 +138,18 @@ export default [
   },
   { name: 'course-locked', member: 'free', route: PAIRING_VIDEO },
   { name: 'course-loading', route: PAIRING_VIDEO, state: 'loading' },
+  { name: 'course-error', route: ARABIC_COURSE, state: 'error' },
+  { name: 'course-offline', route: ARABIC_COURSE, state: 'offline' },
+  { name: 'course-missing', route: ['Course', { courseId: 'deleted' }] },
+  {
+    name: 'course-empty',
+    route: ['Course', { courseId: 'without-items' }],
+    // Without `sortOrder` the preview stays out of the course list of other scenes.
+    prepare: ({ firestore }) =>
+      firestore
+        .doc('coursePreviews/without-items')
+        .set({ title: 'الحركة في الواجهات', lang: 'ar', proOnly: false }),
+  },
   { name: 'deck', route: ['Course', { itemId: 'grid' }] },
 
   {

@@ -60,7 +60,7 @@ test('a seek during a pause reports the new position', async () => {
 });
 
 test('leaving before the video loads reports nothing, so a saved position of 312 stays', async () => {
-  setMediaResponse(medium.url, { failure: 'silence' });
+  setMediaResponse(medium.url, { failure: 'timeout' });
   await startMedium(playback.video, medium, 312);
 
   playback.video.stopPlayback();

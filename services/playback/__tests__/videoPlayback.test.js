@@ -121,7 +121,7 @@ describe('a clip', () => {
 });
 
 describe('a failure', () => {
-  test.each(['error', 'silence', 'rejection'])('of kind %s ends in the error status', async (failure) => {
+  test.each(['error', 'timeout', 'rejection'])('of kind %s ends in the error status', async (failure) => {
     const medium = createMedium('video');
     setMediaResponse(medium.url, { failure });
 

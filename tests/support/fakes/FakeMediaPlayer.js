@@ -5,7 +5,7 @@ const responseByUrl = new Map();
 
 /**
  * Sets how the fake players load `url`: `{ durationSec }`, or `{ failure }` with 'error' (the player
- * reports it), 'silence' (it never loads) or 'rejection' (replaceAsync rejects). Other URLs load normally.
+ * reports it), 'timeout' (it never loads) or 'rejection' (replaceAsync rejects). Other URLs load normally.
  */
 export function setMediaResponse(url, response) {
   responseByUrl.set(url, response);

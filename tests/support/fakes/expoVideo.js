@@ -74,7 +74,7 @@ class FakeVideoPlayer extends FakeMediaPlayer {
     // An early update reports a position that the member never reached.
     this.emitTick(0);
     setTimeout(() => {
-      if (this.source !== source || failure === 'silence') return;
+      if (this.source !== source || failure === 'timeout') return;
       if (!failure) this.duration = durationSec;
       this.setStatus(failure ? 'error' : 'readyToPlay');
     });

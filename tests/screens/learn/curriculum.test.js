@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMember, pressControl, renderApp } from '../support/app';
-import { createLesson, createModule, createProgress } from '../support/learnFactories';
-import { openSegment } from '../support/learnScreens';
+import { createMember, pressControl, renderApp } from '../../support/app';
+import { createLesson, createModule, createProgress } from '../../support/learnFactories';
+import { openSegment } from '../../support/learnScreens';
 
 let curriculumModule;
 let firstLesson;
@@ -36,16 +36,23 @@ test('a lesson with mistyped fields is listed under the title that it has', asyn
   expect(await screen.findByLabelText(`${secondLesson.titleAr}, 1 min, 20 XP`)).toBeOnTheScreen();
 });
 
-test('a free member goes from a locked lesson to the paywall without seeing its text', async () => {
+test('a locked lesson leads a free member to the paywall', async () => {
   const app = await openCurriculum(await createMember());
 
   await pressControl(`${gatedLesson.titleEn}, 1 min, 20 XP, Pro`);
   await pressControl(app.t('states.upgrade'));
 
   expect(app.getCurrentRoute().name).toBe('Paywall');
-  expect(
-    JSON.stringify(await app.services.storage.multiGet(await app.services.storage.getAllKeys())),
-  ).not.toContain('Gated text');
+});
+
+test('the text of a locked lesson is not stored on the phone of a free member', async () => {
+  const app = await openCurriculum(await createMember());
+  const { storage } = app.services;
+
+  await pressControl(`${gatedLesson.titleEn}, 1 min, 20 XP, Pro`);
+  await screen.findByText(app.t('learn.lesson.lockedTitle'));
+
+  expect(JSON.stringify(await storage.multiGet(await storage.getAllKeys()))).not.toContain('Gated text');
 });
 
 test('the continue card offers the lesson that was opened last', async () => {
@@ -77,7 +84,7 @@ test('the list shows a lesson as completed on return from the reader', async () 
   expect(await screen.findByLabelText(`${firstLesson.titleEn}, 1 min, Completed`)).toBeOnTheScreen();
 });
 
-test('the reader leads on to the next lesson', async () => {
+test('the reader links to the next lesson', async () => {
   const app = await renderApp({
     member: await createMember(),
     route: ['Lesson', { lessonId: firstLesson.id }],

@@ -1,4 +1,10 @@
-import { applyProgressChange, canComplete, findItemToContinue, getCourseFraction } from '../learnProgress';
+import {
+  applyProgressChange,
+  canComplete,
+  findItemToContinue,
+  findNextItem,
+  getCourseFraction,
+} from '../progress';
 
 const ITEMS = [{ id: 'first' }, { id: 'second', proOnly: true }, { id: 'third' }];
 
@@ -29,25 +35,41 @@ test('the fraction of a course counts seconds of a video and slides of a deck', 
 });
 
 describe('findItemToContinue', () => {
-  test('gives the first item when there is no progress', () => {
+  test('returns the first item when there is no progress', () => {
     expect(findItemToContinue(ITEMS, {}).id).toBe('first');
   });
 
-  test('gives the most recently used item', () => {
+  test('returns the most recently used item', () => {
     expect(findItemToContinue(ITEMS, { first: { updatedAt: 1 }, third: { updatedAt: 2 } }).id).toBe('third');
   });
 
-  test('moves on from a completed item, past unavailable ones', () => {
+  test('skips completed and unavailable items', () => {
     const progressById = { first: { updatedAt: 1, completed: true } };
 
     expect(findItemToContinue(ITEMS, progressById, (item) => !item.proOnly).id).toBe('third');
   });
 
-  test('returns to an earlier item after the last one', () => {
+  test('wraps around to an earlier item after the last one', () => {
     expect(findItemToContinue(ITEMS, { third: { updatedAt: 1, completed: true } }).id).toBe('first');
   });
 
-  test('gives nothing when every item is completed', () => {
+  test('returns undefined when every item is completed', () => {
     expect(findItemToContinue([ITEMS[0]], { first: { completed: true } })).toBeUndefined();
+  });
+});
+
+describe('findNextItem', () => {
+  test('skips a completed item', () => {
+    expect(findNextItem(ITEMS, { second: { completed: true } }, 'first').id).toBe('third');
+  });
+
+  test('returns the following item when every later one is completed', () => {
+    const progressById = { second: { completed: true }, third: { completed: true } };
+
+    expect(findNextItem(ITEMS, progressById, 'first').id).toBe('second');
+  });
+
+  test('returns undefined after the last item', () => {
+    expect(findNextItem(ITEMS, {}, 'third')).toBeUndefined();
   });
 });

@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createId, createMember, pressControl, renderApp, waitUntil } from '../support/app';
-import { createClip, createCourse, createVideo } from '../support/learnFactories';
-import { openSegment, playSeconds, waitForVideo } from '../support/learnScreens';
+import { createId, createMember, pressControl, renderApp, waitUntil } from '../../support/app';
+import { createClip, createCourse, createVideo } from '../../support/learnFactories';
+import { openSegment, playSeconds, waitForVideo } from '../../support/learnScreens';
 
 async function pressClip(videoFields) {
   const [member, video] = await Promise.all([createMember(), createVideo(videoFields)]);
@@ -13,10 +13,15 @@ async function pressClip(videoFields) {
   return { app, clip, video };
 }
 
-test('a clip plays only its own range', async () => {
+test('a clip starts at its startSec', async () => {
+  const { video } = await pressClip();
+
+  expect((await waitForVideo(video)).currentTime).toBe(312);
+});
+
+test('a clip stops at its endSec', async () => {
   const { video } = await pressClip();
   const player = await waitForVideo(video);
-  expect(player.currentTime).toBe(312);
 
   await playSeconds(player, 60);
 

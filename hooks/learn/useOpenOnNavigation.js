@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 /**
  * Calls `openItem` once for each navigation, which `params` identifies, as soon as `canOpen` holds on the
- * focused screen. A member who comes back from the paywall with Pro so gets the item that they asked for.
+ * focused screen. The requested item therefore also opens on return from the paywall with Pro.
  */
-export function useOpenOnArrival({ params, canOpen, openItem }) {
+export function useOpenOnNavigation({ params, canOpen, openItem }) {
   const isFocused = useIsFocused();
   const openedParamsRef = useRef(null);
   const openRequestedItem = useEffectEvent(openItem);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 
-import { FONTS } from '../../constants/theme';
+import { FONTS } from '../../../constants/theme';
 import {
   adminFirestore,
   createId,
@@ -10,10 +10,10 @@ import {
   renderApp,
   waitForDocument,
   waitUntil,
-} from '../support/app';
-import { setMediaResponse } from '../support/fakes/FakeMediaPlayer';
-import { createLesson, createMediaUrl, createProgress, getProgressPath } from '../support/learnFactories';
-import { playSeconds, startVoiceOver } from '../support/learnScreens';
+} from '../../support/app';
+import { setMediaResponse } from '../../support/fakes/FakeMediaPlayer';
+import { createLesson, createMediaUrl, createProgress, getProgressPath } from '../../support/learnFactories';
+import { getLayoutDirection, playSeconds, startVoiceOver } from '../../support/learnScreens';
 
 const LESSON_TEXT = /The lesson text/;
 
@@ -34,10 +34,7 @@ describe('the text', () => {
   test('of an English-only lesson runs left to right in the Arabic interface, markers included', async () => {
     await openLesson({ bodyAr: '', bodyEn: '<ol><li>Sketch</li><li>Refine</li></ol>' }, { locale: 'ar' });
 
-    let ancestor = await screen.findByText('2.');
-    while (!ancestor.props.dir) ancestor = ancestor.parent;
-
-    expect(ancestor).toHaveStyle({ direction: 'ltr' });
+    expect(getLayoutDirection(await screen.findByText('2.'))).toBe('ltr');
     expect(screen.getByText(/Refine/)).toHaveStyle({ textAlign: 'left', writingDirection: 'ltr' });
   });
 
@@ -85,7 +82,7 @@ describe('the text', () => {
   });
 });
 
-test('a deleted lesson says that it is gone', async () => {
+test('a deleted lesson shows the missing state', async () => {
   const app = await renderApp({ member: await createMember(), route: ['Lesson', { lessonId: createId() }] });
 
   expect(await screen.findByText(app.t('learn.lesson.missingTitle'))).toBeOnTheScreen();
@@ -101,7 +98,7 @@ test('Share offers a link to the lesson', async () => {
 });
 
 describe('marking a lesson as done', () => {
-  test('offline pays its XP after a restart and a reconnection', async () => {
+  test('offline awards its XP after a restart and a reconnection', async () => {
     const { app, member } = await openLesson({}, { tier: 'pro' });
     await screen.findByText(LESSON_TEXT);
     await app.goOffline();
@@ -173,7 +170,7 @@ describe('the voice-over', () => {
     expect(screen.getByTestId('mini-player')).toHaveTextContent(/0:03/);
   });
 
-  test('with a dead URL shows an error with a retry', async () => {
+  test('with an unreachable URL shows an error with a retry', async () => {
     const audioUrl = createMediaUrl('m4a');
     setMediaResponse(audioUrl, { failure: 'error' });
     const { app } = await openLesson({ audioUrl });

@@ -7,11 +7,12 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import { useGetTitle } from '../../hooks/learn/useGetTitle';
 import { useIsLocked } from '../../hooks/learn/useIsLocked';
 import { useOpenCourseItem } from '../../hooks/learn/useOpenCourseItem';
-import { useOpenOnArrival } from '../../hooks/learn/useOpenOnArrival';
+import { useOpenOnNavigation } from '../../hooks/learn/useOpenOnNavigation';
 import { useProgressById } from '../../hooks/learn/useProgress';
-import { useStageHeight } from '../../hooks/playback/usePlayerFrames';
+import { useInlineVideoHeight } from '../../hooks/playback/usePlayerFrames';
 import { usePlayerHost } from '../../hooks/playback/usePlayerHost';
-import { findItemToContinue } from '../../utils/learnProgress';
+import { findItemToContinue } from '../../utils/learn/progress';
+import { PLAYER_MAX_FONT_SCALE } from '../playback/PlayerText';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
@@ -25,7 +26,7 @@ function LockedNotice() {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.locked]}>
-      <Text weight="semibold" color="onMedia" align="center" numberOfLines={2}>
+      <Text weight="semibold" color="onMedia" align="center" maxFontSizeMultiplier={PLAYER_MAX_FONT_SCALE}>
         {t('learn.course.lockedMessage')}
       </Text>
       <Button
@@ -40,26 +41,26 @@ function LockedNotice() {
 }
 
 /**
- * The top of a course. It opens `requestedItem` by itself, and otherwise offers the part to go on with.
- * While `isVideoOpen`, FloatingVideo lies exactly over it.
+ * The top of a course. It opens `requestedItem` by itself, and otherwise offers the item to continue with.
+ * While `isVideoOpen`, FloatingVideo covers it exactly.
  */
-export default function CourseStage({ course, requestedItem, params, isVideoOpen }) {
+export default function CoursePoster({ course, requestedItem, params, isVideoOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const getTitle = useGetTitle();
   const isLocked = useIsLocked(course);
-  const height = useStageHeight();
+  const height = useInlineVideoHeight();
   const progressById = useProgressById(course.items);
   const { runAction: openItem, isRunning: isOpening } = useOpenCourseItem(course);
 
   const item = requestedItem ?? findItemToContinue(course.items, progressById) ?? course.items[0];
   const isDeck = item?.type === 'deck';
   const title = getTitle(item ?? course);
-  const openStageItem = () => openItem(item.id, requestedItem ? params.startSec : undefined);
+  const openPosterItem = () => openItem(item.id, requestedItem ? params.startSec : undefined);
 
   usePlayerHost(course.id);
-  useOpenOnArrival({ params, canOpen: Boolean(requestedItem) && !isLocked, openItem: openStageItem });
+  useOpenOnNavigation({ params, canOpen: Boolean(requestedItem) && !isLocked, openItem: openPosterItem });
 
   return (
     <Cover url={item?.thumbUrl ?? course.coverUrl} style={{ height }}>
@@ -69,7 +70,7 @@ export default function CourseStage({ course, requestedItem, params, isVideoOpen
           icon={isDeck ? 'albums' : 'play'}
           label={isDeck ? t('learn.course.openItem', { title }) : t('learn.course.playItem', { title })}
           isLoading={isOpening}
-          onPress={openStageItem}
+          onPress={openPosterItem}
         />
       )}
       {!isVideoOpen && (
@@ -91,7 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.md,
     padding: SPACING.xl,
-    backgroundColor: colors.mediaOverlay,
+    backgroundColor: colors.videoScrim,
   },
   back: { position: 'absolute', top: SPACING.sm, start: SPACING.sm, backgroundColor: colors.mediaOverlay },
 }));

@@ -1,5 +1,5 @@
-import { getCourseItemLength } from '../functions/shared/learnDocuments';
-import { getWatchedRatio, mergeRanges } from '../functions/shared/watchedRanges';
+import { getCourseItemLength } from '../../functions/shared/learnDocuments';
+import { getWatchedRatio, mergeRanges } from '../../functions/shared/watchedRanges';
 
 /** Returns `progress`, which may be missing, with `change` applied. Ranges and completion only grow. */
 export function applyProgressChange(progress, change) {
@@ -33,7 +33,7 @@ export function getCourseFraction(items, progressById) {
 }
 
 /**
- * Returns the item to go on with: the most recently used one, or else the first one after it (wrapping
+ * Returns the item to continue with: the most recently used one, or else the first one after it (wrapping
  * around) that is unfinished and passes `isAvailable`. Returns undefined when none is left.
  */
 export function findItemToContinue(items, progressById, isAvailable = () => true) {
@@ -43,4 +43,10 @@ export function findItemToContinue(items, progressById, isAvailable = () => true
   return [...items.slice(latestIndex), ...items.slice(0, latestIndex)].find(
     (item) => !progressById[item.id]?.completed && isAvailable(item),
   );
+}
+
+/** Returns the first unfinished item after `itemId`, or else the one that follows it, if any. */
+export function findNextItem(items, progressById, itemId) {
+  const laterItems = items.slice(items.findIndex((item) => item.id === itemId) + 1);
+  return laterItems.find((item) => !progressById[item.id]?.completed) ?? laterItems[0];
 }

@@ -1,4 +1,4 @@
-import { markLineDirection } from './bidi';
+import { markLineDirection } from '../bidi';
 
 const HTML_TAG = /<[a-z][^>]*>/i;
 const BLANK_LINES = /\n\s*\n/;

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { SPACING } from '../../constants/theme';
-import { createMember, pressControl, renderApp } from '../support/app';
-import { createLesson, createMediaUrl, createVideo } from '../support/learnFactories';
-import { openSegment, showVideoControls, startVoiceOver, waitForVideo } from '../support/learnScreens';
+import { SPACING } from '../../../constants/theme';
+import { createMember, pressControl, renderApp } from '../../support/app';
+import { createLesson, createMediaUrl, createVideo } from '../../support/learnFactories';
+import { openSegment, showVideoControls, startVoiceOver, waitForVideo } from '../../support/learnScreens';
 
 const BAR_LAYOUT = { nativeEvent: { layout: { height: 83 } } };
 const PRIMITIVE_NAMES = ['View', 'Text', 'PlayerText', 'DirectionView', 'ProgressBar'];

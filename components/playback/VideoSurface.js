@@ -6,8 +6,8 @@ import { usePlayback } from '../../context/PlaybackContext';
 import { useChannelState } from '../../hooks/playback/useMedium';
 import Artwork from '../ui/Artwork';
 
-/** The picture of the one video player. Android shows a player in one view only, so mount one at a time. */
-export default function VideoPicture() {
+/** The view of the shared video player. Android shows a player in one view only, so mount one at a time. */
+export default function VideoSurface() {
   const { video } = usePlayback();
   // Changing the `player` prop can throw on Android.
   const [player] = useState(() => video.getEngine().player);
