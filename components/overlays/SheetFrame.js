@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,6 +15,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import Text from '../ui/Text';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -31,13 +31,7 @@ export default function SheetFrame({ title, onDismiss, children }) {
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useBackButton(onDismiss);
 
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(translationY, 0)))
