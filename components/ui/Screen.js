@@ -6,15 +6,21 @@ import ScreenHeader from './ScreenHeader';
 
 /**
  * A stack screen: header, body and an optional `footer` (a BottomBar) that rises with the keyboard.
- * `headerContent` goes under the title. Other props go to ScreenHeader.
+ * With `avoidsKeyboard` the body ends above the keyboard. `headerContent` goes under the title. Other props go to ScreenHeader.
  */
-export default function Screen({ footer, headerContent, children, ...headerProps }) {
+export default function Screen({
+  footer,
+  avoidsKeyboard = Boolean(footer),
+  headerContent,
+  children,
+  ...headerProps
+}) {
   const insets = useSafeAreaInsets();
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={Boolean(footer)}
+      enabled={avoidsKeyboard}
       // The keyboard covers the safe area that the footer already clears.
       keyboardVerticalOffset={-insets.bottom}
       style={styles.fill}
