@@ -57,6 +57,7 @@ export default function PinnedImage({ image, width, label, pins, selectedPinId, 
           onPress={() => onSelectPin?.(pin.id)}
           style={[
             styles.pin,
+            pin.id === selectedPinId && styles.selectedPin,
             { start: pin.x * width - TOUCH_TARGET_SIZE / 2, top: pin.y * height - TOUCH_TARGET_SIZE / 2 },
           ]}
         >
@@ -75,4 +76,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  selectedPin: { zIndex: 1 },
 });
