@@ -37,7 +37,7 @@ export default function MemberLine({
       <Container style={styles.member} {...(handlePress && { onPress: handlePress })}>
         <Avatar profile={profile} size={avatarSize} />
         <View style={styles.text}>
-          <Row>
+          <Row isWrapping>
             {profile === undefined ? (
               <Skeleton width={96} style={styles.nameSkeleton} />
             ) : (

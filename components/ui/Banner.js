@@ -4,6 +4,7 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import Button from './Button';
 import Icon from './Icon';
+import Row from './Row';
 import Text from './Text';
 
 /** An inline notice that leaves the content readable. `action` is `{ label, onPress }`. */
@@ -12,11 +13,13 @@ export default function Banner({ icon, color = 'accent', message, action, style 
 
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, style]}>
-      <Icon name={icon} size={18} color={color} />
-      <Text variant="label" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="link" style={styles.action} {...action} />}
+      <Row style={styles.notice}>
+        <Icon name={icon} size={18} color={color} />
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
+      </Row>
+      {action && <Button variant="link" {...action} />}
     </View>
   );
 }
@@ -24,8 +27,11 @@ export default function Banner({ icon, color = 'accent', message, action, style 
 const useStyles = createThemedStyles((colors) => ({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.field,
@@ -33,6 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.input,
   },
+  // An action that would leave the notice less than this goes on a line of its own.
+  notice: { flexBasis: '55%', flexGrow: 1 },
   message: { flex: 1, paddingVertical: SPACING.sm },
-  action: { maxWidth: '40%' },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING, getTint } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
@@ -30,10 +30,17 @@ function Illustration({ icon, color }) {
   );
 }
 
-/** Says why there is nothing to show and what to do next. `action` holds the props of a Button. */
+/**
+ * Says why there is nothing to show and what to do next. `action` holds the props of a Button. It scrolls
+ * only when it does not fit, so a list around it keeps its pull to refresh.
+ */
 export default function EmptyState({ title, message, icon, color = 'accent', action, style, children }) {
   return (
-    <View style={[styles.state, style]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.state, style]}
+    >
       <Illustration icon={icon} color={color} />
       <View style={styles.text}>
         <Text role="heading" variant="heading" align="center">
@@ -47,7 +54,7 @@ export default function EmptyState({ title, message, icon, color = 'accent', act
       </View>
       {action && <Button {...action} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 

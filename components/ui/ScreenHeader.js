@@ -32,7 +32,7 @@ export default function ScreenHeader({
         )}
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <NameText role="heading" variant="heading">
+            <NameText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
               {title}
             </NameText>
           ) : (

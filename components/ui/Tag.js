@@ -5,6 +5,9 @@ import { useTheme } from '../../context/ThemeContext';
 import Icon from './Icon';
 import Text from './Text';
 
+// A tag shares its line with a name, or covers artwork, so it grows less than other text.
+const MAX_FONT_SCALE = 1.4;
+
 /** A small label tinted with the palette key `color`. 'onMedia' gives the dark pill that sits on artwork. */
 export default function Tag({ label, icon, color = 'primary', style }) {
   const { colors } = useTheme();
@@ -14,7 +17,14 @@ export default function Tag({ label, icon, color = 'primary', style }) {
   return (
     <View style={[styles.tag, isOnMedia && styles.onMedia, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={isOnMedia ? 14 : 12} color={color} />}
-      <Text variant="caption" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

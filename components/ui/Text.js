@@ -6,6 +6,8 @@ import { useTheme } from '../../context/ThemeContext';
 
 // On Text, 'left' and 'right' follow the layout direction, so they mean start and end.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' };
+// As in the system's own text styles, headlines grow less than body text.
+const MAX_FONT_SCALES_BY_VARIANT = { display: 1.5, title: 1.7 };
 
 /** Interface text. `variant`, `weight` and `color` are keys of TYPOGRAPHY, FONTS and the palette. */
 export default function Text({ variant = 'body', weight, color = 'text', align = 'start', style, ...props }) {
@@ -14,7 +16,7 @@ export default function Text({ variant = 'body', weight, color = 'text', align =
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: TEXT_ALIGNMENTS[align], writingDirection: direction },
