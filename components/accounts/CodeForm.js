@@ -24,7 +24,7 @@ export default function CodeForm({ email, onVerified }) {
   // A code works once, so a retry after `onVerified` fails reuses its result.
   const verification = useRef(null);
 
-  const { runRequest, runningName, feedbackProps } = useFormRequests({
+  const { runRequest, runningRequestName, feedbackProps } = useFormRequests({
     async verifyCode(enteredCode = code) {
       verification.current ??= await verifySignInCode(firebase, { email, code: enteredCode });
       await onVerified(verification.current);
@@ -55,12 +55,12 @@ export default function CodeForm({ email, onVerified }) {
       <Button
         label={t('accounts.code.submit')}
         disabled={!isComplete}
-        isLoading={runningName === 'verifyCode'}
+        isLoading={runningRequestName === 'verifyCode'}
         onPress={() => runRequest('verifyCode')}
       />
       <ResendCodeButton
         key={resendCount}
-        isLoading={runningName === 'resendCode'}
+        isLoading={runningRequestName === 'resendCode'}
         onPress={() => runRequest('resendCode')}
       />
     </>

@@ -13,7 +13,7 @@ export default function PasswordRevokedNotice({ email, token }) {
   const { t } = useTranslation();
   const { firebase } = useServices();
   const { locale } = useLocale();
-  const { runRequest, runningName, feedbackProps } = useFormRequests({
+  const { runRequest, runningRequestName, feedbackProps } = useFormRequests({
     async resetPassword() {
       await sendPasswordReset(firebase, { email, locale });
       await signInWithToken(firebase, token);
@@ -29,13 +29,13 @@ export default function PasswordRevokedNotice({ email, token }) {
       <FormFeedback {...feedbackProps} />
       <Button
         label={t('accounts.passwordRevoked.reset')}
-        isLoading={runningName === 'resetPassword'}
+        isLoading={runningRequestName === 'resetPassword'}
         onPress={() => runRequest('resetPassword')}
       />
       <Button
         variant="secondary"
         label={t('accounts.passwordRevoked.skip')}
-        isLoading={runningName === 'signIn'}
+        isLoading={runningRequestName === 'signIn'}
         onPress={() => runRequest('signIn')}
       />
     </FormScreen>

@@ -13,7 +13,7 @@ import {
   requestSignInCode,
   signInWithToken,
 } from '../../services/accounts/authentication';
-import { getCurrentPasswordError } from '../../utils/accountValidation';
+import { getCurrentPasswordError } from '../../utils/accounts/validation';
 import Button from '../ui/Button';
 import EmphasizedText from '../ui/EmphasizedText';
 import CodeForm from './CodeForm';
@@ -72,7 +72,7 @@ export default function ReauthenticationForm({ onAuthenticated }) {
       <FormFeedback {...form.feedbackProps} />
       <Button
         label={t('accounts.reauthentication.submit')}
-        isLoading={form.runningName === 'confirmPassword'}
+        isLoading={form.runningRequestName === 'confirmPassword'}
         onPress={() => form.runRequest('confirmPassword')}
       />
       <RequestCodeButton form={form} />

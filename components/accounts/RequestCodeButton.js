@@ -11,7 +11,7 @@ export default function RequestCodeButton({ form }) {
       variant="secondary"
       icon="mail-outline"
       label={t('accounts.code.request')}
-      isLoading={form.runningName === 'requestCode'}
+      isLoading={form.runningRequestName === 'requestCode'}
       onPress={() => form.runRequest('requestCode')}
     />
   );

@@ -6,7 +6,7 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useLocale } from '../../context/LocaleContext';
 import { useBadges } from '../../hooks/achievements/useBadges';
-import { groupBadges, selectFeaturedBadges } from '../../utils/badgeList';
+import { groupBadges, selectFeaturedBadges } from '../../utils/achievements/badgeList';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Skeleton from '../ui/Skeleton';

@@ -46,7 +46,7 @@ export default function OfferPanel() {
   const account = useAccount();
   const offerQuery = useOffer();
   const isOnline = useIsOnline();
-  const { runRequest, runningName, feedbackProps } = useFormRequests({
+  const { runRequest, runningRequestName, feedbackProps } = useFormRequests({
     async purchaseSubscription() {
       if (await purchaseSubscription(services, account)) playSuccessHaptic();
     },
@@ -61,13 +61,13 @@ export default function OfferPanel() {
         variant="pro"
         label={t('billing.subscribe')}
         disabled={!offerQuery.data || !isOnline}
-        isLoading={runningName === 'purchaseSubscription'}
+        isLoading={runningRequestName === 'purchaseSubscription'}
         onPress={() => runRequest('purchaseSubscription')}
       />
       <Button
         variant="link"
         label={t('billing.restore')}
-        isLoading={runningName === 'restoreSubscription'}
+        isLoading={runningRequestName === 'restoreSubscription'}
         onPress={() => runRequest('restoreSubscription')}
       />
       {offerQuery.data && (

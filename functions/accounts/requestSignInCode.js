@@ -27,7 +27,7 @@ export const requestSignInCode = defineCallable({
       await dependencies.sendEmail(buildSignInEmail({ email, code, locale }));
     } catch (error) {
       logger.error('sendEmail rejected a sign-in code', error);
-      // An undelivered code must not hold the resend delay against the next request.
+      // Deleting the undelivered code lifts its `resendAt`, so the next request is accepted at once.
       await deleteSignInCode(email);
       throw createRefusal('emailNotSent', 'sendEmail rejected the message');
     }

@@ -19,10 +19,10 @@ function generatePassword() {
   return `${randomBytes(18).toString('base64url')}aA1!`;
 }
 
-/** Ends the password, every session and every push registration of `userId`. */
+/** Invalidates the password, every session and every push registration of `userId`. */
 export async function revokeAccess(userId) {
   await getAuth().updateUser(userId, { password: generatePassword() });
-  // `auth_time` counts whole seconds, so a revocation spares the sessions that began in its own second.
+  // `auth_time` counts whole seconds, so a revocation skips sessions that began in the same second.
   await delay(SECOND_MS);
   await getAuth().revokeRefreshTokens(userId);
   const tokensValidAfterSec = getTokensValidAfterSec(await getAuth().getUser(userId));

@@ -7,8 +7,8 @@ import { grantBadges, readBadges } from './badges.js';
 
 const PRACTICE_KINDS = ['lesson', 'challenge'];
 
-/** An item that was recorded while the member was free has an award of 0, so it can still pay once. */
-function getPayableXp({ user, award, xp, nowMs }) {
+/** An item that was recorded while the member was free has an award of 0, so its XP can still be awarded once. */
+function getAwardableXp({ user, award, xp, nowMs }) {
   const isValidAmount = Number.isInteger(xp) && xp > 0;
   return isValidAmount && hasPro(user, nowMs) && !award?.xp ? xp : 0;
 }
@@ -22,7 +22,7 @@ function getCountedFields(user, kind, nowMs) {
 }
 
 /**
- * Counts one activity, pays its `xp` to a Pro member, extends the streak and grants badges, each at most
+ * Counts one activity, awards its `xp` to a Pro member, extends the streak and grants badges, each at most
  * once per (userId, kind, itemId). It runs its own transaction: call it after the activity's write
  * commits, and again when that write is replayed.
  *
@@ -42,7 +42,7 @@ export async function recordActivity({ userId, kind, itemId, xp = 0 }) {
     const award = await readDocument(awardReference, transaction);
     if (!user || user.status === 'deleted') return { awardedXp: 0, xp: 0, level: getLevel(0) };
 
-    const awardedXp = getPayableXp({ user, award, xp, nowMs });
+    const awardedXp = getAwardableXp({ user, award, xp, nowMs });
     const totals = { xp: user.xp + awardedXp, level: getLevel(user.xp + awardedXp) };
 
     if (!award || awardedXp > 0) {

@@ -7,10 +7,10 @@ import { useAction } from '../useAction';
  * which shows the latest failure and can repeat that request with what the form holds now.
  */
 export function useFormRequests(requests) {
-  const [latestName, setLatestName] = useState(null);
+  const [latestRequestName, setLatestRequestName] = useState(null);
   const { runAction, isRunning, error } = useAction(
     (name, ...requestArguments) => {
-      setLatestName(name);
+      setLatestRequestName(name);
       return requests[name](...requestArguments);
     },
     { onError: () => {} },
@@ -18,7 +18,7 @@ export function useFormRequests(requests) {
 
   return {
     runRequest: runAction,
-    runningName: isRunning ? latestName : null,
-    feedbackProps: { error, onRetry: () => runAction(latestName) },
+    runningRequestName: isRunning ? latestRequestName : null,
+    feedbackProps: { error, onRetry: () => runAction(latestRequestName) },
   };
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useMember } from '../../context/AccountContext';
 import { playSuccessHaptic } from '../../services/device/haptics';
-import { getCelebrations } from '../../utils/celebrations';
+import { getCelebrations } from '../../utils/achievements/celebrations';
 
 const DURATION_MS_BY_TYPE = { xp: 1800, level: 2800, badge: 2800 };
 

@@ -9,7 +9,7 @@ export function useAvatarChoice(savedUrl) {
   const { pickImages, isPreparing } = useImagePicker({ kind: 'avatar' });
   const [choice, setChoice] = useState(null);
 
-  // A picked file lives only as long as the form shows it.
+  // Deletes the picked file when `choice` changes or the form unmounts.
   useEffect(
     () => () => {
       if (choice?.fileName) attachmentFiles.deleteFile(choice.fileName);
@@ -19,8 +19,8 @@ export function useAvatarChoice(savedUrl) {
 
   async function pickAvatar() {
     const [attachment] = await pickImages(1);
-    if (attachment)
-      setChoice({ fileName: attachment.fileName, uri: attachmentFiles.getFileUri(attachment.fileName) });
+    if (!attachment) return;
+    setChoice({ fileName: attachment.fileName, uri: attachmentFiles.getFileUri(attachment.fileName) });
   }
 
   return {

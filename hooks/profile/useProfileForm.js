@@ -6,7 +6,7 @@ import { useMember } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { normalizeDisplayName } from '../../functions/shared/accountFields';
 import { saveProfile } from '../../services/profile/saveProfile';
-import { getDisplayNameError } from '../../utils/accountValidation';
+import { getDisplayNameError } from '../../utils/accounts/validation';
 import { useFormRequests } from '../accounts/useFormRequests';
 import { useValidatedInput } from '../accounts/useValidatedInput';
 import { useOverlays } from '../useOverlays';
@@ -26,7 +26,7 @@ export function useProfileForm() {
   const changes = { displayName: normalizeDisplayName(nameInput.value), avatarUri: avatarChoice.avatarUri };
   const hasChanges = changes.displayName !== member.displayName || changes.avatarUri !== member.avatarUrl;
 
-  const { runRequest, runningName, feedbackProps } = useFormRequests({
+  const { runRequest, runningRequestName, feedbackProps } = useFormRequests({
     async saveProfile() {
       if (!nameInput.validateInput()) return;
       await saveProfile(services, member, changes);
@@ -54,7 +54,7 @@ export function useProfileForm() {
     avatarChoice,
     previewProfile: { id: member.id, displayName: changes.displayName, avatarUrl: changes.avatarUri },
     hasChanges,
-    isSaving: runningName !== null,
+    isSaving: runningRequestName !== null,
     submitForm: () => runRequest('saveProfile'),
     feedbackProps,
   };

@@ -14,7 +14,7 @@ import { normalizeEmail } from '../../functions/shared/text';
 import { useFormRequests } from '../../hooks/accounts/useFormRequests';
 import { useValidatedInput } from '../../hooks/accounts/useValidatedInput';
 import { sendPasswordReset } from '../../services/accounts/authentication';
-import { getEmailError } from '../../utils/accountValidation';
+import { getEmailError } from '../../utils/accounts/validation';
 
 export default function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export default function ForgotPasswordScreen({ navigation, route }) {
       <FormFeedback {...form.feedbackProps} />
       <Button
         label={t('accounts.forgotPassword.submit')}
-        isLoading={form.runningName === 'sendLink'}
+        isLoading={form.runningRequestName === 'sendLink'}
         onPress={submitForm}
       />
     </FormScreen>

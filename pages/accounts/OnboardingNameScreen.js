@@ -11,7 +11,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useFormRequests } from '../../hooks/accounts/useFormRequests';
 import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValidatedInput';
 import { registerMember } from '../../services/accounts/member';
-import { getDisplayNameError, getTermsError } from '../../utils/accountValidation';
+import { getDisplayNameError, getTermsError } from '../../utils/accounts/validation';
 
 export default function OnboardingNameScreen() {
   const { t } = useTranslation();
@@ -42,7 +42,7 @@ export default function OnboardingNameScreen() {
       <FormFeedback {...form.feedbackProps} />
       <Button
         label={t('accounts.onboarding.submit')}
-        isLoading={form.runningName === 'registerMember'}
+        isLoading={form.runningRequestName === 'registerMember'}
         onPress={() => form.runRequest('registerMember')}
       />
     </OnboardingStep>

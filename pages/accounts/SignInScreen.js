@@ -16,7 +16,7 @@ import { useFormRequests } from '../../hooks/accounts/useFormRequests';
 import { useSignInCodeRequest } from '../../hooks/accounts/useSignInCodeRequest';
 import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValidatedInput';
 import { signInWithPassword } from '../../services/accounts/authentication';
-import { getCurrentPasswordError, getEmailError } from '../../utils/accountValidation';
+import { getCurrentPasswordError, getEmailError } from '../../utils/accounts/validation';
 
 // Below this width the larger headline takes four lines and pushes the button off the screen.
 const DISPLAY_HEADLINE_MIN_WIDTH = 370;
@@ -55,7 +55,7 @@ export default function SignInScreen({ navigation }) {
           />
           <Button
             label={t('accounts.signIn.submit')}
-            isLoading={form.runningName === 'signIn'}
+            isLoading={form.runningRequestName === 'signIn'}
             onPress={submitForm}
           />
           <RequestCodeButton form={form} />

@@ -13,7 +13,7 @@ import { useFormRequests } from '../../hooks/accounts/useFormRequests';
 import { useSignInCodeRequest } from '../../hooks/accounts/useSignInCodeRequest';
 import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValidatedInput';
 import { signUpWithPassword } from '../../services/accounts/authentication';
-import { getEmailError, getNewPasswordError } from '../../utils/accountValidation';
+import { getEmailError, getNewPasswordError } from '../../utils/accounts/validation';
 
 export default function SignUpScreen({ route }) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export default function SignUpScreen({ route }) {
       <FormFeedback {...form.feedbackProps} />
       <Button
         label={t('accounts.signUp.submit')}
-        isLoading={form.runningName === 'signUp'}
+        isLoading={form.runningRequestName === 'signUp'}
         onPress={submitForm}
       />
       <Text variant="caption" color="muted" align="center">

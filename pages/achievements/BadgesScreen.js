@@ -12,7 +12,7 @@ import { RADIUS } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useBadges } from '../../hooks/achievements/useBadges';
 import { useProfile } from '../../hooks/useProfile';
-import { groupBadges } from '../../utils/badgeList';
+import { groupBadges } from '../../utils/achievements/badgeList';
 
 /** The member's own badges and how to earn the rest, or those that `route.params.userId` has earned. */
 export default function BadgesScreen({ route }) {

@@ -3,7 +3,7 @@ import { createEmail, getIncorrectCode } from '../support/accounts.js';
 import { expectRefusal } from '../support/index.js';
 
 /** Returns the refusal reason of each attempt, or "accepted". */
-function attemptCodeTogether(email, code, attemptCount) {
+function consumeCodeConcurrently(email, code, attemptCount) {
   return Promise.all(
     Array.from({ length: attemptCount }, () =>
       consumeSignInCode(email, code).then(
@@ -14,20 +14,20 @@ function attemptCodeTogether(email, code, attemptCount) {
   );
 }
 
-test('wrong codes that arrive together still lock the code at the fifth', async () => {
+test('concurrent wrong codes still lock the code at the fifth', async () => {
   const email = createEmail();
   const code = await issueSignInCode(email);
 
-  const outcomes = await attemptCodeTogether(email, getIncorrectCode(code), 8);
+  const outcomes = await consumeCodeConcurrently(email, getIncorrectCode(code), 8);
 
   expect(outcomes.filter((outcome) => outcome === 'codeIncorrect')).toHaveLength(4);
   await expectRefusal(consumeSignInCode(email, code), 'codeLocked');
 });
 
-test('the right code sent several times together is accepted once', async () => {
+test('the right code sent concurrently is accepted once', async () => {
   const email = createEmail();
 
-  const outcomes = await attemptCodeTogether(email, await issueSignInCode(email), 3);
+  const outcomes = await consumeCodeConcurrently(email, await issueSignInCode(email), 3);
 
   expect(outcomes.sort()).toEqual(['accepted', 'codeExpired', 'codeExpired']);
 });

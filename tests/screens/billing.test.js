@@ -137,18 +137,18 @@ describe('renewal', () => {
   });
 
   test('a receipt that arrives after sign-out is not sent for the next member', async () => {
-    let answerAsStore;
-    const storeAnswer = new Promise((resolve) => {
-      answerAsStore = resolve;
+    let resolveRestore;
+    const restorePromise = new Promise((resolve) => {
+      resolveRestore = resolve;
     });
-    const billing = { ...createUnavailableBilling(), restore: () => storeAnswer };
+    const billing = { ...createUnavailableBilling(), restore: () => restorePromise };
     const member = await createMember({ tier: 'pro', proUntil: Date.now() + HOUR_MS });
     const app = await renderApp({ member, route: ['Settings'], services: { billing } });
     await pressControl(t('accounts.signOut.action'));
     await submitSignInForm(app, await createMember());
     await findTabBar(app);
 
-    answerAsStore({ receipt: createFakeReceipt(createId()) });
+    resolveRestore({ receipt: createFakeReceipt(createId()) });
     await waitForTriggers();
 
     expect(app.getCallCount('activateSubscription')).toBe(0);

@@ -1,5 +1,7 @@
-import { getSentEmails } from './records.js';
+import { PROJECT_ID } from '../../dev/emulators/suiteEnvironment.mjs';
+import { EMULATOR_HOSTS } from './clients.js';
 import { createId } from './createId.js';
+import { getSentEmails } from './records.js';
 
 export function createEmail() {
   return `${createId('visitor')}@mashq.test`;
@@ -12,4 +14,9 @@ export function getSentCode(email) {
 
 export function getIncorrectCode(code) {
   return code === '000000' ? '000001' : '000000';
+}
+
+export async function countResetLinks(email) {
+  const response = await fetch(`http://${EMULATOR_HOSTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
+  return (await response.json()).oobCodes.filter((link) => link.email === email).length;
 }

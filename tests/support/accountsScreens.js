@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl } from './app/controls';
+import { createMember, fillField, pressControl, renderApp } from './app';
 
 export async function pressButtonOnceEnabled(name) {
   await screen.findByRole('button', { name, disabled: false });
@@ -15,4 +15,12 @@ export async function submitSignInForm({ t }, { email, password }) {
 
 export function findTabBar({ t }) {
   return screen.findByRole('tab', { name: t('tabs.Profile') });
+}
+
+export async function openOwnProfile(fields) {
+  const member = await createMember(fields);
+  const app = await renderApp({ member });
+  app.openTab('Profile');
+  await screen.findByText(member.displayName);
+  return { app, member };
 }

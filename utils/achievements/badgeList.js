@@ -1,4 +1,4 @@
-import { parseBadgeRule } from '../functions/shared/badgeRules';
+import { parseBadgeRule } from '../../functions/shared/badgeRules';
 
 function getSortOrder(badge) {
   return Number.isFinite(badge.sortOrder) ? badge.sortOrder : Number.MAX_SAFE_INTEGER;

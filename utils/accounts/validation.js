@@ -1,10 +1,10 @@
-import { isValidDisplayName, isValidEmail, normalizeDisplayName } from '../functions/shared/accountFields';
+import { isValidDisplayName, isValidEmail, normalizeDisplayName } from '../../functions/shared/accountFields';
 import {
   DISPLAY_NAME_MAX_LENGTH,
   DISPLAY_NAME_MIN_LENGTH,
   PASSWORD_MIN_LENGTH,
-} from '../functions/shared/limits';
-import { normalizeEmail } from '../functions/shared/text';
+} from '../../functions/shared/limits';
+import { normalizeEmail } from '../../functions/shared/text';
 
 // Each function returns the translated error for its input, or null when the input is valid.
 

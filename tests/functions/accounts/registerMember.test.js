@@ -7,7 +7,7 @@ import {
   getDocument,
   waitForDocument,
   waitUntil,
-} from '../support/index.js';
+} from '../../support/index.js';
 
 function registerMember(account, fields) {
   return account.callFunction('registerMember', {
