@@ -10,7 +10,7 @@ import {
 import { normalizeEmail } from '../../functions/shared/text';
 import { callFunction } from '../firebase/callFunction';
 import { createRefusal, getErrorReason } from '../firebase/errors';
-import { sendOnlineRequest } from './sendOnlineRequest';
+import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 // Without enumeration protection Auth tells an unknown address from a wrong password. The app never does.
 const REASON_BY_AUTH_CODE = {

@@ -1,7 +1,7 @@
 import { doc, updateDoc } from 'firebase/firestore';
 
 import { callFunction } from '../firebase/callFunction';
-import { sendOnlineRequest } from './sendOnlineRequest';
+import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 export function registerMember({ functions }, { displayName, locale, acceptsTerms }) {
   return sendOnlineRequest(() =>

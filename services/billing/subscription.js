@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 
 import { DAY_MS } from '../../functions/shared/time';
-import { sendOnlineRequest } from '../accounts/sendOnlineRequest';
 import { openWebLink } from '../device/openWebLink';
 import { callFunction } from '../firebase/callFunction';
 import { createRefusal, getErrorReason, isRefusal } from '../firebase/errors';
+import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 const PENDING_RECEIPT_KEY = 'pendingReceipt';
 // The stores charge for the next period during the last day of the current one.

@@ -1,5 +1,5 @@
-import { sendOnlineRequest } from '../accounts/sendOnlineRequest';
 import { callFunction } from '../firebase/callFunction';
+import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 /** Resolves once the account is closed. The server then erases it without the app. */
 export function deleteAccount(functions, { deletesContent }) {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../functions/shared/time';
 import { updateMember } from '../accounts/member';
-import { sendOnlineRequest } from '../accounts/sendOnlineRequest';
+import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 

@@ -1,9 +1,9 @@
 import { collection, getCountFromServer, limit, query, where } from 'firebase/firestore';
 
 import { getListedTerms, TERM_LIST_PATH } from '../../functions/shared/safety';
-import { sendOnlineRequest } from '../accounts/sendOnlineRequest';
 import { callFunction } from '../firebase/callFunction';
 import { fetchDocument, fetchPage } from '../firebase/documents';
+import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 // Firestore bills one read per 1,000 counted documents.
 const COUNTED_REPORT_MAX_COUNT = 1000;

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { createRefusal } from '../firebase/errors';
-import { applyRequestTimeout } from '../firebase/requestTimeout';
+import { createRefusal } from './errors';
+import { applyRequestTimeout } from './requestTimeout';
 
 /** Runs `sendRequest` for a form that waits for the answer. Offline it fails at once instead of timing out. */
 export async function sendOnlineRequest(sendRequest, timeoutMs) {
