@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE, getTint } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../context/ThemeContext';
 import Icon from './Icon';
 import Text from './Text';
@@ -78,8 +78,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   compact: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.field },
   primary: { backgroundColor: colors.primary },
-  secondary: { borderWidth: 1, borderColor: colors.border },
-  danger: { borderWidth: 1, borderColor: colors.border },
+  secondary: { borderWidth: 1, borderColor: getTint(colors.muted, 0.5) },
+  danger: { borderWidth: 1, borderColor: getTint(colors.danger, 0.6) },
   link: { paddingHorizontal: 0, borderRadius: 0 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
