@@ -1,3 +1,4 @@
+const INSET_DELAY_MS = 150;
 const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
@@ -19,6 +20,8 @@ export const VARIANTS = [
 export async function applyVariant(page, { colorScheme, viewport, insets }) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // The browser reports a layout when a width changes, but not a padding, so the insets must apply first.
+  await page.waitForTimeout(INSET_DELAY_MS);
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
 }
