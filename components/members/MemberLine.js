@@ -48,7 +48,7 @@ export default function MemberLine({
             {hasTag && <MemberTag profile={profile} />}
           </Row>
           {caption ? (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text variant="caption" color="muted" numberOfLines={2}>
               {caption}
             </Text>
           ) : null}

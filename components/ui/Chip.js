@@ -23,7 +23,12 @@ export default function Chip({ label, icon, isSelected = false, ...props }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
