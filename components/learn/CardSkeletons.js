@@ -5,10 +5,12 @@ import Skeleton from '../ui/Skeleton';
 import SkeletonRows from '../ui/SkeletonRows';
 import LearnCard from './LearnCard';
 
-function CoverCardSkeleton({ coverHeight }) {
+const COVER_HEIGHT = 200;
+
+function CoverCardSkeleton() {
   return (
     <LearnCard>
-      <Skeleton height={coverHeight} radius={0} />
+      <Skeleton height={COVER_HEIGHT} radius={0} />
       <View style={styles.lines}>
         <Skeleton width="65%" height={12} />
         <Skeleton width="40%" />
@@ -20,7 +22,7 @@ function CoverCardSkeleton({ coverHeight }) {
 export function CurriculumSkeleton() {
   return (
     <>
-      <CoverCardSkeleton coverHeight={130} />
+      <CoverCardSkeleton />
       <LearnCard>
         <SkeletonRows rowCount={5} pictureSize={28} />
       </LearnCard>
@@ -31,8 +33,8 @@ export function CurriculumSkeleton() {
 export function CoverListSkeleton() {
   return (
     <>
-      <CoverCardSkeleton coverHeight={200} />
-      <CoverCardSkeleton coverHeight={200} />
+      <CoverCardSkeleton />
+      <CoverCardSkeleton />
     </>
   );
 }

@@ -15,10 +15,10 @@ import Row from '../ui/Row';
 import Tag from '../ui/Tag';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
+import UserText from '../ui/UserText';
 import Cover from './Cover';
 import CoverButton from './CoverButton';
 import LearnCard from './LearnCard';
-import TitleText from './TitleText';
 
 export default function ClipCard({ clip }) {
   const { t } = useTranslation();
@@ -53,16 +53,18 @@ export default function ClipCard({ clip }) {
           </>
         )}
       </Cover>
-      <Row style={styles.titleRow}>
-        <TitleText document={clip} variant="heading" style={styles.title} />
+      <UserText variant="heading" containerStyle={styles.title}>
+        {getTitle(clip)}
+      </UserText>
+      <Row style={styles.footer}>
+        <Touchable role="link" onPress={openFullLesson} style={styles.link}>
+          <Text variant="label" color="primary" style={styles.linkLabel}>
+            {t('learn.clip.openFullLesson', { time: formatDuration(startSec) })}
+          </Text>
+          <Icon name="arrow-forward" size={16} color="primary" />
+        </Touchable>
         {isLocked && <ProTag />}
       </Row>
-      <Touchable role="link" onPress={openFullLesson} style={styles.link}>
-        <Text variant="label" color="primary" style={styles.linkLabel}>
-          {t('learn.clip.openFullLesson', { time: formatDuration(startSec) })}
-        </Text>
-        <Icon name="arrow-forward" size={16} color="primary" />
-      </Touchable>
     </LearnCard>
   );
 }
@@ -70,15 +72,14 @@ export default function ClipCard({ clip }) {
 const useStyles = createThemedStyles((colors) => ({
   player: { backgroundColor: colors.mediaBackground },
   length: { position: 'absolute', end: SPACING.md, bottom: SPACING.md },
-  titleRow: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  title: { flex: 1 },
+  title: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   link: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
   },
   linkLabel: { flexShrink: 1 },
 }));

@@ -37,7 +37,7 @@ export default function ContinueCard({ modules }) {
       label={`${caption}, ${getTitle(lesson)}`}
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
     >
-      <Cover url={lesson.coverUrl} style={styles.cover} />
+      <Cover url={lesson.coverUrl} />
       <Row gap="md" style={styles.summary}>
         <View style={styles.labels}>
           <Text variant="caption" color="accent">
@@ -52,7 +52,6 @@ export default function ContinueCard({ modules }) {
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 2.2 },
   summary: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   labels: { flex: 1 },
 });

@@ -38,12 +38,9 @@ export default function CourseCard({ course }) {
     <LearnCard onPress={() => navigation.navigate('Course', { courseId: course.id })}>
       <Cover url={course.coverUrl} />
       <View style={styles.summary}>
-        <Row>
-          <UserText lang={course.lang} variant="heading" numberOfLines={2} containerStyle={styles.fill}>
-            {getTitle(course)}
-          </UserText>
-          {isLocked && <ProTag />}
-        </Row>
+        <UserText lang={course.lang} variant="heading" numberOfLines={2}>
+          {getTitle(course)}
+        </UserText>
         {course.description && (
           <UserText lang={course.lang} variant="label" weight="regular" color="secondary" numberOfLines={2}>
             {course.description}
@@ -58,6 +55,7 @@ export default function CourseCard({ course }) {
               {progressLabel}
             </Text>
           )}
+          {isLocked && <ProTag />}
         </Row>
         {fraction > 0 && <ProgressBar fraction={fraction} label={progressLabel} />}
       </View>

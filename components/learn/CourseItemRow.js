@@ -17,6 +17,8 @@ import TouchableRow from '../ui/TouchableRow';
 import Cover from './Cover';
 import TitleText from './TitleText';
 
+const NOW_PLAYING_STATUSES = ['loading', 'playing', 'paused'];
+
 function describeItem(t, item) {
   if (item.type === 'video') {
     return item.durationSec ? formatDuration(item.durationSec) : t('learn.course.video');
@@ -34,7 +36,7 @@ export default function CourseItemRow({ course, item, number }) {
   const isOpen = status !== 'idle';
   const details = [
     isOpening && t('common.loading'),
-    isOpen && status !== 'ended' && t('learn.course.nowPlaying'),
+    NOW_PLAYING_STATUSES.includes(status) && t('learn.course.nowPlaying'),
     progress?.completed && t('learn.completed'),
     describeItem(t, item),
   ].filter(Boolean);

@@ -11,11 +11,13 @@ import { useOpenOnNavigation } from '../../hooks/learn/useOpenOnNavigation';
 import { useProgressById } from '../../hooks/learn/useProgress';
 import { useInlineVideoHeight } from '../../hooks/playback/usePlayerFrames';
 import { usePlayerHost } from '../../hooks/playback/usePlayerHost';
+import { isolateText } from '../../utils/bidi';
 import { findItemToContinue } from '../../utils/learn/progress';
 import { PLAYER_MAX_FONT_SCALE } from '../playback/PlayerText';
 import Button from '../ui/Button';
-import IconButton from '../ui/IconButton';
+import Tag from '../ui/Tag';
 import Text from '../ui/Text';
+import CourseBackButton from './CourseBackButton';
 import Cover from './Cover';
 import CoverButton from './CoverButton';
 
@@ -47,7 +49,6 @@ function LockedNotice() {
 export default function CoursePoster({ course, requestedItem, params, isVideoOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const getTitle = useGetTitle();
   const isLocked = useIsLocked(course);
   const height = useInlineVideoHeight();
@@ -66,22 +67,17 @@ export default function CoursePoster({ course, requestedItem, params, isVideoOpe
     <Cover url={item?.thumbUrl ?? course.coverUrl} style={{ height }}>
       {isLocked && <LockedNotice />}
       {!isLocked && !isVideoOpen && item && (
-        <CoverButton
-          icon={isDeck ? 'albums' : 'play'}
-          label={isDeck ? t('learn.course.openItem', { title }) : t('learn.course.playItem', { title })}
-          isLoading={isOpening}
-          onPress={openPosterItem}
-        />
+        <>
+          <Tag color="onMedia" label={isolateText(title)} style={styles.itemTitle} />
+          <CoverButton
+            icon={isDeck ? 'albums' : 'play'}
+            label={isDeck ? t('learn.course.openItem', { title }) : t('learn.course.playItem', { title })}
+            isLoading={isOpening}
+            onPress={openPosterItem}
+          />
+        </>
       )}
-      {!isVideoOpen && (
-        <IconButton
-          icon="chevron-down"
-          color="onMedia"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-          style={styles.back}
-        />
-      )}
+      {!isVideoOpen && <CourseBackButton />}
     </Cover>
   );
 }
@@ -94,5 +90,5 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.xl,
     backgroundColor: colors.videoScrim,
   },
-  back: { position: 'absolute', top: SPACING.sm, start: SPACING.sm, backgroundColor: colors.mediaOverlay },
+  itemTitle: { position: 'absolute', start: SPACING.lg, bottom: SPACING.md, maxWidth: '80%' },
 }));

@@ -34,12 +34,11 @@ export default function ReadingScroll({ children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { marginTop: SPACING.sm, marginHorizontal: SPACING.xl },
+  bar: { marginVertical: SPACING.sm, marginHorizontal: SPACING.xl },
   content: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: LINE_MAX_WIDTH,
     paddingHorizontal: SPACING.xl,
-    paddingTop: SPACING.lg,
   },
 });

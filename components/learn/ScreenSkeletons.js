@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useInlineVideoHeight } from '../../hooks/playback/usePlayerFrames';
+import HeaderSurface from '../ui/HeaderSurface';
+import LoadingState from '../ui/LoadingState';
 import Skeleton from '../ui/Skeleton';
 import SkeletonRows from '../ui/SkeletonRows';
+import CourseBackButton from './CourseBackButton';
 
 const PARAGRAPH_LINE_WIDTHS = ['100%', '94%', '98%', '60%'];
 
@@ -23,15 +26,29 @@ export function LessonSkeleton() {
   );
 }
 
+/** The whole course screen while it loads, with the poster where the loaded one will be. */
 export function CourseSkeleton() {
+  const posterHeight = useInlineVideoHeight();
+
   return (
-    <>
-      <Skeleton height={useInlineVideoHeight()} radius={0} />
-      <SkeletonRows rowCount={4} pictureSize={62} pictureRadius={RADIUS.thumbnail} />
-    </>
+    <HeaderSurface>
+      <View>
+        <LoadingState>
+          <Skeleton height={posterHeight} radius={0} />
+          <View style={styles.courseHeading}>
+            <Skeleton width="60%" height={22} />
+            <Skeleton width="30%" height={12} />
+            <Skeleton width="90%" />
+          </View>
+          <SkeletonRows rowCount={4} pictureSize={62} pictureRadius={RADIUS.thumbnail} />
+        </LoadingState>
+        <CourseBackButton />
+      </View>
+    </HeaderSurface>
   );
 }
 
 const styles = StyleSheet.create({
   lesson: { gap: SPACING.lg + SPACING.xs, padding: SPACING.xl },
+  courseHeading: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
 });

@@ -67,6 +67,7 @@ export default function VideoControls({ leadingButton, trailingButton, centerCon
   const { video } = usePlayback();
   const status = useChannelState(video, (state) => state.status);
   const { isHidden, toggleControls, setIsTouching } = useControlsVisibility(status);
+  const hasFailed = status === 'error';
 
   // The native video view consumes touches, so this layer above it receives them.
   if (isHidden) {
@@ -86,17 +87,12 @@ export default function VideoControls({ leadingButton, trailingButton, centerCon
       onTouchCancel={() => setIsTouching(false)}
       style={[StyleSheet.absoluteFill, styles.controls, style]}
     >
-      <Touchable
-        aria-hidden
-        disabled={status === 'error'}
-        onPress={toggleControls}
-        style={StyleSheet.absoluteFill}
-      />
+      <Touchable aria-hidden disabled={hasFailed} onPress={toggleControls} style={StyleSheet.absoluteFill} />
       <Row isSpread style={styles.topBar}>
         {leadingButton ?? <View />}
-        <RateButton channel={video} color="onMedia" />
+        {!hasFailed && <RateButton channel={video} color="onMedia" />}
       </Row>
-      {status === 'error' ? (
+      {hasFailed ? (
         <VideoError onRetry={video.resumePlayback} />
       ) : (
         <>

@@ -1,6 +1,7 @@
 import { OrientationLock, lockAsync } from 'expo-screen-orientation';
-import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+
+import { useBackButton } from '../useBackButton';
 
 // A device that refuses to rotate, such as a tablet in split view, still fills its window.
 function lockOrientation(orientation) {
@@ -12,18 +13,14 @@ export function useFullscreen(isAvailable) {
   const [isFullscreen, setIsFullscreen] = useState(false);
   if (isFullscreen && !isAvailable) setIsFullscreen(false);
 
+  const exitFullscreen = useCallback(() => setIsFullscreen(false), []);
+  useBackButton(isFullscreen ? exitFullscreen : null);
+
   useEffect(() => {
     if (!isFullscreen) return undefined;
 
     lockOrientation(OrientationLock.LANDSCAPE);
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsFullscreen(false);
-      return true;
-    });
-    return () => {
-      backSubscription.remove();
-      lockOrientation(OrientationLock.PORTRAIT_UP);
-    };
+    return () => lockOrientation(OrientationLock.PORTRAIT_UP);
   }, [isFullscreen]);
 
   return { isFullscreen, toggleFullscreen: () => setIsFullscreen(!isFullscreen) };

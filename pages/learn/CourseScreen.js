@@ -13,15 +13,18 @@ export default function CourseScreen({ route: { params } }) {
   const itemQuery = useCourseItemPreview(params.itemId);
   const courseId = params.courseId ?? itemQuery.data?.courseId;
   const courseQuery = useCourse(courseId);
+  const blockingQuery = courseId ? courseQuery : itemQuery;
 
   if (courseQuery.data) {
     return (
       <CoursePlayer key={courseId} courseQuery={courseQuery} requestedItem={itemQuery.data} params={params} />
     );
   }
+  if (blockingQuery.isLoading) return <CourseSkeleton />;
+
   return (
     <Screen isModal>
-      <QueryBoundary query={courseId ? courseQuery : itemQuery} skeleton={<CourseSkeleton />}>
+      <QueryBoundary query={blockingQuery}>
         {() => <MissingContent title={t('learn.course.missingTitle')} />}
       </QueryBoundary>
     </Screen>
