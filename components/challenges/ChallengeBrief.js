@@ -4,7 +4,7 @@ import { SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getTextDirection } from '../../functions/shared/text';
 import { markLineDirection } from '../../utils/bidi';
-import { parseBrief } from '../../utils/parseBrief';
+import { parseBrief } from '../../utils/challenges/parseBrief';
 import DirectionView from '../ui/DirectionView';
 import Rhombus from '../ui/Rhombus';
 import Text from '../ui/Text';

@@ -7,7 +7,7 @@ import { useLatestChallenge } from '../../hooks/challenges/useChallenges';
 import { useOwnSubmission } from '../../hooks/challenges/useSubmission';
 import { useNow } from '../../hooks/useNow';
 import { isolateText } from '../../utils/bidi';
-import { formatTimeLeft } from '../../utils/challengeText';
+import { formatTimeLeft } from '../../utils/challenges/challengeText';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import ThumbnailCard from './ThumbnailCard';

@@ -7,7 +7,7 @@ import { useLocale } from '../../context/LocaleContext';
 import { getImages } from '../../functions/shared/images';
 import { useChallenge } from '../../hooks/challenges/useChallenges';
 import { useProfile } from '../../hooks/useProfile';
-import { formatWaitingTime } from '../../utils/challengeText';
+import { formatWaitingTime } from '../../utils/challenges/challengeText';
 import Icon from '../ui/Icon';
 import NameText from '../ui/NameText';
 import Text from '../ui/Text';

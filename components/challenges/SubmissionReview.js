@@ -10,7 +10,7 @@ import { useChallenge } from '../../hooks/challenges/useChallenges';
 import { useReviewActions } from '../../hooks/challenges/useReviewActions';
 import { useReviewForm } from '../../hooks/challenges/useReviewForm';
 import { useNow } from '../../hooks/useNow';
-import { formatWaitingTime } from '../../utils/challengeText';
+import { formatWaitingTime } from '../../utils/challenges/challengeText';
 import PinnedGallery from '../images/PinnedGallery';
 import MemberLine from '../members/MemberLine';
 import Banner from '../ui/Banner';

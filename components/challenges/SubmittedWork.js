@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { getImages } from '../../functions/shared/images';
-import { toGalleryPins } from '../../utils/reviewDraft';
+import { toGalleryPins } from '../../utils/challenges/reviewDraft';
 import PinMarker from '../images/PinMarker';
 import PinnedGallery from '../images/PinnedGallery';
 import Row from '../ui/Row';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { isCoveredByReadMark } from '../../utils/alertRows';
+import { isCoveredByReadMark } from '../../utils/alerts/alertRows';
 import { useHiddenFilter } from '../safety/useHiddenFilter';
 import { useOutboxItems } from '../useOutbox';
 

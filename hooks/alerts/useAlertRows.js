@@ -4,7 +4,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { ALERT_PAGES_KEY, fetchAlertsPage } from '../../services/alerts/alerts';
 import { prefetchProfiles } from '../../services/members/profileQueries';
-import { insertAgeHeadings } from '../../utils/alertRows';
+import { insertAgeHeadings } from '../../utils/alerts/alertRows';
 import { useNow } from '../useNow';
 import { usePagedQuery } from '../usePagedQuery';
 import { useAlertFilters } from './useAlertFilters';

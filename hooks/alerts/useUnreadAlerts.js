@@ -9,7 +9,7 @@ import {
   subscribeToNewestUnreadAlerts,
   UNREAD_TOTAL_KEY,
 } from '../../services/alerts/alerts';
-import { countOlderUnreadAlerts } from '../../utils/alertRows';
+import { countOlderUnreadAlerts } from '../../utils/alerts/alertRows';
 import { useLiveQuery } from '../useLiveQuery';
 import { useAlertFilters } from './useAlertFilters';
 

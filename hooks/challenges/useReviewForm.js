@@ -9,7 +9,7 @@ import {
   hasReviewErrors,
   resolveDraftPins,
   toGalleryPins,
-} from '../../utils/reviewDraft';
+} from '../../utils/challenges/reviewDraft';
 import { useDraft } from '../useDraft';
 import { useOverlays } from '../useOverlays';
 

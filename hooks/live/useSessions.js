@@ -11,7 +11,7 @@ import {
   SESSION_PAGES_KEY,
 } from '../../services/live/sessions';
 import { prefetchProfiles } from '../../services/members/profileQueries';
-import { buildSessionRows } from '../../utils/sessionRows';
+import { buildSessionRows } from '../../utils/live/sessionRows';
 import { useNow } from '../useNow';
 import { usePagedQuery } from '../usePagedQuery';
 

@@ -1,4 +1,4 @@
-import { isCoveredByReadMark } from '../../utils/alertRows';
+import { isCoveredByReadMark } from '../../utils/alerts/alertRows';
 import { mapPageItems } from '../../utils/pagedData';
 import { callFunction } from '../firebase/callFunction';
 import { ALERT_PAGES_KEY, ALERTS_KEY, markAlertRead, NEWEST_UNREAD_KEY, UNREAD_TOTAL_KEY } from './alerts';

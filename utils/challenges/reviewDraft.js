@@ -1,5 +1,5 @@
-import { REVIEW_MAX_LENGTH, REVIEW_PIN_MAX_LENGTH } from '../functions/shared/limits';
-import { isBlank } from '../functions/shared/text';
+import { REVIEW_MAX_LENGTH, REVIEW_PIN_MAX_LENGTH } from '../../functions/shared/limits';
+import { isBlank } from '../../functions/shared/text';
 
 /** A pin of the draft is `{ id, imageUrl, x, y, text }`. */
 export const EMPTY_REVIEW_DRAFT = { score: null, review: '', pins: [] };

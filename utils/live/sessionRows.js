@@ -1,4 +1,4 @@
-import { getSessionPhase } from '../functions/shared/liveSessions';
+import { getSessionPhase } from '../../functions/shared/liveSessions';
 
 function createHeadingRow(section) {
   return { id: `heading:${section}`, type: 'heading', section };

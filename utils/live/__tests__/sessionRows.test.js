@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../functions/shared/time';
+import { HOUR_MS } from '../../../functions/shared/time';
 import { buildSessionRows } from '../sessionRows';
 
 const NOW_MS = Date.parse('2027-01-14T17:00Z');

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../functions/shared/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/shared/time';
 
 /** Returns "2 days left", in the largest unit of which `remainingMs` holds one. */
 export function formatTimeLeft(t, remainingMs) {
