@@ -6,18 +6,20 @@ function buildContent(session) {
   return { title: session.id, body: 'Starts soon' };
 }
 
-function createPhone(platform = 'ios') {
+function createDevice(platform = 'ios') {
   const notifications = createFakeNotifications({ platform, permission: 'granted' });
   return { notifications, system: notifications.system };
 }
 
-function createSession(id, startsInMs) {
+function buildSession(id, startsInMs) {
   return { id, startsAt: Date.now() + startsInMs };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('a reminder is scheduled 60 minutes before the start, on the reminders channel', async () => {
-  const { notifications, system } = createPhone('android');
-  const session = createSession('palette', 3 * HOUR_MS);
+  const { notifications, system } = createDevice('android');
+  const session = buildSession('palette', 3 * HOUR_MS);
 
   await setReminders(notifications, [session], buildContent);
 
@@ -27,8 +29,8 @@ test('a reminder is scheduled 60 minutes before the start, on the reminders chan
 });
 
 test('a session that starts within the hour gets no reminder, and later sessions still do', async () => {
-  const { notifications, system } = createPhone();
-  const sessions = [createSession('soon', 30 * MINUTE_MS), createSession('later', 2 * HOUR_MS)];
+  const { notifications, system } = createDevice();
+  const sessions = [buildSession('soon', 30 * MINUTE_MS), buildSession('later', 2 * HOUR_MS)];
 
   await setReminders(notifications, sessions, buildContent);
 
@@ -36,29 +38,49 @@ test('a session that starts within the hour gets no reminder, and later sessions
 });
 
 test('a moved session has one reminder, at its new time', async () => {
-  const { notifications, system } = createPhone();
-  const movedSession = createSession('palette', 5 * HOUR_MS);
+  const { notifications, system } = createDevice();
+  const movedSession = buildSession('palette', 5 * HOUR_MS);
 
-  await setReminders(notifications, [createSession('palette', 3 * HOUR_MS)], buildContent);
+  await setReminders(notifications, [buildSession('palette', 3 * HOUR_MS)], buildContent);
   await setReminders(notifications, [movedSession], buildContent);
 
   expect(system.getScheduledRequests()).toMatchObject([{ timeMs: movedSession.startsAt - HOUR_MS }]);
 });
 
 test('a session that moves into the next hour loses its reminder', async () => {
-  const { notifications, system } = createPhone();
+  const { notifications, system } = createDevice();
 
-  await setReminders(notifications, [createSession('palette', 3 * HOUR_MS)], buildContent);
-  await setReminders(notifications, [createSession('palette', 20 * MINUTE_MS)], buildContent);
+  await setReminders(notifications, [buildSession('palette', 3 * HOUR_MS)], buildContent);
+  await setReminders(notifications, [buildSession('palette', 20 * MINUTE_MS)], buildContent);
+
+  expect(system.getScheduledRequests()).toEqual([]);
+});
+
+test('an overdue reminder that Android has not delivered yet is kept', async () => {
+  const { notifications, system } = createDevice('android');
+  const session = buildSession('palette', 3 * HOUR_MS);
+  await setReminders(notifications, [session], buildContent);
+  jest.spyOn(Date, 'now').mockReturnValue(session.startsAt - 50 * MINUTE_MS);
+
+  await setReminders(notifications, [session], buildContent);
+
+  expect(system.getScheduledRequests()).toMatchObject([{ identifier: 'rsvp:palette' }]);
+});
+
+test('an overdue reminder is cancelled once its session has started', async () => {
+  const { notifications, system } = createDevice('android');
+  const session = buildSession('palette', 3 * HOUR_MS);
+  await setReminders(notifications, [session], buildContent);
+  jest.spyOn(Date, 'now').mockReturnValue(session.startsAt);
+
+  await setReminders(notifications, [session], buildContent);
 
   expect(system.getScheduledRequests()).toEqual([]);
 });
 
 test('with more RSVPs than iOS can hold, the soonest reminders are kept', async () => {
-  const { notifications, system } = createPhone();
-  const sessions = Array.from({ length: 70 }, (_, index) =>
-    createSession(`s${index}`, (index + 2) * HOUR_MS),
-  );
+  const { notifications, system } = createDevice();
+  const sessions = Array.from({ length: 70 }, (_, index) => buildSession(`s${index}`, (index + 2) * HOUR_MS));
 
   await setReminders(notifications, [...sessions].reverse(), buildContent);
 
@@ -67,11 +89,11 @@ test('with more RSVPs than iOS can hold, the soonest reminders are kept', async 
   );
 });
 
-test('clearing wins over a schedule that is still running', async () => {
-  const { notifications, system } = createPhone();
+test('clearReminders also removes the reminders of a setReminders call that is still running', async () => {
+  const { notifications, system } = createDevice();
 
   await Promise.all([
-    setReminders(notifications, [createSession('palette', 3 * HOUR_MS)], buildContent),
+    setReminders(notifications, [buildSession('palette', 3 * HOUR_MS)], buildContent),
     clearReminders(notifications),
   ]);
 
