@@ -3,22 +3,22 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getAlertRoute } from '../../functions/shared/alerts';
 import { useAlertSentence } from '../../hooks/alerts/useAlertSentence';
 import { useMarkAlertsRead } from '../../hooks/alerts/useMarkAlertsRead';
 import { useOverlays } from '../../hooks/useOverlays';
 import { useProfile } from '../../hooks/useProfile';
-import Artwork from '../ui/Artwork';
 import EmphasizedText from '../ui/EmphasizedText';
 import Rhombus from '../ui/Rhombus';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Thumbnail from '../ui/Thumbnail';
+import TouchableRow from '../ui/TouchableRow';
 import UserText from '../ui/UserText';
 import AlertIcon from './AlertIcon';
 
+const THUMBNAIL_SIZE = 44;
 const UNREAD_DOT_SIZE = 10;
 
 function AlertRow({ alert }) {
@@ -40,10 +40,9 @@ function AlertRow({ alert }) {
   }
 
   return (
-    <Touchable
+    <TouchableRow
       label={[!alert.read && t('alerts.unread'), sentence, postTitle, age].filter(Boolean).join('. ')}
       onPress={openAlert}
-      style={styles.row}
     >
       <AlertIcon type={alert.type} actor={actor} />
       <View style={styles.text}>
@@ -61,24 +60,16 @@ function AlertRow({ alert }) {
           ) : null}
         </Row>
       </View>
-      {alert.thumbUrl ? <Artwork url={alert.thumbUrl} style={styles.thumbnail} /> : null}
+      {alert.thumbUrl ? <Thumbnail url={alert.thumbUrl} size={THUMBNAIL_SIZE} /> : null}
       {!alert.read && <Rhombus size={UNREAD_DOT_SIZE} />}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 export default memo(AlertRow);
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
   text: { flex: 1 },
   age: { flexShrink: 0 },
   postTitle: { flexShrink: 1 },
-  thumbnail: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, borderRadius: SPACING.sm },
 });

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useOverlays } from '../../hooks/useOverlays';
 import Button from '../ui/Button';
@@ -18,6 +20,16 @@ export default function BriefButton({ challenge }) {
   }
 
   return (
-    <Button variant="link" icon="document-text-outline" label={t('challenges.brief')} onPress={showBrief} />
+    <Button
+      variant="link"
+      icon="document-text-outline"
+      label={t('challenges.brief')}
+      onPress={showBrief}
+      style={styles.button}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginEnd: SPACING.xs },
+});

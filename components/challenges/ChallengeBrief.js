@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { getTextDirection } from '../../functions/shared/text';
 import { markLineDirection } from '../../utils/bidi';
@@ -10,6 +10,12 @@ import Rhombus from '../ui/Rhombus';
 import Text from '../ui/Text';
 
 const BULLET_SIZE = 8;
+
+/** Centred on the first line of its text, at any text size. */
+function Bullet() {
+  const lineHeight = TYPOGRAPHY.body.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return <Rhombus size={BULLET_SIZE} style={{ marginTop: (lineHeight - BULLET_SIZE) / 2 }} />;
+}
 
 function BriefBlock({ type, text, direction }) {
   const markedText = markLineDirection(text, direction);
@@ -24,7 +30,7 @@ function BriefBlock({ type, text, direction }) {
   }
   return (
     <View style={styles.line}>
-      {type === 'bullet' && <Rhombus size={BULLET_SIZE} style={styles.bullet} />}
+      {type === 'bullet' && <Bullet />}
       <Text color="secondary" style={[styles.text, directionStyle]}>
         {markedText}
       </Text>
@@ -51,6 +57,5 @@ const styles = StyleSheet.create({
   brief: { gap: SPACING.xs },
   heading: { marginTop: SPACING.sm },
   line: { flexDirection: 'row', gap: SPACING.sm },
-  bullet: { marginTop: (TYPOGRAPHY.body.lineHeight - BULLET_SIZE) / 2 },
   text: { flex: 1 },
 });

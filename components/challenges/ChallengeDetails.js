@@ -15,7 +15,7 @@ import SubmissionSteps from './SubmissionSteps';
 import SubmittedWork from './SubmittedWork';
 import UnsentSubmission from './UnsentSubmission';
 
-/** The member's own work leads when there is any; otherwise the cover and the brief do. */
+/** Shows the member's work above the brief, or the challenge's cover when there is no work. */
 export default function ChallengeDetails({ challenge, phase, submission, unsentItem, isEditable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../context/AccountContext';
-import { getSubmissionKey } from '../../hooks/challenges/useSubmission';
+import { useHasSubmissionDraft } from '../../hooks/challenges/useHasSubmissionDraft';
 import BottomBar from '../ui/BottomBar';
 import Button from '../ui/Button';
 
@@ -10,7 +9,7 @@ import Button from '../ui/Button';
 export default function ChallengeFooter({ challengeId, blocker, hasSubmission }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasDraft = useAccount().draftArea.readValue(getSubmissionKey(challengeId)) !== null;
+  const hasDraft = useHasSubmissionDraft(challengeId);
   const openForm = () => navigation.navigate('SubmitChallenge', { challengeId });
 
   function getButtonProps() {
@@ -19,6 +18,7 @@ export default function ChallengeFooter({ challengeId, blocker, hasSubmission })
       return { variant: 'pro', icon: 'lock-closed', label: t('challenges.enterWithPro'), onPress };
     }
     if (blocker && hasDraft) return { variant: 'secondary', label: t('challenges.viewDraft') };
+    if (hasDraft) return { label: t('challenges.continueDraft') };
     if (hasSubmission) return blocker ? null : { variant: 'secondary', label: t('challenges.edit') };
     return { label: t('challenges.submit'), disabled: blocker !== null };
   }

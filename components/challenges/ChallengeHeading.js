@@ -16,7 +16,7 @@ export default function ChallengeHeading({ challenge, phase }) {
   const { getLocalizedText, formatDay, formatDate, formatTime } = useLocale();
   const member = useMember();
   const isLocked = !canAccess(member, challenge);
-  const count = getChallengeXp(challenge);
+  const xp = getChallengeXp(challenge);
   const dateMs = phase === 'upcoming' ? challenge.opensAt : challenge.closesAt;
 
   return (
@@ -28,7 +28,11 @@ export default function ChallengeHeading({ challenge, phase }) {
         {isLocked && <ProTag />}
         <Tag
           color="accent"
-          label={member.isPro || isLocked ? t('challenges.xp', { count }) : t('challenges.proXp', { count })}
+          label={
+            member.isPro || isLocked
+              ? t('challenges.xp', { count: xp })
+              : t('challenges.proXp', { count: xp })
+          }
         />
         {typeof dateMs === 'number' && (
           <Text variant="caption" color="muted">

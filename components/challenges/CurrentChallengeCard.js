@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { useLatestChallenge } from '../../hooks/challenges/useChallenges';
@@ -8,7 +7,6 @@ import { useOwnSubmission } from '../../hooks/challenges/useSubmission';
 import { useNow } from '../../hooks/useNow';
 import { isolateText } from '../../utils/bidi';
 import { formatTimeLeft } from '../../utils/challenges/challengeText';
-import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import ThumbnailCard from './ThumbnailCard';
 
@@ -32,25 +30,18 @@ function ChallengeCard({ challenge, style }) {
       onPress={() => navigation.navigate('Challenge', { challengeId: challenge.id })}
       style={style}
     >
-      <View style={styles.text}>
-        <Text variant="caption" color="accent">
-          {`${heading} · ${getStatusText(t, { submission: query.data, unsentItem, remainingMs })}`}
-        </Text>
-        <Text variant="label" numberOfLines={2}>
-          {isolateText(getLocalizedText(challenge, 'title'))}
-        </Text>
-      </View>
-      <Icon name="chevron-forward" size={18} color="muted" />
+      <Text variant="caption" color="accent">
+        {`${heading} · ${getStatusText(t, { submission: query.data, unsentItem, remainingMs })}`}
+      </Text>
+      <Text variant="label" numberOfLines={2}>
+        {isolateText(getLocalizedText(challenge, 'title'))}
+      </Text>
     </ThumbnailCard>
   );
 }
 
-/** The latest challenge. It stays after its deadline, as the way to results and past challenges. */
+/** The latest challenge. It stays after its deadline, since its screen links to the past challenges. */
 export default function CurrentChallengeCard({ style }) {
   const { data: challenge } = useLatestChallenge();
   return challenge ? <ChallengeCard challenge={challenge} style={style} /> : null;
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { getImages } from '../../functions/shared/images';
@@ -11,7 +10,7 @@ import Text from '../ui/Text';
 import ScoreMarks from './ScoreMarks';
 import ThumbnailCard from './ThumbnailCard';
 
-function Result({ submission }) {
+function SubmissionResult({ submission }) {
   const { t } = useTranslation();
 
   if (!submission) return <Tag color="muted" label={t('challenges.notEntered')} />;
@@ -29,21 +28,15 @@ export default function PastChallengeRow({ challenge }) {
       thumbUrl={getImages(submission)[0]?.thumbUrl ?? challenge.coverUrl}
       onPress={() => navigation.navigate('Challenge', { challengeId: challenge.id })}
     >
-      <View style={styles.text}>
-        <Text variant="label" numberOfLines={2}>
-          {isolateText(getLocalizedText(challenge, 'title'))}
+      <Text variant="label" numberOfLines={2}>
+        {isolateText(getLocalizedText(challenge, 'title'))}
+      </Text>
+      <Row isSpread isWrapping>
+        <Text variant="caption" color="muted">
+          {formatDate(challenge.closesAt)}
         </Text>
-        <Row isSpread isWrapping>
-          <Text variant="caption" color="muted">
-            {formatDate(challenge.closesAt)}
-          </Text>
-          <Result submission={submission} />
-        </Row>
-      </View>
+        <SubmissionResult submission={submission} />
+      </Row>
     </ThumbnailCard>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1, gap: 2 },
-});

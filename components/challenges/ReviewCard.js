@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -13,20 +13,15 @@ import Touchable from '../ui/Touchable';
 import UserText from '../ui/UserText';
 import ScoreMarks from './ScoreMarks';
 
-// On a narrower screen the role tag and the score leave no room for the name.
-const TAG_MIN_SCREEN_WIDTH = 360;
-
 /** A mentor's score and text, with the notes of `pins` as a list. */
 export default function ReviewCard({ submission, pins, onSelectPin }) {
   const { t } = useTranslation();
   const { formatAge } = useLocale();
-  const { width } = useWindowDimensions();
 
   return (
     <Card isPadded>
       <MemberLine
         userId={submission.reviewerId}
-        hasTag={width >= TAG_MIN_SCREEN_WIDTH}
         caption={formatAge(submission.reviewedAt)}
         trailing={<ScoreMarks score={submission.score} />}
       />

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { getImages } from '../../functions/shared/images';
 import { useChallenge } from '../../hooks/challenges/useChallenges';
 import { useProfile } from '../../hooks/useProfile';
 import { formatWaitingTime } from '../../utils/challenges/challengeText';
-import Icon from '../ui/Icon';
 import NameText from '../ui/NameText';
 import Text from '../ui/Text';
 import ThumbnailCard from './ThumbnailCard';
@@ -28,24 +26,17 @@ function ReviewQueueRow({ submission, position, total, nowMs }) {
         navigation.navigate('SubmissionReview', { submissionId: submission.id, position, total })
       }
     >
-      <View style={styles.text}>
-        <NameText variant="label">
-          {profile === null ? t('members.former') : (profile?.displayName ?? '')}
-        </NameText>
-        <NameText variant="caption" color="secondary">
-          {getLocalizedText(challenge, 'title')}
-        </NameText>
-        <Text variant="caption" color={isClaimed ? 'accent' : 'muted'}>
-          {isClaimed ? t('review.continue') : formatWaitingTime(t, nowMs - submission.submittedAt)}
-        </Text>
-      </View>
-      <Icon name="chevron-forward" size={18} color="muted" />
+      <NameText variant="label">
+        {profile === null ? t('members.former') : (profile?.displayName ?? '')}
+      </NameText>
+      <NameText variant="caption" color="secondary">
+        {getLocalizedText(challenge, 'title')}
+      </NameText>
+      <Text variant="caption" color={isClaimed ? 'accent' : 'muted'}>
+        {isClaimed ? t('review.continue') : formatWaitingTime(t, nowMs - submission.submittedAt)}
+      </Text>
     </ThumbnailCard>
   );
 }
 
 export default memo(ReviewQueueRow);
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});

@@ -12,6 +12,7 @@ import Button from '../ui/Button';
 import DraftStatus from '../ui/DraftStatus';
 import ErrorText from '../ui/ErrorText';
 import Field from '../ui/Field';
+import Row from '../ui/Row';
 import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';
 import Text from '../ui/Text';
@@ -22,10 +23,8 @@ import BriefButton from './BriefButton';
 export default function SubmissionForm({ challenge, submission, blocker }) {
   const { t } = useTranslation();
   const { getLocalizedText } = useLocale();
-  const { draft, saveStatus, updateDraft, errors, isSending, sendSubmission } = useSubmissionForm(
-    challenge.id,
-    submission,
-  );
+  const { draft, saveStatus, updateDraft, errors, isSending, sendSubmission, discardDraft } =
+    useSubmissionForm(challenge.id, submission);
   const [isPreparingImages, setIsPreparingImages] = useState(false);
 
   const footer = (
@@ -68,7 +67,12 @@ export default function SubmissionForm({ challenge, submission, blocker }) {
           minHeight={140}
           error={errors.note}
         />
-        <DraftStatus saveStatus={saveStatus} />
+        {saveStatus !== 'empty' && (
+          <Row isSpread isWrapping>
+            <DraftStatus saveStatus={saveStatus} />
+            <Button variant="link" label={t('challenges.discardDraft')} onPress={discardDraft} />
+          </Row>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -25,28 +25,20 @@ import BriefButton from './BriefButton';
 import ReviewFields from './ReviewFields';
 import SubmittedWork from './SubmittedWork';
 
-function ClaimStatus({ submission, hasOwnClaim, isTaken, onRelease }) {
+function OwnClaimBanner({ expiresAtMs, onRelease }) {
   const { t } = useTranslation();
   const { formatTime } = useLocale();
 
-  if (isTaken) return <Banner icon="lock-closed-outline" message={t('refusals.alreadyClaimed')} />;
-  if (hasOwnClaim) {
-    return (
-      <Banner
-        icon="time-outline"
-        message={t('review.claimedUntil', { time: formatTime(submission.claimExpiresAt) })}
-        action={{ label: t('review.release'), onPress: onRelease }}
-      />
-    );
-  }
   return (
-    <Text variant="caption" color="muted">
-      {t('review.startHint')}
-    </Text>
+    <Banner
+      icon="time-outline"
+      message={t('review.claimedUntil', { time: formatTime(expiresAtMs) })}
+      action={{ label: t('review.release'), onPress: onRelease }}
+    />
   );
 }
 
-/** A mentor's view of the submission in `query`: a look, then the claim, the form and the sent review. */
+/** A mentor's view of the submission in `query`: read-only until claimed, then the review form. */
 export default function SubmissionReview({ title, query }) {
   const { t } = useTranslation();
   const { uid } = useAccount();
@@ -56,24 +48,28 @@ export default function SubmissionReview({ title, query }) {
   const images = getImages(submission);
   const { data: challenge } = useChallenge(submission.challengeId);
   const form = useReviewForm(submission.id, images);
-  const { claim, release, send } = useReviewActions(submission.id, form);
+  const { claimAction, releaseAction, sendAction } = useReviewActions({
+    submissionId: submission.id,
+    form,
+    onInvalid: () => scrollRef.current.scrollToEnd(),
+  });
 
   const isReviewed = submission.state === 'reviewed';
   const hasOwnClaim = isClaimedBy(submission, uid);
-  const isTaken = !hasOwnClaim && hasActiveClaim(submission, nowMs);
-  // A claim can time out in the middle of a sentence, so a started draft stays on screen.
+  const hasOtherClaim = !hasOwnClaim && hasActiveClaim(submission, nowMs);
+  // A claim can time out while the mentor types, so a started draft stays on screen.
   const hasForm = hasOwnClaim || form.saveStatus !== 'empty';
 
   const footer = !isReviewed && (
     <BottomBar>
       {hasOwnClaim ? (
-        <Button label={t('review.send')} isLoading={send.isRunning} onPress={send.runAction} />
+        <Button label={t('review.send')} isLoading={sendAction.isRunning} onPress={sendAction.runAction} />
       ) : (
         <Button
           label={t('review.start')}
-          isLoading={claim.isRunning}
-          disabled={isTaken}
-          onPress={claim.runAction}
+          isLoading={claimAction.isRunning}
+          disabled={hasOtherClaim}
+          onPress={claimAction.runAction}
         />
       )}
     </BottomBar>
@@ -91,6 +87,7 @@ export default function SubmissionReview({ title, query }) {
               : formatWaitingTime(t, nowMs - submission.submittedAt)
           }
         />
+        {hasOtherClaim && <Banner icon="lock-closed-outline" message={t('refusals.alreadyClaimed')} />}
         {isReviewed ? (
           <SubmittedWork submission={submission} onRevealPin={() => scrollRef.current.scrollTo({ y: 0 })} />
         ) : (
@@ -105,12 +102,14 @@ export default function SubmissionReview({ title, query }) {
             />
             {submission.note ? <UserText color="secondary">{submission.note}</UserText> : null}
             {hasForm && <ReviewFields form={form} />}
-            <ClaimStatus
-              submission={submission}
-              hasOwnClaim={hasOwnClaim}
-              isTaken={isTaken}
-              onRelease={release.runAction}
-            />
+            {hasOwnClaim && (
+              <OwnClaimBanner expiresAtMs={submission.claimExpiresAt} onRelease={releaseAction.runAction} />
+            )}
+            {!hasOwnClaim && !hasOtherClaim && (
+              <Text variant="caption" color="muted">
+                {t('review.startHint')}
+              </Text>
+            )}
           </>
         )}
       </ScrollContent>

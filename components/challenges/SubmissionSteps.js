@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +11,17 @@ import Text from '../ui/Text';
 const STATES = ['submitted', 'in_review', 'reviewed'];
 const MARKER_SIZE = 26;
 
+function StepMarker({ isReached }) {
+  if (!isReached) return <Rhombus size={MARKER_SIZE} variant="dashed" color="muted" />;
+
+  return (
+    <Rhombus size={MARKER_SIZE}>
+      <Icon name="checkmark" size={14} color="onAccent" />
+    </Rhombus>
+  );
+}
+
+/** With large text a whole step wraps to the next line, so a label stays beside its marker. */
 export default function SubmissionSteps({ state }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -24,26 +34,23 @@ export default function SubmissionSteps({ state }) {
       gap="xs"
       isWrapping
     >
-      {STATES.map((stepState, index) => (
-        <Fragment key={stepState}>
-          {index > 0 && <View style={styles.connector} />}
-          {index <= currentIndex ? (
-            <Rhombus size={MARKER_SIZE}>
-              <Icon name="checkmark" size={14} color="onAccent" />
-            </Rhombus>
-          ) : (
-            <Rhombus size={MARKER_SIZE} variant="dashed" color="muted" />
-          )}
-          <Text variant="caption" color={index === currentIndex ? 'text' : 'muted'} style={styles.label}>
-            {t(`challenges.states.${stepState}`)}
-          </Text>
-        </Fragment>
-      ))}
+      {STATES.map((stepState, index) => {
+        const hasConnector = index < STATES.length - 1;
+        return (
+          <Row key={stepState} gap="xs" style={hasConnector && styles.connectedStep}>
+            <StepMarker isReached={index <= currentIndex} />
+            <Text variant="caption" color={index === currentIndex ? 'text' : 'muted'}>
+              {t(`challenges.states.${stepState}`)}
+            </Text>
+            {hasConnector && <View style={styles.connector} />}
+          </Row>
+        );
+      })}
     </Row>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  connectedStep: { flexGrow: 1 },
   connector: { flexGrow: 1, minWidth: SPACING.xs, height: 1, backgroundColor: colors.border },
-  label: { flexShrink: 1 },
 }));

@@ -1,32 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
-import Artwork from '../ui/Artwork';
+import { SPACING } from '../../constants/theme';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
+import Thumbnail from '../ui/Thumbnail';
 
 export const THUMBNAIL_SIZE = 56;
 
-/** A pressable card within the screen's margins: a square picture, then `children` in a row. */
-export default function ThumbnailCard({ thumbUrl, style, children, ...props }) {
-  const styles = useStyles();
-
+/** A pressable card within the screen's margins: a thumbnail, the text lines in `children` and a chevron. */
+export default function ThumbnailCard({ thumbUrl, onPress, style, children }) {
   return (
-    <Card style={[styles.card, style]} {...props}>
-      <View style={styles.thumbnail}>
-        {thumbUrl ? (
-          <Artwork url={thumbUrl} style={StyleSheet.absoluteFill} />
-        ) : (
-          <Icon name="trophy-outline" color="accent" size={26} />
-        )}
-      </View>
-      {children}
+    <Card onPress={onPress} style={[styles.card, style]}>
+      <Thumbnail url={thumbUrl} icon="trophy-outline" size={THUMBNAIL_SIZE} />
+      <View style={styles.text}>{children}</View>
+      <Icon name="chevron-forward" size={18} color="muted" />
     </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -36,13 +28,5 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.sm,
     paddingEnd: SPACING.md,
   },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.thumbnail,
-    backgroundColor: colors.input,
-    overflow: 'hidden',
-  },
-}));
+  text: { flex: 1 },
+});

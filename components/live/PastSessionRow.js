@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/theme';
@@ -14,19 +15,21 @@ import SessionSummary from './SessionSummary';
 
 /** Opens the recording in the course player, which applies its own gate, or else the session's page. */
 export default function PastSessionRow({ session, style }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDay } = useLocale();
   const isLocked = !canAccess(useMember(), session);
   const { recordingItemId } = session;
+  const day = formatDay(session.startsAt);
 
-  function openRow() {
+  function openSession() {
     if (recordingItemId) navigation.navigate('Course', { itemId: recordingItemId });
     else navigation.navigate('LiveSession', { sessionId: session.id });
   }
 
   return (
-    <Touchable onPress={openRow} style={[styles.row, style]}>
+    <Touchable onPress={openSession} style={[styles.row, style]}>
       <SessionCover session={session} style={styles.cover}>
         {recordingItemId ? (
           <View style={styles.playCircle}>
@@ -34,7 +37,11 @@ export default function PastSessionRow({ session, style }) {
           </View>
         ) : null}
       </SessionCover>
-      <SessionSummary session={session} titleVariant="label" detail={formatDay(session.startsAt)} />
+      <SessionSummary
+        session={session}
+        titleVariant="label"
+        detail={recordingItemId ? day : `${day} · ${t('live.noRecording')}`}
+      />
       {Boolean(recordingItemId) && isLocked && <ProTag />}
     </Touchable>
   );

@@ -7,8 +7,9 @@ export default function RsvpButton({ rsvp, ...props }) {
   const { t } = useTranslation();
   const buttonProps = { ...props, onPress: rsvp.toggleRsvp };
 
-  if (rsvp.isLocked)
+  if (rsvp.isLocked) {
     return <Button variant="pro" icon="lock-closed" label={t('live.rsvp')} {...buttonProps} />;
+  }
   if (!rsvp.isGoing) return <Button label={t('live.rsvp')} {...buttonProps} />;
   return (
     <Button

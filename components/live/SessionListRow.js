@@ -16,8 +16,9 @@ const COMPONENTS_BY_PHASE = { live: LiveNowCard, upcoming: UpcomingSessionCard, 
 function SessionListRow({ type, section, session }) {
   const { t } = useTranslation();
 
-  if (type === 'heading')
+  if (type === 'heading') {
     return <SectionTitle style={styles.row}>{t(`live.sections.${section}`)}</SectionTitle>;
+  }
   if (type === 'noUpcoming') {
     return (
       <Card isPadded style={styles.row}>

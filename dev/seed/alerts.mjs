@@ -7,16 +7,16 @@ async function readFields(firestore, path) {
   return (await firestore.doc(path).get()).data();
 }
 
-async function describePost(firestore, postId) {
+async function readPostAlertFields(firestore, postId) {
   const { title, imageDetails } = await readFields(firestore, `postPreviews/${postId}`);
   return { refId: postId, title, thumbUrl: imageDetails?.[0]?.thumbUrl ?? null };
 }
 
 async function buildAlerts({ firestore, members, getImage }) {
-  const letterStudy = await describePost(firestore, 'letter-study');
-  const oudPoster = await describePost(firestore, 'oud-poster');
-  const seaPoster = await describePost(firestore, 'sea-poster');
-  const desertPalette = await describePost(firestore, 'desert-palette');
+  const letterStudy = await readPostAlertFields(firestore, 'letter-study');
+  const oudPoster = await readPostAlertFields(firestore, 'oud-poster');
+  const seaPoster = await readPostAlertFields(firestore, 'sea-poster');
+  const desertPalette = await readPostAlertFields(firestore, 'desert-palette');
   const { title, startsAt } = await readFields(firestore, 'liveSessions/hierarchy-clinic');
   const { nameAr, nameEn } = await readFields(firestore, 'badges/top-review');
   const { mentor, layla, noor, huda, longName } = members;
@@ -47,7 +47,7 @@ async function buildAlerts({ firestore, members, getImage }) {
   ];
 }
 
-/** The earlier seeds raise all their alerts in the same second, so `pro` gets a spread of every type instead. */
+/** The earlier seeds raise all their alerts in the same second, so `pro` gets one of each type and age instead. */
 export default async function seedAlerts(context) {
   const { firestore, nowMs, members } = context;
   const alerts = firestore.collection('alerts');

@@ -4,7 +4,7 @@ import { defineSchedule } from '../core/defineTrigger.js';
 import { hasActiveClaim } from '../shared/challenges.js';
 import { releaseClaim } from './claims.js';
 
-const RUN_MAX_COUNT = 200;
+const RELEASE_MAX_COUNT = 200;
 
 export const releaseExpiredClaims = defineSchedule({
   schedule: 'every 5 minutes',
@@ -13,7 +13,7 @@ export const releaseExpiredClaims = defineSchedule({
       .collection('submissions')
       .where('claimExpiresAt', '<=', Timestamp.fromMillis(nowMs))
       .select()
-      .limit(RUN_MAX_COUNT)
+      .limit(RELEASE_MAX_COUNT)
       .get();
     await Promise.all(
       docs.map((snapshot) => releaseClaim(snapshot.id, (submission) => !hasActiveClaim(submission, nowMs))),

@@ -5,7 +5,7 @@ import { idSchema } from '../core/schemas.js';
 import { isClaimedBy } from '../shared/challenges.js';
 import { releaseClaim } from './claims.js';
 
-/** Gives up the caller's claim. Without one, it changes nothing. */
+/** Releases the caller's claim. Without one, it changes nothing. */
 export const releaseSubmission = defineCallable({
   access: 'mentor',
   schema: z.object({ submissionId: idSchema }),

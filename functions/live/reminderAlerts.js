@@ -24,10 +24,10 @@ export const reminderAlertJob = defineRsvpJob({
   },
 });
 
-function queueSessionOnce(sessionReference) {
+function startReminderJobOnce(sessionReference) {
   return runTransaction(async (transaction) => {
     const session = await readDocument(sessionReference, transaction);
-    // The marker holds a start time, so a session that moves gets a reminder for its new time.
+    // `remindedStartsAt` holds a start time, so a session that moves gets a reminder for its new time.
     if (!session || toMillis(session.remindedStartsAt) === toMillis(session.startsAt)) return;
 
     transaction.update(sessionReference, { remindedStartsAt: session.startsAt });
@@ -45,6 +45,6 @@ export const queueReminderAlerts = defineSchedule({
       .select()
       .limit(SESSION_MAX_COUNT)
       .get();
-    await Promise.all(docs.map((snapshot) => queueSessionOnce(snapshot.ref)));
+    await Promise.all(docs.map((snapshot) => startReminderJobOnce(snapshot.ref)));
   },
 });

@@ -12,7 +12,7 @@ export const rsvpSyncJob = defineRsvpJob({
   },
 });
 
-/** Carries a new title or start time to the session's RSVPs, and deletes them with the session. */
+/** Copies a new title or start time to the session's RSVPs, and deletes them with the session. */
 export const queueRsvpSync = defineWriteTrigger({
   document: 'liveSessions/{sessionId}',
   async handler({ params, before, after }) {

@@ -4,7 +4,7 @@ import { isCoveredByReadMark } from '../../utils/alerts/alertRows';
 import { useHiddenFilter } from '../safety/useHiddenFilter';
 import { useOutboxItems } from '../useOutbox';
 
-function getSource({ type, actorId, refId, commentId }) {
+function getAlertSource({ type, actorId, refId, commentId }) {
   if (commentId) return { authorId: actorId, targetType: 'comment', targetId: commentId };
   if (type === 'reply') return { authorId: actorId, targetType: 'post', targetId: refId };
   return { authorId: actorId };
@@ -19,7 +19,7 @@ export function useAlertFilters() {
     const unsentReadMarks = unsentItems.map((item) => item.payload);
     return {
       unsentReadMarks,
-      isVisible: (alert) => !isHidden(getSource(alert)),
+      isVisible: (alert) => !isHidden(getAlertSource(alert)),
       isUnread: (alert) => !alert.read && !unsentReadMarks.some((mark) => isCoveredByReadMark(alert, mark)),
     };
   }, [isHidden, unsentItems]);

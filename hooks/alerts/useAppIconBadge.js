@@ -11,14 +11,14 @@ export function useAppIconBadge() {
   const { unreadCount } = useUnreadAlerts();
   // iOS ignores the badge until it has the permission, so a change of permission sets it again.
   const { permission } = useNotificationPermission();
-  const shownCount = useRef(0);
+  const badgeCountRef = useRef(0);
 
   useEffect(() => {
     if (unreadCount === undefined) return;
     // On Android a zero dismisses every delivered notification, a fresh reminder included.
-    if (Platform.OS === 'android' && unreadCount === 0 && shownCount.current === 0) return;
+    if (Platform.OS === 'android' && unreadCount === 0 && badgeCountRef.current === 0) return;
 
-    shownCount.current = unreadCount;
+    badgeCountRef.current = unreadCount;
     push.setBadge(unreadCount).catch(console.warn);
   }, [push, unreadCount, permission]);
 }

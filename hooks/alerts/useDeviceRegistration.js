@@ -29,7 +29,8 @@ export function useDeviceRegistration() {
   }, []);
 
   useEffect(() => {
-    if (permission === 'granted' && isOnline)
+    if (permission === 'granted' && isOnline) {
       registerDevice({ services, uid, stateArea }).catch(console.warn);
+    }
   }, [services, uid, stateArea, permission, isOnline]);
 }

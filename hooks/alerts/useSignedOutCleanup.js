@@ -18,9 +18,10 @@ export function useSignedOutCleanup() {
     clearDeliveredNotifications(services).catch(console.warn);
   }, [isSignedOut, services]);
 
-  // A sign-out made offline leaves the token on the server, so the phone gives the token up.
+  // A sign-out made offline leaves the token on the server, so the phone unregisters from APNs or FCM.
   useEffect(() => {
-    if (isSignedOut && isOnline)
+    if (isSignedOut && isOnline) {
       services.device.notifications.unregisterForNotificationsAsync().catch(console.warn);
+    }
   }, [isSignedOut, isOnline, services]);
 }

@@ -11,8 +11,11 @@ import { playSuccessHaptic } from '../../services/device/haptics';
 import { useAction } from '../useAction';
 import { useOverlays } from '../useOverlays';
 
-/** Returns the useAction results `claim`, `release` and `send`. `form` is the result of useReviewForm. */
-export function useReviewActions(submissionId, form) {
+/**
+ * Returns the useAction results of the review's three buttons. `form` is the result of useReviewForm, and
+ * `onInvalid` runs when the mentor tries to send it with errors.
+ */
+export function useReviewActions({ submissionId, form, onInvalid }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { functions } = useServices().firebase;
@@ -23,9 +26,9 @@ export function useReviewActions(submissionId, form) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const claim = useAction(() => claimSubmission(functions, submissionId));
+  const claimAction = useAction(() => claimSubmission(functions, submissionId));
 
-  const release = useAction(async () => {
+  const releaseAction = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: t('review.releaseTitle'),
       message: t('review.releaseMessage'),
@@ -37,10 +40,11 @@ export function useReviewActions(submissionId, form) {
     returnToQueue();
   });
 
-  const send = useAction(async () => {
+  const sendAction = useAction(async () => {
     const review = form.validateReview();
     if (!review) {
       showToast(t('review.incomplete'), { tone: 'danger' });
+      onInvalid();
       return;
     }
     await completeSubmissionReview(functions, { submissionId, ...review });
@@ -50,5 +54,5 @@ export function useReviewActions(submissionId, form) {
     returnToQueue();
   });
 
-  return { claim, release, send };
+  return { claimAction, releaseAction, sendAction };
 }

@@ -36,7 +36,7 @@ export function useReviewForm(submissionId, images) {
       return;
     }
     const id = randomUUID();
-    // A pin without a note moves to the new point, so a stray tap leaves nothing behind.
+    // The new pin replaces any pin without a note, so accidental taps do not accumulate pins.
     updatePins((draftPins) => [
       ...draftPins.filter((pin) => pin.text !== ''),
       { id, imageUrl: images[imageIndex].url, x, y, text: '' },

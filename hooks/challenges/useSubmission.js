@@ -24,6 +24,10 @@ export function useSubmission(submissionId, queryOptions) {
 export function useOwnSubmission(challengeId) {
   const { uid } = useAccount();
   const query = useSubmission(getSubmissionId(challengeId, uid));
-  const [unsentItem] = useOutboxItems((item) => item.targetKey === getSubmissionKey(challengeId));
+  // The listener reports a stored request before its call returns, and also when the response is lost.
+  const isStored = (item) => item.status === 'pending' && item.id === query.data?.requestId;
+  const [unsentItem] = useOutboxItems(
+    (item) => item.targetKey === getSubmissionKey(challengeId) && !isStored(item),
+  );
   return { query, unsentItem };
 }

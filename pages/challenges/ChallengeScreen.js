@@ -12,7 +12,9 @@ export default function ChallengeScreen({ route }) {
   const { challengeId } = route.params;
   const query = useChallengeEntry(challengeId);
   if (!query.data) {
-    return <MissingItemScreen query={query} title={t('challenges.title')} goneTitle={t('challenges.gone')} />;
+    return (
+      <MissingItemScreen query={query} title={t('challenges.title')} notFoundTitle={t('challenges.gone')} />
+    );
   }
 
   const { blocker, ...entry } = query.data;
@@ -22,7 +24,8 @@ export default function ChallengeScreen({ route }) {
 
   return (
     <Screen title={entry.phase === 'open' ? t('challenges.thisWeek') : t('challenges.title')} footer={footer}>
-      <StaleDataBanner query={query} />
+      {/* Unsent work has its own banner about the connection. */}
+      {!entry.unsentItem && <StaleDataBanner query={query} />}
       <ChallengeDetails key={challengeId} {...entry} isEditable={blocker === null} />
     </Screen>
   );

@@ -11,6 +11,6 @@ export default function SubmissionReviewScreen({ route }) {
   const query = useSubmission(submissionId, TRANSIENT_QUERY_OPTIONS);
   const title = t('review.title', { position, total });
 
-  if (!query.data) return <MissingItemScreen query={query} title={title} goneTitle={t('review.gone')} />;
+  if (!query.data) return <MissingItemScreen query={query} title={title} notFoundTitle={t('review.gone')} />;
   return <SubmissionReview key={submissionId} title={title} query={query} />;
 }

@@ -13,7 +13,7 @@ export default function SubmitChallengeScreen({ route }) {
         isModal
         query={query}
         title={t('challenges.yourSubmission')}
-        goneTitle={t('challenges.gone')}
+        notFoundTitle={t('challenges.gone')}
       />
     );
   }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import DetailSkeleton from '../../components/ui/DetailSkeleton';
 import SessionDetails from '../../components/live/SessionDetails';
 import SessionFooter from '../../components/live/SessionFooter';
+import DetailSkeleton from '../../components/ui/DetailSkeleton';
 import EmptyState from '../../components/ui/EmptyState';
 import IconButton from '../../components/ui/IconButton';
 import QueryBoundary from '../../components/ui/QueryBoundary';

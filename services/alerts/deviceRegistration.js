@@ -7,7 +7,7 @@ function getTokenReference(firestore, uid, token) {
   return doc(firestore, 'deviceTokens', `${uid}_${token}`);
 }
 
-/** Stores this phone's push token for `uid`, in place of the one that it stored before. */
+/** Stores this phone's push token for `uid`, and deletes its previous token. */
 export async function registerDevice({ services, uid, stateArea }) {
   const { firestore } = services.firebase;
   const token = await services.push.register();

@@ -26,13 +26,18 @@ async function fillSubmission({ t, locale, pressElement, pickImages, fillField, 
   await fillField(t('challenges.note'), TEXTS[locale].note);
 }
 
+async function openDiscardSheet(context) {
+  await fillSubmission(context);
+  await context.pressElement(context.t('challenges.discardDraft'));
+}
+
 async function queueSubmissionOffline(context) {
   await fillSubmission(context);
   await context.goOffline();
   await context.pressElement(context.t('challenges.send'));
 }
 
-async function missDeadline(context) {
+async function submitAfterDeadline(context) {
   const { t, firestore, pressElement, findElement } = context;
   const reference = firestore.doc('challenges/oud-poster');
   const closesAt = (await reference.get()).get('closesAt');
@@ -60,8 +65,11 @@ export default [
   { name: 'submitted', member: 'layla', route: CURRENT_CHALLENGE },
   { name: 'in-review', member: 'noor', route: CURRENT_CHALLENGE },
   { name: 'reviewed', route: LAST_CHALLENGE },
+  { name: 'reviewed-end', route: LAST_CHALLENGE, act: ({ scrollBy }) => scrollBy(560) },
   { name: 'reviewed-english', member: 'maya', route: LAST_CHALLENGE },
   { name: 'loading', route: CURRENT_CHALLENGE, state: 'loading' },
+  { name: 'error', route: CURRENT_CHALLENGE, state: 'error' },
+  { name: 'offline', route: CURRENT_CHALLENGE, state: 'offline' },
   { name: 'gone', route: ['Challenge', { challengeId: 'deleted' }] },
 
   { name: 'form', route: CURRENT_CHALLENGE, act: fillSubmission },
@@ -75,13 +83,20 @@ export default [
     route: ['SubmitChallenge', CURRENT_CHALLENGE[1]],
     act: ({ t, pressElement }) => pressElement(t('challenges.brief')),
   },
+  { name: 'form-discard', route: CURRENT_CHALLENGE, act: openDiscardSheet },
+  { name: 'form-locked', member: 'noor', route: ['SubmitChallenge', CURRENT_CHALLENGE[1]] },
   { name: 'unsent-offline', route: CURRENT_CHALLENGE, act: queueSubmissionOffline },
-  { name: 'unsent-late', route: CURRENT_CHALLENGE, act: missDeadline },
+  { name: 'unsent-late', route: CURRENT_CHALLENGE, act: submitAfterDeadline },
   { name: 'past', route: 'PastChallenges' },
+  { name: 'past-not-entered', member: 'newcomer', route: 'PastChallenges' },
+  { name: 'past-loading', route: 'PastChallenges', state: 'loading' },
   { name: 'past-error', route: 'PastChallenges', state: 'error' },
+  { name: 'past-offline', route: 'PastChallenges', state: 'offline' },
 
   { name: 'queue', member: 'mentor', route: 'ReviewQueue' },
   { name: 'queue-loading', member: 'mentor', route: 'ReviewQueue', state: 'loading' },
+  { name: 'queue-error', member: 'mentor', route: 'ReviewQueue', state: 'error' },
+  { name: 'queue-offline', member: 'mentor', route: 'ReviewQueue', state: 'offline' },
   {
     name: 'queue-posts',
     member: 'mentor',
@@ -89,6 +104,9 @@ export default [
     act: ({ t, pressElement }) => pressElement(t('review.needsCritique')),
   },
   { name: 'review-unclaimed', member: 'mentor', route: getReviewRoute('bookshop-logo_longName') },
+  { name: 'review-loading', member: 'mentor', route: getReviewRoute('oud-poster_noor'), state: 'loading' },
+  { name: 'review-offline', member: 'mentor', route: getReviewRoute('oud-poster_noor'), state: 'offline' },
+  { name: 'review-gone', member: 'mentor', route: getReviewRoute('deleted') },
   { name: 'review-taken', member: 'mentorEn', route: getReviewRoute('oud-poster_noor') },
   { name: 'review-writing', member: 'mentor', route: getReviewRoute('oud-poster_noor'), act: fillReview },
   {
@@ -102,5 +120,10 @@ export default [
     member: 'mentor',
     route: 'ReviewQueue',
     prepare: ({ firestore }) => firestore.recursiveDelete(firestore.collection('submissions')),
+  },
+  {
+    name: 'past-empty',
+    route: 'PastChallenges',
+    prepare: ({ firestore }) => firestore.doc('challenges/bookshop-logo').delete(),
   },
 ];

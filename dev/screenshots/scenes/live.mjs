@@ -21,5 +21,7 @@ export default [
   { name: 'session-no-recording', route: getSessionRoute('pairing-scripts') },
   { name: 'session-gone', route: getSessionRoute('cancelled') },
   { name: 'session-loading', route: getSessionRoute('portfolio-critique'), state: 'loading' },
+  { name: 'session-error', route: getSessionRoute('portfolio-critique'), state: 'error' },
+  { name: 'session-offline', route: getSessionRoute('portfolio-critique'), state: 'offline' },
   { name: 'tab-empty', route: 'Live', prepare: deleteSessions },
 ];

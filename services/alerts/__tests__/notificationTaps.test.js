@@ -7,7 +7,7 @@ function flushPromises() {
   return new Promise((resolve) => setTimeout(resolve));
 }
 
-async function createPhone() {
+async function createDevice() {
   const values = new Map();
   const storage = {
     getItem: async (key) => values.get(key) ?? null,
@@ -25,36 +25,36 @@ async function createPhone() {
 }
 
 test('a tap while the app runs reports the data of the notification', async () => {
-  const phone = await createPhone();
+  const device = await createDevice();
 
-  phone.launchApp();
-  phone.tapNotification();
+  device.launchApp();
+  device.tapNotification();
   await flushPromises();
 
-  expect(phone.onTap.mock.calls).toEqual([[DATA]]);
+  expect(device.onTap.mock.calls).toEqual([[DATA]]);
 });
 
 test('the launching tap is reported once, even when the listener also receives it', async () => {
-  const phone = await createPhone();
+  const device = await createDevice();
 
-  phone.tapNotification();
-  phone.launchApp();
-  phone.tapNotification();
+  device.tapNotification();
+  device.launchApp();
+  device.tapNotification();
   await flushPromises();
 
-  expect(phone.onTap.mock.calls).toEqual([[DATA]]);
+  expect(device.onTap.mock.calls).toEqual([[DATA]]);
 });
 
 test('a launching tap that Android delivers again after a relaunch is ignored', async () => {
-  const phone = await createPhone();
-  phone.tapNotification();
-  const quitApp = phone.launchApp();
+  const device = await createDevice();
+  device.tapNotification();
+  const quitApp = device.launchApp();
   await flushPromises();
   quitApp();
 
-  phone.tapNotification();
-  phone.launchApp();
+  device.tapNotification();
+  device.launchApp();
   await flushPromises();
 
-  expect(phone.onTap).toHaveBeenCalledTimes(1);
+  expect(device.onTap).toHaveBeenCalledTimes(1);
 });

@@ -8,7 +8,7 @@ test('a pin follows its image when the member reorders their images', () => {
   expect(pins).toMatchObject([{ imageIndex: 1 }]);
 });
 
-test('a pin never lands on the image that replaced its own', () => {
+test('a pin whose image was replaced is left out', () => {
   expect(resolveDraftPins([{ imageUrl: 'logo' }], [{ url: 'newLogo' }])).toEqual([]);
 });
 
