@@ -4,6 +4,7 @@ import { DAY_MS, SECOND_MS } from '../../functions/shared/time.js';
 import { adminFirestore } from './admin.js';
 import { createId } from './createId.js';
 import { buildImage, createDocument } from './factories.js';
+import { createMember } from './members.js';
 
 /** The challenge is open and free. It opened last, so it is the one that Home shows. */
 export function createChallenge({ id = createId('challenge'), ...fields } = {}) {
@@ -62,9 +63,20 @@ export function completeReview(mentor, submissionId, input) {
   return mentor.callFunction('completeSubmissionReview', { ...defaults, ...input });
 }
 
-/** Returns a `submittedAt` that is older on every call, so a test's submission leads the shared queue. */
-export function getQueueFrontDate() {
+/** Returns a `submittedAt` that is older on every call, so a test's submission is first in the shared queue. */
+export function getOldestQueueDate() {
   return new Date(-Date.now());
+}
+
+/** Creates a submission by a new member, first in the review queue. */
+export async function createQueuedSubmission(fields) {
+  const author = await createMember();
+  const submission = await createSubmission({
+    userId: author.uid,
+    submittedAt: getOldestQueueDate(),
+    ...fields,
+  });
+  return { ...submission, authorName: author.displayName, path: `submissions/${submission.id}` };
 }
 
 export function closeChallenge(challengeId) {

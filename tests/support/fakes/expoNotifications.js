@@ -22,7 +22,6 @@ export function createFakeNotifications({
   promptAnswer = 'granted',
 } = {}) {
   const scheduledRequests = new Map();
-  const channels = new Map();
   const receivedListeners = new Set();
   const responseListeners = new Set();
   let permissionStatus = permission;
@@ -76,7 +75,6 @@ export function createFakeNotifications({
   const system = {
     getScheduledRequests: () => [...scheduledRequests.values()],
     getDeliveredNotifications: () => deliveredNotifications,
-    getChannels: () => Object.fromEntries(channels),
     getBadgeCount: () => badgeCount,
 
     setPermission(status) {
@@ -109,7 +107,6 @@ export function createFakeNotifications({
 
   return {
     system,
-    DEFAULT_ACTION_IDENTIFIER,
     AndroidImportance: { DEFAULT: 5, HIGH: 6 },
     SchedulableTriggerInputTypes: { DATE: 'date' },
 
@@ -120,9 +117,7 @@ export function createFakeNotifications({
     },
     unregisterForNotificationsAsync: async () => {},
     getDevicePushTokenAsync: async () => ({ type: platform, data: `${platform}-device-token` }),
-    async setNotificationChannelAsync(channelId, channel) {
-      channels.set(channelId, channel);
-    },
+    setNotificationChannelAsync: async () => {},
     setNotificationHandler(nextHandler) {
       handler = nextHandler;
     },
@@ -132,14 +127,10 @@ export function createFakeNotifications({
     async cancelScheduledNotificationAsync(identifier) {
       scheduledRequests.delete(identifier);
     },
-    async cancelAllScheduledNotificationsAsync() {
-      scheduledRequests.clear();
-    },
 
     async dismissAllNotificationsAsync() {
       deliveredNotifications = [];
     },
-    getBadgeCountAsync: async () => badgeCount,
     async setBadgeCountAsync(count) {
       if (platform === 'ios' && permissionStatus !== 'granted') return false;
       if (platform === 'android' && count === 0) deliveredNotifications = [];

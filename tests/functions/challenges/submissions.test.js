@@ -1,12 +1,12 @@
-import { getSubmissionId } from '../../functions/shared/challenges.js';
-import { DAY_MS } from '../../functions/shared/time.js';
+import { getSubmissionId } from '../../../functions/shared/challenges.js';
+import { DAY_MS } from '../../../functions/shared/time.js';
 import {
   buildClaim,
   closeChallenge,
   createChallenge,
   createSubmission,
   submitChallenge,
-} from '../support/challenges.js';
+} from '../../support/challenges.js';
 import {
   buildImage,
   createMember,
@@ -14,7 +14,7 @@ import {
   getDeletedFileUrls,
   getDocument,
   waitUntil,
-} from '../support/index.js';
+} from '../../support/index.js';
 
 let member;
 

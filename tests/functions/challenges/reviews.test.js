@@ -1,7 +1,7 @@
-import { releaseExpiredClaims } from '../../functions/challenges/releaseExpiredClaims.js';
-import { SECOND_MS } from '../../functions/shared/time.js';
-import { buildClaim, claimSubmission, completeReview, createSubmission } from '../support/challenges.js';
-import { createMember, expectRefusal, findDocuments, getDocument } from '../support/index.js';
+import { releaseExpiredClaims } from '../../../functions/challenges/releaseExpiredClaims.js';
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { buildClaim, claimSubmission, completeReview, createSubmission } from '../../support/challenges.js';
+import { createMember, expectRefusal, findDocuments, getDocument } from '../../support/index.js';
 
 let member;
 let mentor;
