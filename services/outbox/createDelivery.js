@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../functions/shared/time';
+import { isRefusal } from '../firebase/errors';
 import { applyRequestTimeout } from '../firebase/requestTimeout';
 import { deleteAttachmentFiles, getAttachmentFiles, toUploadedMedia } from './attachments';
 
@@ -7,6 +8,8 @@ const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 /** Returns the two functions through which the outbox of account `uid` reaches the outside. */
 export function createDelivery({ services, uid, queryClient, handlers }) {
   const { firebase, mediaStore, device } = services;
+  // The uploads of this launch that no document can point at. After a lost response, one may.
+  const unusedUrlsByItemId = new Map();
 
   // An attempt can outlive its account's session, and must never continue as the next account.
   async function assertAttemptIsCurrent(isCancelled) {
@@ -28,6 +31,7 @@ export function createDelivery({ services, uid, queryClient, handlers }) {
         onProgress: (fraction) => onProgress((fileIndex + fraction) / files.length),
       });
       const result = await applyRequestTimeout(upload, UPLOAD_TIMEOUT_MS);
+      unusedUrlsByItemId.set(item.id, [...(unusedUrlsByItemId.get(item.id) ?? []), result.url]);
       attachments = attachments.with(attachmentIndex, {
         ...attachments[attachmentIndex],
         [urlField]: result.url,
@@ -37,19 +41,36 @@ export function createDelivery({ services, uid, queryClient, handlers }) {
     return attachments;
   }
 
+  function takeUnusedUrls(item) {
+    const unusedUrls = unusedUrlsByItemId.get(item.id) ?? [];
+    unusedUrlsByItemId.delete(item.id);
+    return unusedUrls;
+  }
+
+  async function sendItem(item, context) {
+    const unusedUrls = takeUnusedUrls(item);
+    try {
+      return await applyRequestTimeout(handlers[item.type].sendItem(context));
+    } catch (error) {
+      // Only a callable's refusal has `details`, and it stores nothing. A denied read can follow a write.
+      if (isRefusal(error) && error.details) unusedUrlsByItemId.set(item.id, unusedUrls);
+      throw error;
+    }
+  }
+
   /** Makes one attempt: uploads the files that are still missing, then runs the item's handler. */
   async function deliverItem(item, attempt) {
     const media = (await uploadAttachments(item, attempt)).map(toUploadedMedia);
     const context = { id: item.id, payload: item.payload, media, firebase, uid, queryClient };
 
     await assertAttemptIsCurrent(attempt.isCancelled);
-    const result = await applyRequestTimeout(handlers[item.type].sendItem(context));
+    const result = await sendItem(item, context);
     handlers[item.type].onSent?.({ ...context, result });
   }
 
-  // Uploaded copies stay: after a lost response, a document on the server may point at them.
   function releaseItemFiles(item) {
     deleteAttachmentFiles(device.attachmentFiles, item.attachments);
+    takeUnusedUrls(item).forEach((url) => mediaStore.remove(url).catch(console.warn));
   }
 
   return { deliverItem, releaseItemFiles };
