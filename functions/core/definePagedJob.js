@@ -1,10 +1,8 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { DAY_MS } from '../shared/time.js';
-import { defineCreateTrigger, defineSchedule } from './defineTrigger.js';
+import { defineRestartSchedule } from './defineRestartSchedule.js';
+import { defineCreateTrigger } from './defineTrigger.js';
 import { getReference, readDocument, runTransaction } from './documents.js';
-
-const RESTART_MAX_COUNT = 100;
 
 /**
  * Defines work of unbounded size. Each page is a document in `collection`, so an interrupted page is
@@ -12,7 +10,7 @@ const RESTART_MAX_COUNT = 100;
  * state, or null after the last page.
  *
  * Export `trigger` from the feature's index. Start the job with `startJob(state, transaction?)`.
- * Firebase stops retrying an event after a day, so a job that must finish also exports `restartSchedule`.
+ * A job that must finish also exports `restartSchedule`.
  */
 export function definePagedJob({ collection, processPage }) {
   function startJob(state, transaction) {
@@ -36,19 +34,5 @@ export function definePagedJob({ collection, processPage }) {
     },
   });
 
-  const restartSchedule = defineSchedule({
-    schedule: 'every 6 hours',
-    handler: ({ nowMs }) =>
-      runTransaction(async (transaction) => {
-        const { docs } = await transaction.get(
-          getFirestore().collection(collection).limit(RESTART_MAX_COUNT),
-        );
-        for (const page of docs.filter(({ createTime }) => nowMs - createTime.toMillis() > DAY_MS)) {
-          transaction.delete(page.ref);
-          startJob(page.get('state'), transaction);
-        }
-      }),
-  });
-
-  return { trigger, restartSchedule, startJob };
+  return { trigger, restartSchedule: defineRestartSchedule(collection), startJob };
 }

@@ -1,5 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { defineRestartSchedule } from '../core/defineRestartSchedule.js';
 import { defineCreateTrigger } from '../core/defineTrigger.js';
 import { getReference } from '../core/documents.js';
 
@@ -20,3 +21,5 @@ export const deleteReleasedMedia = defineCreateTrigger({
     await getReference('mediaDeletions', params.deletionId).delete();
   },
 });
+
+export const restartMediaDeletions = defineRestartSchedule('mediaDeletions');

@@ -1,3 +1,3 @@
 export { createUploadUrl } from './createUploadUrl.js';
 export { deleteMedia } from './deleteMedia.js';
-export { deleteReleasedMedia } from './deleteReleasedMedia.js';
+export { deleteReleasedMedia, restartMediaDeletions } from './deleteReleasedMedia.js';
