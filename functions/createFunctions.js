@@ -1,5 +1,4 @@
 import * as accounts from './accounts/index.js';
-import * as achievements from './achievements/index.js';
 import * as alerts from './alerts/index.js';
 import * as billing from './billing/index.js';
 import * as challenges from './challenges/index.js';
@@ -15,7 +14,6 @@ import * as safety from './safety/index.js';
 /** Every callable, trigger and schedule, by name. A feature's index exports definitions only. */
 export const FUNCTION_DEFINITIONS = {
   ...accounts,
-  ...achievements,
   ...alerts,
   ...billing,
   ...challenges,
@@ -34,7 +32,7 @@ export const FUNCTION_DEFINITIONS = {
  * @param {(email: { to, subject, text }) => Promise<void>} dependencies.sendEmail
  * @param {(push: { tokens, title, body, data, badge }) => Promise<void>} dependencies.sendPush
  * @param {(receipt: string) => Promise<{ subscriptionId, expiresAtMs } | null>} dependencies.verifyReceipt
- * @param {{ getUrlPrefix, createUploadUrl, deleteFile }} dependencies.mediaBucket
+ * @param {{ getUrlPrefix, createUploadUrl, listFileUrls, deleteFile }} dependencies.mediaBucket
  */
 export function createFunctions(dependencies) {
   return Object.fromEntries(

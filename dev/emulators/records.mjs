@@ -1,8 +1,8 @@
 import { appendFileSync, existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-// The fakes run in other processes than the tests, so they record what they were asked to do in files:
-// `emails`, `pushes` and `deletedFiles`, one JSON value a line.
+// The fakes run in other processes than the tests, so they record their calls in files:
+// `emails`, `pushes`, `uploadedFiles` and `deletedFiles`, one JSON value a line.
 
 function getRecordsPath(suiteDirectory, kind) {
   return path.join(suiteDirectory, `${kind}.jsonl`);

@@ -1,13 +1,25 @@
 import { createSmtpSender } from '../../functions/adapters/createSmtpSender.js';
 import { createReleaseBucket } from '../../functions/adapters/releaseDependencies.js';
-import { appendRecord } from '../emulators/records.mjs';
+import { appendRecord, readRecords } from '../emulators/records.mjs';
 
 const FAKE_RECEIPT_PATTERN = /^dev-receipt:([^:]+):(\d+)$/;
 
-// The fake MediaStore keeps its files on the phone, so this bucket holds none.
+// The fake MediaStore keeps its files on the phone, so this bucket only records URLs.
 const fakeBucket = {
   getUrlPrefix: () => 'file://',
-  createUploadUrl: async ({ url }) => url,
+
+  async createUploadUrl({ url }) {
+    appendRecord(process.env.MASHQ_SUITE_DIRECTORY, 'uploadedFiles', url);
+    return url;
+  },
+
+  async listFileUrls({ urlPrefix, afterUrl = '', maxCount }) {
+    return readRecords(process.env.MASHQ_SUITE_DIRECTORY, 'uploadedFiles')
+      .filter((url) => url.startsWith(urlPrefix) && url > afterUrl)
+      .sort()
+      .slice(0, maxCount);
+  },
+
   async deleteFile(url) {
     appendRecord(process.env.MASHQ_SUITE_DIRECTORY, 'deletedFiles', url);
   },

@@ -16,7 +16,7 @@ export const accountDeletionJob = definePagedJob({
       const hasMore = await step.processPage(state);
       if (hasMore) return { ...state, stepName: step.name };
     }
-    await deleteIdentity(state.userId);
+    await deleteIdentity(state);
     return null;
   },
 });

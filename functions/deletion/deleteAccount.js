@@ -33,7 +33,12 @@ export const deleteAccount = defineCallable({
 
       // An account that never registered gets the document too, which stops it from registering now.
       transaction.set(reference, { status: 'deleted' }, { merge: true });
-      const state = { userId: auth.uid, deletesContent, stepName: DELETION_STEPS[0].name };
+      const state = {
+        userId: auth.uid,
+        mediaUrlPrefix: user?.mediaUrlPrefix ?? null,
+        deletesContent,
+        stepName: DELETION_STEPS[0].name,
+      };
       accountDeletionJob.startJob(state, transaction);
     });
   },

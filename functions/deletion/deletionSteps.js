@@ -16,12 +16,14 @@ import {
   matchField,
   matchGroupField,
 } from './defineDeletionStep.js';
+import { retainPostFiles } from './fileCleanupJob.js';
 
 const KEPT_TARGET_TYPES = ['post', 'comment'];
 
 function erasePost(transaction, { reference, document: post, state }) {
   transaction.update(reference, { authorId: null });
   if (state.deletesContent && post.status === 'visible') blankPost(transaction, post, 'deleted');
+  else retainPostFiles(transaction, post);
 }
 
 function eraseComment(transaction, { reference, document: comment, state }) {

@@ -5,26 +5,19 @@ export const CALLERS = ['signedOut', ...MEMBERS, 'suspended', 'deleted', 'revoke
 const PRO_MEMBERS = ['pro', 'mentor', 'moderator'];
 const STAFF = ['mentor', 'moderator'];
 
-const readBy = (callers) => ({ get: callers, list: callers });
-const OWNER_ACCESS = { ...readBy(MEMBERS), create: MEMBERS, update: MEMBERS, delete: MEMBERS };
+const allowReads = (callers) => ({ get: callers, list: callers });
+const OWNER_ACCESS = { ...allowReads(MEMBERS), create: MEMBERS, update: MEMBERS, delete: MEMBERS };
 
 const MEMBER_READABLE_COLLECTIONS = [
   ...['profiles', 'spaces', 'modules', 'courses', 'clips', 'challenges', 'badges', 'userBadges'],
   ...['postPreviews', 'lessonPreviews', 'coursePreviews', 'courseItemPreviews', 'liveSessionPreviews'],
 ];
 const SERVER_ONLY_COLLECTIONS = [
-  ...[
-    'xpAwards',
-    'signInCodes',
-    'rateLimits',
-    'receipts',
-    'countedLikes',
-    'alertedLikes',
-    'directConversations',
-  ],
-  ...['mediaDeletions', 'accountDeletionJobs', 'alertPushJobs', 'conversationDeletionJobs'],
-  ...['courseItemPreviewsJobs', 'postAlertsDeletionJobs', 'postPreviewsJobs', 'reminderAlertJobs'],
-  ...['reportSettlementJobs', 'rsvpSyncJobs', 'unknownCollection'],
+  ...['xpAwards', 'signInCodes', 'rateLimits', 'receipts', 'countedLikes', 'alertedLikes'],
+  ...['directConversations', 'mediaDeletions', 'retainedFiles', 'unknownCollection'],
+  ...['accountDeletionJobs', 'alertPushJobs', 'conversationDeletionJobs', 'courseItemPreviewsJobs'],
+  ...['fileCleanupJobs', 'lessonPreviewsJobs', 'postAlertsDeletionJobs', 'postPreviewsJobs'],
+  ...['reminderAlertJobs', 'reportSettlementJobs', 'rsvpSyncJobs'],
 ];
 
 /** The document carries the caller's uid, which must not give them any more access. */
@@ -71,12 +64,12 @@ function createPostRows({ spaceId, allowed, allowedForOthers }) {
 }
 
 /**
- * One row per kind of document. `buildDocument(uid, now)` returns its `path` and valid `fields`, and optionally the
- * `filter` of a list, the `change` of an update and `related` documents. `allowed` lists the callers who
- * may perform each operation; an operation that is absent is denied to all.
+ * One row per kind of document. `buildDocument(uid, now)` returns its `path` and valid `fields`, and
+ * optionally the `filter` of a list, the `change` of an update and `related` documents. `allowed` lists the
+ * callers who may perform each operation; an operation that is absent is denied to all.
  */
 export const ACCESS_MATRIX = [
-  ...MEMBER_READABLE_COLLECTIONS.map((collection) => createPlainRow(collection, readBy(MEMBERS))),
+  ...MEMBER_READABLE_COLLECTIONS.map((collection) => createPlainRow(collection, allowReads(MEMBERS))),
   ...SERVER_ONLY_COLLECTIONS.map((collection) => createPlainRow(collection, {})),
 
   ...['lessons', 'liveSessions'].flatMap((collection) => [
@@ -86,7 +79,7 @@ export const ACCESS_MATRIX = [
   createPlainRow('courseItems', { get: MEMBERS }, { courseId: 'public' }),
   createPlainRow('courseItems', { get: PRO_MEMBERS }, { courseId: 'gated' }),
   createPlainRow('posts/public/countedComments', {}),
-  createPlainRow('reports', readBy(['moderator'])),
+  createPlainRow('reports', allowReads(['moderator'])),
   createPlainRow('moderationSettings', { get: ['moderator'] }),
 
   ...createOwnedRows({
@@ -104,17 +97,21 @@ export const ACCESS_MATRIX = [
       path: `users/${uid}/hiddenTargets/post_public`,
       fields: { targetId: 'public' },
     }),
-    allowed: { ...readBy(MEMBERS), delete: MEMBERS },
+    allowed: { ...allowReads(MEMBERS), delete: MEMBERS },
   }),
 
   ...createPostRows({
     spaceId: 'public',
-    allowed: { ...readBy(MEMBERS), create: MEMBERS },
+    allowed: { ...allowReads(MEMBERS), create: MEMBERS },
     allowedForOthers: { get: MEMBERS, list: PRO_MEMBERS },
   }),
-  ...createPostRows({ spaceId: 'gated', allowed: readBy(MEMBERS), allowedForOthers: readBy(PRO_MEMBERS) }),
-  createPlainRow('posts/public/comments', readBy(MEMBERS)),
-  createPlainRow('posts/gated/comments', readBy(PRO_MEMBERS)),
+  ...createPostRows({
+    spaceId: 'gated',
+    allowed: allowReads(MEMBERS),
+    allowedForOthers: allowReads(PRO_MEMBERS),
+  }),
+  createPlainRow('posts/public/comments', allowReads(MEMBERS)),
+  createPlainRow('posts/gated/comments', allowReads(PRO_MEMBERS)),
 
   ...createRelationRows({ collection: 'likes', target: { postId: 'public' } }),
   ...createRelationRows({ collection: 'saves', target: { postId: 'public' } }),
@@ -146,8 +143,8 @@ export const ACCESS_MATRIX = [
       fields: { userId: uid },
       filter: ['userId', '==', uid],
     }),
-    allowed: readBy(MEMBERS),
-    allowedForOthers: readBy(STAFF),
+    allowed: allowReads(MEMBERS),
+    allowedForOthers: allowReads(STAFF),
   }),
   ...createOwnedRows({
     name: 'rsvps',
@@ -156,7 +153,7 @@ export const ACCESS_MATRIX = [
       fields: { userId: uid },
       filter: ['userId', '==', uid],
     }),
-    allowed: readBy(MEMBERS),
+    allowed: allowReads(MEMBERS),
   }),
   ...createOwnedRows({
     name: 'alerts',
@@ -166,7 +163,7 @@ export const ACCESS_MATRIX = [
       filter: ['userId', '==', uid],
       change: { read: true },
     }),
-    allowed: { ...readBy(MEMBERS), update: MEMBERS },
+    allowed: { ...allowReads(MEMBERS), update: MEMBERS },
   }),
   ...createOwnedRows({
     name: 'conversations',
@@ -175,7 +172,7 @@ export const ACCESS_MATRIX = [
       fields: { memberIds: [uid] },
       filter: ['memberIds', 'array-contains', uid],
     }),
-    allowed: readBy(MEMBERS),
+    allowed: allowReads(MEMBERS),
   }),
   ...createOwnedRows({
     name: 'messages',
@@ -184,6 +181,6 @@ export const ACCESS_MATRIX = [
       fields: { senderId: uid, text: 'Hello' },
       related: { [`conversations/with-${uid}`]: { memberIds: [uid] } },
     }),
-    allowed: readBy(MEMBERS),
+    allowed: allowReads(MEMBERS),
   }),
 ];

@@ -1,7 +1,16 @@
 import { execFileSync } from 'node:child_process';
 
 import { createBucketMediaStore } from '../../services/media/bucketMediaStore';
-import { createId, createMember, expectRefusal, fakeDependencies, waitForTriggers } from '../support';
+import {
+  buildImage,
+  createId,
+  createMember,
+  createPost,
+  expectRefusal,
+  fakeDependencies,
+  waitForTriggers,
+} from '../support';
+import { deleteAccountAndWait } from '../support/deletion';
 import { writeCacheFile } from '../support/fakes/expoFileSystem';
 import { describeMediaStoreContract } from '../support/mediaStoreContract';
 
@@ -11,6 +20,10 @@ async function createUploader() {
   const mediaUrlPrefix = fakeDependencies.mediaBucket.getUrlPrefix(createId('owner'));
   const member = await createMember({ mediaUrlPrefix });
   return { ...member, mediaUrlPrefix, store: createBucketMediaStore(member) };
+}
+
+async function uploadImage({ store }) {
+  return (await store.upload(writeCacheFile('upload.webp'), 'image')).url;
 }
 
 async function readUrl(url) {
@@ -51,7 +64,7 @@ describe('a signed upload URL', () => {
 describe("another member's file", () => {
   test('cannot be removed', async () => {
     const [owner, otherMember] = await Promise.all([createUploader(), createUploader()]);
-    const { url } = await owner.store.upload(writeCacheFile('upload.webp'), 'image');
+    const url = await uploadImage(owner);
 
     await expectRefusal(otherMember.store.remove(url), 'foreignMedia');
   });
@@ -66,6 +79,48 @@ describe("another member's file", () => {
 
     expect(await readUrl(url)).toBe('contents');
   });
+});
+
+describe('listFileUrls', () => {
+  const { mediaBucket } = fakeDependencies;
+  let urlPrefix;
+  let urls;
+
+  beforeAll(async () => {
+    const [owner, otherMember] = await Promise.all([createUploader(), createUploader()]);
+    urlPrefix = owner.mediaUrlPrefix;
+    urls = (await Promise.all([owner, owner, owner].map(uploadImage))).sort();
+    await uploadImage(otherMember);
+  });
+
+  test('returns only the files under urlPrefix', async () => {
+    expect(await mediaBucket.listFileUrls({ urlPrefix, maxCount: 10 })).toEqual(urls);
+  });
+
+  test('returns maxCount files after afterUrl', async () => {
+    expect(await mediaBucket.listFileUrls({ urlPrefix, afterUrl: urls[0], maxCount: 1 })).toEqual([urls[1]]);
+  });
+
+  test('returns no file after the last one', async () => {
+    expect(await mediaBucket.listFileUrls({ urlPrefix, afterUrl: urls.at(-1), maxCount: 10 })).toEqual([]);
+  });
+
+  test('returns no file for the prefix that all members share', async () => {
+    const sharedPrefix = new URL('..', urlPrefix).href;
+
+    expect(await mediaBucket.listFileUrls({ urlPrefix: sharedPrefix, maxCount: 10 })).toEqual([]);
+  });
+});
+
+test('after an account deletion the bucket holds only the files of the kept posts', async () => {
+  const member = await createUploader();
+  const [postUrl] = await Promise.all([member, member].map(uploadImage));
+  await createPost({ authorId: member.uid, images: [buildImage({ url: postUrl, thumbUrl: postUrl })] });
+
+  await deleteAccountAndWait(member);
+
+  const listing = { urlPrefix: member.mediaUrlPrefix, maxCount: 10 };
+  expect(await fakeDependencies.mediaBucket.listFileUrls(listing)).toEqual([postUrl]);
 });
 
 test('media:upload prints a URL that serves the file with its content type', async () => {

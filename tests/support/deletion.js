@@ -45,6 +45,11 @@ export async function waitForDeletion(member) {
   await waitForTriggers();
 }
 
+export async function deleteAccountAndWait(member, { deletesContent = false } = {}) {
+  await member.callFunction('deleteAccount', { deletesContent });
+  await waitForDeletion(member);
+}
+
 async function addCommunityActivity({ member, peer, postImage, publicText }) {
   const post = await createPost({
     authorId: member.uid,
@@ -123,7 +128,7 @@ async function addAccountActivity({ member }) {
 }
 
 /**
- * Returns a moderator (the role with the most traces) who has used every feature, mostly through the real
+ * Returns a moderator (the role that most collections can name) who has used every feature, mostly through the real
  * callables. `personalValues` must be gone after any deletion, and `contentValues` after one with content.
  */
 export async function createActiveMember() {

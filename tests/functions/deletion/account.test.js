@@ -1,14 +1,19 @@
 import { signInWithCustomToken } from 'firebase/auth';
 
-import { accountDeletionJob } from '../../functions/deletion/accountDeletionJob.js';
-import { deleteAccount } from '../../functions/deletion/deleteAccount.js';
-import { DELETION_STEPS } from '../../functions/deletion/deletionSteps.js';
-import { RECENT_SIGN_IN_MAX_AGE_MS } from '../../functions/shared/safety.js';
-import { SECOND_MS } from '../../functions/shared/time.js';
-import { getSentCode } from '../support/accounts.js';
-import { getMessages } from '../support/chatFactories.js';
-import { getCommentPath } from '../support/comments.js';
-import { createActiveMember, findDocumentPathsHolding, waitForDeletion } from '../support/deletion.js';
+import { accountDeletionJob } from '../../../functions/deletion/accountDeletionJob.js';
+import { deleteAccount } from '../../../functions/deletion/deleteAccount.js';
+import { DELETION_STEPS } from '../../../functions/deletion/deletionSteps.js';
+import { RECENT_SIGN_IN_MAX_AGE_MS } from '../../../functions/shared/safety.js';
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { getSentCode } from '../../support/accounts.js';
+import { getMessages } from '../../support/chatFactories.js';
+import { getCommentPath } from '../../support/comments.js';
+import {
+  createActiveMember,
+  deleteAccountAndWait,
+  findDocumentPathsHolding,
+  waitForDeletion,
+} from '../../support/deletion.js';
 import {
   adminAuth,
   adminFirestore,
@@ -19,13 +24,8 @@ import {
   expectRefusal,
   getDeletedFileUrls,
   getDocument,
-} from '../support/index.js';
-import { findReports } from '../support/safety.js';
-
-async function deleteAndWait(member, deletesContent = false) {
-  await member.callFunction('deleteAccount', { deletesContent });
-  await waitForDeletion(member);
-}
+} from '../../support/index.js';
+import { findReports } from '../../support/safety.js';
 
 async function hasAuthUser({ uid }) {
   return (await adminAuth.getUsers([{ uid }])).users.length > 0;
@@ -38,7 +38,7 @@ describe('after a deletion that keeps posts and comments', () => {
   beforeAll(async () => {
     activity = await createActiveMember();
     pathsBefore = await findDocumentPathsHolding(activity.personalValues);
-    await deleteAndWait(activity.member);
+    await deleteAccountAndWait(activity.member);
   });
 
   test('no document id or field in any collection is personal', async () => {
@@ -59,7 +59,7 @@ describe('after a deletion that keeps posts and comments', () => {
     );
   });
 
-  test('the Auth user is gone', async () => {
+  test('the Auth user is deleted', async () => {
     expect(await hasAuthUser(activity.member)).toBe(false);
   });
 
@@ -70,8 +70,11 @@ describe('after a deletion that keeps posts and comments', () => {
     expect(await getDocument(getCommentPath(activity.comment))).toMatchObject(keptFields);
   });
 
-  test("private files are deleted, and the kept post's image is not", () => {
+  test('private files are deleted', () => {
     expect(getDeletedFileUrls()).toEqual(expect.arrayContaining(activity.privateFileUrls));
+  });
+
+  test("the kept post's image is not deleted", () => {
     expect(getDeletedFileUrls()).not.toContain(activity.postImage.url);
   });
 
@@ -83,8 +86,11 @@ describe('after a deletion that keeps posts and comments', () => {
     expect(await getMessages(activity.directId)).toMatchObject([{ senderId: activity.peer.uid }]);
   });
 
-  test("the member's like and RSVP leave their counters", async () => {
+  test("the member's like is no longer counted", async () => {
     expect(await getDocument(`posts/${activity.peerPost.id}`)).toMatchObject({ likeCount: 0 });
+  });
+
+  test("the member's RSVP is no longer counted", async () => {
     expect(await getDocument(`liveSessions/${activity.session.id}`)).toMatchObject({ rsvpCount: 0 });
   });
 });
@@ -94,7 +100,7 @@ describe('after a deletion with posts and comments', () => {
 
   beforeAll(async () => {
     activity = await createActiveMember();
-    await deleteAndWait(activity.member, true);
+    await deleteAccountAndWait(activity.member, { deletesContent: true });
   });
 
   test('no document in any collection holds anything personal, or any of that content', async () => {
@@ -118,7 +124,7 @@ test('a member with thousands of documents is erased page by page', async () => 
   }
   await writer.commit();
 
-  await deleteAndWait(member);
+  await deleteAccountAndWait(member);
 
   expect(await findDocumentPathsHolding([member.uid])).toEqual([]);
 });
@@ -152,7 +158,7 @@ describe('a job page that is retried', () => {
   });
 });
 
-describe('who may delete', () => {
+describe('authorization', () => {
   test('a sign-in that is too old is refused', async () => {
     const member = await createMember();
     const token = { auth_time: (Date.now() - RECENT_SIGN_IN_MAX_AGE_MS) / SECOND_MS - 1 };
@@ -171,7 +177,7 @@ describe('who may delete', () => {
     });
     await signInWithCustomToken(client.auth, token);
 
-    await deleteAndWait({ ...client, uid: member.uid });
+    await deleteAccountAndWait({ ...client, uid: member.uid });
 
     expect(await hasAuthUser(member)).toBe(false);
   });
@@ -182,7 +188,7 @@ describe('who may delete', () => {
   ])('%s can delete the account', async (_description, createCaller) => {
     const caller = await createCaller();
 
-    await deleteAndWait(caller);
+    await deleteAccountAndWait(caller);
 
     expect(await hasAuthUser(caller)).toBe(false);
   });
