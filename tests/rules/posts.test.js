@@ -7,9 +7,9 @@ import {
   POST_BODY_MAX_LENGTH,
   POST_TITLE_MAX_LENGTH,
 } from '../../functions/shared/limits.js';
-import { buildPostFields, FEEDBACK_TOPICS } from '../../functions/shared/posts.js';
+import { FEEDBACK_TOPICS } from '../../functions/shared/posts.js';
 import { HOUR_MS } from '../../functions/shared/time.js';
-import { getMediaUrlPrefix, setUpRulesProject, USERS } from '../support/rules.js';
+import { buildPost, getMediaUrlPrefix, setUpRulesProject, USERS } from '../support/rules.js';
 
 const { writeDocuments, getReference } = setUpRulesProject();
 
@@ -22,17 +22,8 @@ function buildImageFields(count, lastImageChanges) {
 }
 
 function createPost(changes) {
-  const fields = buildPostFields({
-    authorId: 'free',
-    spaceId: 'public',
-    kind: 'work',
-    title: 'ملصق',
-    body: 'ما رأيكم؟',
-    images: [],
-    lang: 'ar',
-    feedbackTopics: [],
-  });
-  return setDoc(getReference('free', 'posts/new'), { ...fields, createdAt: serverTimestamp(), ...changes });
+  const post = buildPost({ authorId: 'free', createdAt: serverTimestamp(), ...changes });
+  return setDoc(getReference('free', 'posts/new'), post);
 }
 
 test('a post with every field at its limit is allowed', async () => {

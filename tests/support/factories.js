@@ -1,4 +1,4 @@
-import { toImageFields } from '../../functions/shared/images.js';
+import { buildPostFields } from '../../functions/shared/posts.js';
 import { adminFirestore } from './admin.js';
 import { createId } from './createId.js';
 
@@ -40,20 +40,16 @@ export function createSpace({ id = createId('space'), ...fields } = {}) {
 /** Without `spaceId` the post gets a new public space. Its preview follows through a trigger. */
 export async function createPost({ authorId, spaceId, images = [], ...fields }) {
   return createDocument('posts', {
-    spaceId: spaceId ?? (await createSpace()).id,
-    authorId,
-    kind: 'work',
-    title: createId('Post '),
-    body: createId('Body '),
-    ...toImageFields(images),
-    lang: 'en',
-    feedbackTopics: [],
-    likeCount: 0,
-    commentCount: 0,
-    critiqueCount: 0,
-    mentorCritiqueCount: 0,
-    version: 1,
-    status: 'visible',
+    ...buildPostFields({
+      spaceId: spaceId ?? (await createSpace()).id,
+      authorId,
+      kind: 'work',
+      title: createId('Post '),
+      body: createId('Body '),
+      images,
+      lang: 'en',
+      feedbackTopics: [],
+    }),
     createdAt: new Date(),
     ...fields,
   });
