@@ -56,9 +56,7 @@ export async function stopKeptSuite(name) {
   rmSync(getStatePath(name), { force: true });
 }
 
-/**
- * Returns the kept suite `name` if it is running, or starts it when `shouldKeep` is true. Otherwise returns null.
- */
+/** Returns the kept suite `name`. If none is running, starts it when `shouldKeep`, or returns null. */
 export async function getKeptSuite(name, { shouldKeep }) {
   return (await findKeptSuite(name)) ?? (shouldKeep ? startKeptSuite(name) : null);
 }

@@ -10,7 +10,7 @@ export function getFunctionsFingerprint() {
   return getFingerprint(['functions', DEV_CONFIG.functions.source]);
 }
 
-/** The CLI watches only dev/functions. This hub request reloads the code and answers when it has. */
+/** The CLI watches only dev/functions. This hub request reloads the code and responds once it is loaded. */
 export async function reloadFunctions(suite) {
   const logOffset = statSync(getLogPath(suite)).size;
   await fetch(`http://${LOOPBACK_HOST}:${suite.ports.hub}/functions/enableBackgroundTriggers`, {

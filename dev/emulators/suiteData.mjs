@@ -6,7 +6,7 @@ import { LOOPBACK_HOST, PROJECT_ID } from './suiteEnvironment.mjs';
 export const DATABASE_NAME = `projects/${PROJECT_ID}/databases/(default)`;
 const EXPORT_NAME = 'firestore';
 
-/** Sends a request to the emulator on `port`, and returns the text of its answer. */
+/** Sends a request to the emulator on `port`, and returns the response body. */
 export async function requestEmulator(port, method, urlPath, body) {
   const response = await fetch(`http://${LOOPBACK_HOST}:${port}${urlPath}`, {
     method,

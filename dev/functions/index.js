@@ -2,9 +2,9 @@ import { initializeApp } from 'firebase-admin/app';
 
 import { createFunctions } from '../../functions/createFunctions.js';
 import { fakeDependencies } from './fakeDependencies.js';
-import { answerQueueMarker, countInvocations } from './queueMarker.js';
+import { acknowledgeQueueMarker, countInvocations } from './queueMarker.js';
 
 initializeApp();
 
 export const api = countInvocations(createFunctions(fakeDependencies));
-export const dev = { answerQueueMarker };
+export const dev = { acknowledgeQueueMarker };

@@ -18,6 +18,6 @@ export function countInvocations(cloudFunctions) {
   );
 }
 
-export const answerQueueMarker = onDocumentCreated('devQueueMarkers/{markerId}', ({ data }) =>
+export const acknowledgeQueueMarker = onDocumentCreated('devQueueMarkers/{markerId}', ({ data }) =>
   data.ref.update({ invocationCount }),
 );

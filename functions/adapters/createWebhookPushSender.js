@@ -14,6 +14,6 @@ export function createWebhookPushSender({ webhookUrl, webhookToken }) {
       body: JSON.stringify(push),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`PUSH_WEBHOOK_URL answered with status ${response.status}`);
+    if (!response.ok) throw new Error(`PUSH_WEBHOOK_URL responded with status ${response.status}`);
   };
 }

@@ -23,10 +23,15 @@ function createOwnUrl() {
 }
 
 describe('createUploadUrl', () => {
-  test("names a file under the caller's prefix, with its content type", async () => {
-    const { url, headers } = await member.callFunction('createUploadUrl', IMAGE_UPLOAD);
+  test("returns a URL under the caller's prefix", async () => {
+    const { url } = await member.callFunction('createUploadUrl', IMAGE_UPLOAD);
 
     expect(url).toMatch(new RegExp(`^${MEDIA_URL_PREFIX}[\\w-]+\\.webp$`));
+  });
+
+  test("returns the extension's content type", async () => {
+    const { headers } = await member.callFunction('createUploadUrl', IMAGE_UPLOAD);
+
     expect(headers).toEqual({ 'Content-Type': 'image/webp' });
   });
 

@@ -21,7 +21,7 @@ test('a page older than a day is queued again with its state', async () => {
   ]);
 });
 
-test('a recent page is left to its own retries', async () => {
+test('a recent page is not queued again', async () => {
   const { collection, job, page } = await startStalledJob();
 
   await job.restartSchedule.handler({ nowMs: Date.now() });

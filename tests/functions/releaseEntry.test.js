@@ -1,5 +1,6 @@
 import { createFakeReceipt } from '../../dev/fakes/billing.js';
 import { api } from '../../functions/index.js';
+import { SECOND_MS } from '../../functions/shared/time.js';
 import { createAccount, createId, createMember, expectRefusal, getDocument } from '../support/index.js';
 import { RELEASE_SETTINGS } from '../support/releaseSettings.js';
 
@@ -10,7 +11,7 @@ beforeAll(() => {
 });
 
 function runCallable(name, { uid, email }, data) {
-  return api[name].run({ auth: { uid, token: { email, auth_time: Date.now() / 1000 } }, data });
+  return api[name].run({ auth: { uid, token: { email, auth_time: Date.now() / SECOND_MS } }, data });
 }
 
 test("the release functions refuse the fake's receipt", async () => {

@@ -145,7 +145,7 @@ test.each([
 
 test.each([
   ['mark it unread', { read: false }],
-  ['hand it to another member', { userId: 'other' }],
+  ['transfer it to another member', { userId: 'other' }],
   ['change its target', { refId: 'another-post' }],
 ])("an alert's owner cannot %s", async (_description, change) => {
   await writeDocuments({ 'alerts/like': { userId: 'free', refId: 'public', read: true } });

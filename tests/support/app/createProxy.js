@@ -5,8 +5,8 @@ import { LOOPBACK_HOST } from '../../../dev/emulators/suiteEnvironment.mjs';
 
 /**
  * Starts a loopback proxy in front of `targetHost`. `getFault(path)` may return a fault for a request:
- * 'dropRequest' (the server never sees it) or 'dropResponse' (the server handles it, the client never
- * learns). It may be asynchronous, which delays the request.
+ * 'dropRequest' (it is not forwarded) or 'dropResponse' (it is forwarded, and the client's connection is
+ * closed). It may be asynchronous, which delays the request.
  */
 export async function createProxy(targetHost, getFault) {
   const server = http.createServer(async (request, response) => {

@@ -21,7 +21,7 @@ function createAuthPersistence(storage, appName) {
   });
 }
 
-/** Returns `storage` as one launch sees it: once `isRunning()` is false, no request is answered. */
+/** Returns `storage` as one launch sees it: once `isRunning()` is false, no call settles. */
 function limitToLaunch(storage, isRunning) {
   return new Proxy(storage, {
     get: (target, name) => (isRunning() ? target[name] : () => new Promise(() => {})),

@@ -1,7 +1,7 @@
 import { createId } from '../createId';
 import { writeCacheFile } from './expoFileSystem';
 
-const queuedAnswers = [];
+const queuedResults = [];
 
 /** A fake image file holds its dimensions, which the fake manipulator reads. */
 export function writeImageFile({ width = 1600, height = 1200, extension = 'jpg' } = {}) {
@@ -17,27 +17,27 @@ export function writeImageFile({ width = 1600, height = 1200, extension = 'jpg' 
   };
 }
 
-/** Sets the next answer of the picker: a count of images, or a list of `{ width, height, extension }`. */
+/** Sets the next result of the picker: a count of images, or a list of `{ width, height, extension }`. */
 export function queuePickedImages(images) {
-  queuedAnswers.push(typeof images === 'number' ? Array.from({ length: images }, () => ({})) : images);
+  queuedResults.push(typeof images === 'number' ? Array.from({ length: images }, () => ({})) : images);
 }
 
 export function queuePickerError(error) {
-  queuedAnswers.push(error);
+  queuedResults.push(error);
 }
 
 export function resetImagePicker() {
-  queuedAnswers.length = 0;
+  queuedResults.length = 0;
 }
 
-/** With no queued answer the member cancels. A `selectionLimit` of 0 means no limit. */
+/** With no queued result the member cancels. A `selectionLimit` of 0 means no limit. */
 export async function launchImageLibraryAsync({ allowsMultipleSelection, selectionLimit } = {}) {
-  const answer = queuedAnswers.shift();
-  if (answer instanceof Error) throw answer;
-  if (!answer) return { canceled: true, assets: null };
+  const result = queuedResults.shift();
+  if (result instanceof Error) throw result;
+  if (!result) return { canceled: true, assets: null };
 
   const maxCount = allowsMultipleSelection ? selectionLimit || Infinity : 1;
-  return { canceled: false, assets: answer.slice(0, maxCount).map(writeImageFile) };
+  return { canceled: false, assets: result.slice(0, maxCount).map(writeImageFile) };
 }
 
 export async function getPendingResultAsync() {

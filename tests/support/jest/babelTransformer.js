@@ -5,7 +5,7 @@ const path = require('node:path');
 const babelJest = require('babel-jest');
 
 // Jest keeps a separate cache for each project, so each would compile React Native again, for about a minute.
-// This cache lies under Jest's own, and all projects with the same Babel options share it.
+// This cache is inside Jest's own, and all projects with the same Babel options share it.
 
 function hashValues(...values) {
   return createHash('sha1').update(JSON.stringify(values)).digest('hex');
@@ -18,7 +18,7 @@ const TOOLCHAIN_HASH = hashValues(
   ),
 );
 
-/** Workers run in parallel, so a file must appear whole or not at all. */
+/** Workers run in parallel, so none may read a partly written file. */
 function writeAtomically(filePath, contents) {
   const temporaryPath = `${filePath}.${process.pid}`;
   fs.mkdirSync(path.dirname(filePath), { recursive: true });
