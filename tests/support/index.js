@@ -1,4 +1,4 @@
-export { FieldValue, Timestamp } from 'firebase-admin/firestore';
+export { Timestamp } from 'firebase-admin/firestore';
 
 export { fakeDependencies } from '../../dev/functions/fakeDependencies.js';
 export * from './admin.js';
