@@ -1,6 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl, pressText } from './app';
+import { fillField, pressControl, pressText, renderApp } from './app';
+
+/** Opens `post` as `member`, and its menu once the name of its `author` has loaded. */
+export async function openPostMenu({ member, post, author }) {
+  const app = await renderApp({ member, route: ['PostDetail', { postId: post.id }] });
+  await screen.findByText(author.displayName);
+  await pressControl(app.t('comments.post.menu'));
+  return app;
+}
+
+export function findHiddenPostNotice({ t }) {
+  return screen.findByText(t('comments.post.unavailable.hidden'));
+}
 
 /** Blocks `peer` from the open menu. */
 export async function confirmBlock({ t }, peer) {
