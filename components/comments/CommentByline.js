@@ -4,7 +4,7 @@ import { useLocale } from '../../context/LocaleContext';
 import MemberLine from '../members/MemberLine';
 
 /** Who wrote `comment`, of which kind it is, and when. Other props go to MemberLine. */
-export default function CommentByline({ comment, ...props }) {
+export default function CommentByline({ comment, isCompact = false, ...props }) {
   const { t } = useTranslation();
   const { formatAge } = useLocale();
   const captionParts = [
@@ -15,6 +15,11 @@ export default function CommentByline({ comment, ...props }) {
   ];
 
   return (
-    <MemberLine userId={comment.authorId} caption={captionParts.filter(Boolean).join(' · ')} {...props} />
+    <MemberLine
+      userId={comment.authorId}
+      avatarSize={isCompact ? 30 : 38}
+      caption={captionParts.filter(Boolean).join(' · ')}
+      {...props}
+    />
   );
 }

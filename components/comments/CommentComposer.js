@@ -8,6 +8,7 @@ import { COMMENT_MAX_LENGTH } from '../../functions/shared/limits';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useOutbox } from '../../hooks/useOutbox';
+import { buildCommentItem, getCommentDraftKey } from '../../services/comments/unsentComments';
 import BottomBar from '../ui/BottomBar';
 import ComposerInput from '../ui/ComposerInput';
 import DraftStatus from '../ui/DraftStatus';
@@ -24,15 +25,14 @@ const TALL_WINDOW_HEIGHT = 700;
 export default function CommentComposer({ post, target, onRequestPin, onQueued }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
-  const { draft, saveStatus, getDraft, updateDraft, clearDraft } = useDraft(`comment:${post.id}`, {
+  const { draft, saveStatus, getDraft, updateDraft, clearDraft } = useDraft(getCommentDraftKey(post.id), {
     body: '',
   });
   const [isFocused, setIsFocused] = useState(false);
-  const { kind, version, pin, parent } = target;
+  const { kind, version, pin, parent, hasPinMode } = target;
   const excessLength = draft.body.trim().length - COMMENT_MAX_LENGTH;
-  const hasPinMode = target.isPlacingPin || Boolean(pin);
   const canShowPrompt = useWindowDimensions().height >= TALL_WINDOW_HEIGHT || draft.body === '';
-  const hasPrompt = kind === 'critique' && (isFocused || hasPinMode) && canShowPrompt;
+  const hasPrompt = kind === 'critique' && (isFocused || Boolean(pin)) && canShowPrompt;
 
   // Choosing a point or a comment opens the keyboard; restoring one from the draft does not.
   const inputRef = useRef(null);
@@ -44,19 +44,10 @@ export default function CommentComposer({ post, target, onRequestPin, onQueued }
     const body = getDraft().body.trim();
     if (!isValidCommentBody(body)) return;
 
-    const commentId = await outbox.enqueueItem({
-      type: 'savePostComment',
-      targetKey: `comments:${post.id}`,
-      payload: {
-        postId: post.id,
-        kind,
-        body,
-        version,
-        pin,
-        parentId: parent?.id,
-        threadId: parent?.threadId,
-      },
-    });
+    const thread = { parentId: parent?.id, threadId: parent?.threadId };
+    const commentId = await outbox.enqueueItem(
+      buildCommentItem({ postId: post.id, kind, body, version, pin, ...thread }),
+    );
     clearDraft();
     target.clearTarget();
     onQueued(commentId);
@@ -67,12 +58,12 @@ export default function CommentComposer({ post, target, onRequestPin, onQueued }
       {hasPrompt && <TopicPrompt topics={post.feedbackTopics} />}
       <ComposerTarget target={target} hasVersions={post.version > 1} />
       <Row style={styles.inputRow}>
-        {onRequestPin && !parent && (
+        {onRequestPin && !parent && !hasPinMode && (
           <IconButton
-            icon={hasPinMode ? 'locate' : 'locate-outline'}
-            color={hasPinMode ? 'accent' : 'secondary'}
-            label={hasPinMode ? t('comments.removePin') : t('comments.addPin')}
-            onPress={hasPinMode ? () => target.clearTarget() : onRequestPin}
+            icon="locate-outline"
+            color="accent"
+            label={t('comments.addPin')}
+            onPress={onRequestPin}
             style={styles.pinButton}
           />
         )}

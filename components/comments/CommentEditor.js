@@ -13,6 +13,7 @@ import { replaceCachedComment } from '../../services/comments/commentCache';
 import { updateComment } from '../../services/comments/comments';
 import Button from '../ui/Button';
 import Field from '../ui/Field';
+import Row from '../ui/Row';
 
 /** The sheet that edits `comment`. The edit is a draft, so closing the sheet by accident loses nothing. */
 export default function CommentEditor({ comment, onClose }) {
@@ -49,18 +50,27 @@ export default function CommentEditor({ comment, onClose }) {
         inputStyle={styles.input}
         error={saving.error && getErrorMessage(t, saving.error)}
       />
-      <Button
-        label={t('common.save')}
-        disabled={!isValidCommentBody(draft.body)}
-        isLoading={saving.isRunning}
-        onPress={saving.runAction}
-      />
-      <Button variant="link" label={t('common.cancel')} onPress={finishEditing} />
+      <Row>
+        <Button
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={finishEditing}
+          style={styles.button}
+        />
+        <Button
+          label={t('common.save')}
+          disabled={!isValidCommentBody(draft.body)}
+          isLoading={saving.isRunning}
+          onPress={saving.runAction}
+          style={styles.button}
+        />
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  editor: { gap: SPACING.sm },
+  editor: { gap: SPACING.md },
+  button: { flex: 1, paddingHorizontal: SPACING.sm },
   input: { maxHeight: 180 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useCommentMenu } from '../../hooks/comments/useCommentMenu';
-import { useAuthorName } from '../../hooks/comments/useAuthorName';
+import { useMemberName } from '../../hooks/safety/useMemberName';
 import { useOverlays } from '../../hooks/useOverlays';
 import IconButton from '../ui/IconButton';
 import CommentEditor from './CommentEditor';
@@ -11,7 +11,7 @@ import CommentEditor from './CommentEditor';
 export default function CommentMenuButton({ comment, isEditable = false }) {
   const { t } = useTranslation();
   const { showSheet } = useOverlays();
-  const name = useAuthorName(comment.authorId);
+  const name = useMemberName(comment.authorId);
 
   function openEditor() {
     showSheet(({ closeSheet }) => <CommentEditor comment={comment} onClose={closeSheet} />, {

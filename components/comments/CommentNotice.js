@@ -9,7 +9,7 @@ import CommentFrame from './CommentFrame';
 
 const ICONS = { removed: 'shield-outline', deleted: 'trash-outline', hidden: 'eye-off-outline' };
 
-/** Stands in for a comment whose text is not shown. `reason` is a key of ICONS. */
+/** Replaces a comment whose text is not shown. `reason` is a key of ICONS. */
 export default function CommentNotice({ reason, isReply }) {
   const { t } = useTranslation();
 

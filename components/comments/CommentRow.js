@@ -31,7 +31,7 @@ function CommentRow({ comment, isReply, isHighlighted }) {
       isAccented={comment.isByMentor && !isReply}
       isHighlighted={isHighlighted}
     >
-      <CommentByline comment={comment} avatarSize={isReply ? 30 : 38} trailing={pinButton} />
+      <CommentByline comment={comment} isCompact={isReply} trailing={pinButton} />
       <UserText lang={lang} containerStyle={styles.body}>
         {comment.body}
       </UserText>

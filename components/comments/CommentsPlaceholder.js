@@ -5,8 +5,8 @@ import EmptyState from '../ui/EmptyState';
 import QueryPlaceholder from '../ui/QueryPlaceholder';
 import SkeletonRows from '../ui/SkeletonRows';
 
-/** What stands under the post while `version` has no comment to show. */
-export default function CommentsPlaceholder({ query, post, version, onSelectVersion }) {
+/** The loading, error and empty states of the comments on `version`. Omit `onRequestPin` without images. */
+export default function CommentsPlaceholder({ query, post, version, onSelectVersion, onRequestPin }) {
   const { t } = useTranslation();
   const { isPostAuthor } = useThread();
   if (query.data === undefined || query.hasNextPage) {
@@ -18,6 +18,15 @@ export default function CommentsPlaceholder({ query, post, version, onSelectVers
     label: t('comments.empty.openVersion', { version: version - 1 }),
     onPress: () => onSelectVersion(version - 1),
   };
+  const pinAction = onRequestPin &&
+    post.kind === 'work' &&
+    !isPostAuthor && {
+      variant: 'secondary',
+      icon: 'locate-outline',
+      iconColor: 'accent',
+      label: t('comments.empty.addPin'),
+      onPress: onRequestPin,
+    };
 
   return (
     <EmptyState
@@ -27,7 +36,7 @@ export default function CommentsPlaceholder({ query, post, version, onSelectVers
           : t(`comments.empty.titles.${post.kind}`)
       }
       message={isPostAuthor ? t('comments.empty.authorMessage') : t(`comments.empty.messages.${post.kind}`)}
-      action={previousVersionAction}
+      action={previousVersionAction || pinAction}
     />
   );
 }

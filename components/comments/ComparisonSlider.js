@@ -5,13 +5,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { FLOATING_SHADOW, MOTION_DURATION_MS, SPACING } from '../../constants/theme';
+import { FLOATING_SHADOW, MOTION_DURATION_MS } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import Artwork from '../ui/Artwork';
 import DirectionView from '../ui/DirectionView';
 import Icon from '../ui/Icon';
 import Rhombus from '../ui/Rhombus';
-import Tag from '../ui/Tag';
 
 const INITIAL_FRACTION = 0.5;
 const STEP_BY_ACTION = { increment: 0.1, decrement: -0.1 };
@@ -26,20 +25,15 @@ function clampFraction(fraction) {
   return Math.min(Math.max(fraction, 0), 1);
 }
 
-function Side({ side: { image, label }, labelStyle, testID }) {
-  const styles = useStyles();
-
+function SideImage({ side, testID }) {
   return (
-    <>
-      <Artwork
-        testID={testID}
-        url={image.url}
-        contentFit="contain"
-        contentPosition="top"
-        style={StyleSheet.absoluteFill}
-      />
-      <Tag label={label} color="onMedia" style={[styles.label, labelStyle]} />
-    </>
+    <Artwork
+      testID={testID}
+      url={side.image.url}
+      contentFit="contain"
+      contentPosition="top"
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 
@@ -98,10 +92,10 @@ export default function ComparisonSlider({ before, after }) {
         }
         style={[styles.clip, { width, height }]}
       >
-        <Side testID="after-image" side={after} labelStyle={styles.afterLabel} />
+        <SideImage testID="after-image" side={after} />
         <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
           <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
-            <Side testID="before-image" side={before} labelStyle={styles.beforeLabel} />
+            <SideImage testID="before-image" side={before} />
           </Animated.View>
         </Animated.View>
         <Animated.View style={[styles.divider, dividerStyle]}>
@@ -122,9 +116,6 @@ export default function ComparisonSlider({ before, after }) {
 
 const useStyles = createThemedStyles((colors) => ({
   clip: { overflow: 'hidden' },
-  label: { position: 'absolute', top: SPACING.sm },
-  beforeLabel: { start: SPACING.sm },
-  afterLabel: { end: SPACING.sm },
   divider: {
     position: 'absolute',
     top: 0,

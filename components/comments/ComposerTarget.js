@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { COMMENT_KINDS } from '../../functions/shared/comments';
-import { useAuthorName } from '../../hooks/comments/useAuthorName';
+import { useMemberName } from '../../hooks/safety/useMemberName';
+import PinMarker from '../images/PinMarker';
 import Chip from '../ui/Chip';
 import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
@@ -10,36 +11,60 @@ import Row from '../ui/Row';
 import Text from '../ui/Text';
 import UserText from '../ui/UserText';
 
-function ParentLine({ parent, onCancel }) {
-  const { t } = useTranslation();
-  const name = useAuthorName(parent.authorId);
-
+function TargetLine({ icon, color, title, detail, cancelLabel, onCancel }) {
   return (
     <Row>
-      <Icon name="arrow-undo-outline" size={18} color="primary" />
-      <View style={styles.fill}>
-        <Text variant="caption" weight="semibold" color="primary" numberOfLines={1}>
-          {t('comments.replyingTo', { name })}
+      {icon}
+      <View aria-live="polite" style={styles.fill}>
+        <Text variant="caption" weight="semibold" color={color} numberOfLines={1}>
+          {title}
         </Text>
         <UserText variant="caption" color="muted" numberOfLines={1}>
-          {parent.body}
+          {detail}
         </UserText>
       </View>
-      <IconButton
-        icon="close"
-        size={20}
-        color="secondary"
-        label={t('comments.cancelReply')}
-        onPress={onCancel}
-      />
+      <IconButton icon="close" size={20} color="secondary" label={cancelLabel} onPress={onCancel} />
     </Row>
   );
 }
 
-/** The composer's top line: the comment being answered, or the choice of kind. `target` is useCommentTarget's. */
+function ParentLine({ target: { parent, clearTarget } }) {
+  const { t } = useTranslation();
+  const name = useMemberName(parent.authorId);
+
+  return (
+    <TargetLine
+      icon={<Icon name="arrow-undo-outline" size={18} color="primary" />}
+      color="primary"
+      title={t('comments.replyingTo', { name })}
+      detail={parent.body}
+      cancelLabel={t('comments.cancelReply')}
+      onCancel={clearTarget}
+    />
+  );
+}
+
+function PinLine({ target: { pin, version, isPlacingPin, clearTarget } }) {
+  const { t } = useTranslation();
+  const step = pin ? 'placed' : 'requested';
+
+  return (
+    <TargetLine
+      icon={<PinMarker />}
+      color="accent"
+      title={t(`comments.pinSteps.${step}.title`)}
+      detail={isPlacingPin ? t(`comments.pinSteps.${step}.detail`) : t('comments.onVersion', { version })}
+      cancelLabel={t('comments.removePin')}
+      onCancel={clearTarget}
+    />
+  );
+}
+
+/** The composer's top line for the `target` of useCommentTarget: its parent, its pin, or the choice of kind. */
 export default function ComposerTarget({ target, hasVersions }) {
   const { t } = useTranslation();
-  if (target.parent) return <ParentLine parent={target.parent} onCancel={target.clearTarget} />;
+  if (target.parent) return <ParentLine target={target} />;
+  if (target.hasPinMode) return <PinLine target={target} />;
 
   return (
     <Row>
@@ -54,7 +79,7 @@ export default function ComposerTarget({ target, hasVersions }) {
         />
       ))}
       {hasVersions && (
-        <Text variant="caption" color="muted" align="end" numberOfLines={1} style={styles.fill}>
+        <Text variant="caption" color="muted" align="end" numberOfLines={2} style={styles.fill}>
           {t('comments.onVersion', { version: target.version })}
         </Text>
       )}

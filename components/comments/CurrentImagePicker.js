@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { getImages } from '../../functions/shared/images';
 import { IMAGE_MAX_COUNT } from '../../functions/shared/limits';
-import Artwork from '../ui/Artwork';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import Thumbnail from '../ui/Thumbnail';
 import Touchable from '../ui/Touchable';
 
 const THUMBNAIL_SIZE = 56;
@@ -32,7 +32,7 @@ export default function CurrentImagePicker({ post, attachments, disabled, onChan
               onPress={() => onChange([...attachments, { kind: 'image', ...image }])}
               style={isUnavailable && styles.unavailable}
             >
-              <Artwork url={image.thumbUrl} blurhash={image.blurhash} style={styles.thumbnail} />
+              <Thumbnail url={image.thumbUrl} blurhash={image.blurhash} size={THUMBNAIL_SIZE} />
             </Touchable>
           );
         })}
@@ -43,6 +43,5 @@ export default function CurrentImagePicker({ post, attachments, disabled, onChan
 
 const styles = StyleSheet.create({
   thumbnails: { rowGap: SPACING.sm },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.thumbnail },
   unavailable: { opacity: 0.35 },
 });

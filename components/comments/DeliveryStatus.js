@@ -10,8 +10,11 @@ import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-/** Says where the outbox `item` stands, and offers a retry once it has stopped. `children` end the line. */
-export default function DeliveryStatus({ item, children }) {
+/**
+ * Shows the status of the outbox `item`, followed by `trailing`. A failed or refused item has a Retry
+ * button, unless `actions` replace it on a line of their own.
+ */
+export default function DeliveryStatus({ item, actions, trailing }) {
   const { t } = useTranslation();
   const { retryItem } = useOutbox();
   const isOnline = useIsOnline();
@@ -24,14 +27,23 @@ export default function DeliveryStatus({ item, children }) {
   }
 
   return (
-    <Row>
-      <Icon name={isPending ? 'time-outline' : 'alert-circle'} size={16} color={color} />
-      <Text aria-live="polite" variant="caption" color={color} style={styles.message}>
-        {getMessage()}
-      </Text>
-      {!isPending && <Button variant="link" label={t('common.retry')} onPress={() => retryItem(item.id)} />}
-      {children}
-    </Row>
+    <>
+      <Row>
+        <Icon name={isPending ? 'time-outline' : 'alert-circle'} size={16} color={color} />
+        <Text aria-live="polite" variant="caption" color={color} style={styles.message}>
+          {getMessage()}
+        </Text>
+        {!isPending && !actions && (
+          <Button variant="link" label={t('common.retry')} onPress={() => retryItem(item.id)} />
+        )}
+        {trailing}
+      </Row>
+      {actions && (
+        <Row gap="xl" isWrapping>
+          {actions}
+        </Row>
+      )}
+    </>
   );
 }
 

@@ -28,7 +28,7 @@ export default function PinnedCritiquePanel({ comment, onStep, onShowThread, onC
     <BottomBar testID="pinned-critique" style={styles.panel}>
       <Row>
         <PinMarker number={comment.pin.number} />
-        <CommentByline comment={comment} avatarSize={32} style={styles.fill} />
+        <CommentByline isCompact comment={comment} style={styles.fill} />
         <IconButton
           icon="close"
           color="secondary"

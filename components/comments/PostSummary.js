@@ -17,7 +17,7 @@ import VersionNote from './VersionNote';
 export default function PostSummary({ post, postVersion, onCommentPress }) {
   const { t } = useTranslation();
   const { formatAge } = useLocale();
-  const { canComment, isPostAuthor } = useThread();
+  const { isPostAuthor } = useThread();
   const captionParts = [formatAge(post.createdAt), post.editedAt && t('comments.edited')];
 
   return (
@@ -41,7 +41,7 @@ export default function PostSummary({ post, postVersion, onCommentPress }) {
           ))}
         </Row>
       )}
-      {isPostAuthor && canComment && <NextVersionSlot post={post} />}
+      {isPostAuthor && <NextVersionSlot post={post} />}
     </View>
   );
 }

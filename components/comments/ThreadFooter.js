@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 
 import { useThread } from '../../context/ThreadContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import CommentComposer from './CommentComposer';
 import LockedComposer from './LockedComposer';
 import PinnedCritiquePanel from './PinnedCritiquePanel';
@@ -8,14 +10,15 @@ import PinnedCritiquePanel from './PinnedCritiquePanel';
 /** The bottom of the post's screen: the selected pin's critique, or else the composer. */
 export default function ThreadFooter({ post, thread }) {
   const { canComment } = useThread();
-  const { images, target, pinSelection, scroll, version, selectVersion, highlightComment } = thread;
+  const { target, pinSelection, pinPlacement, scroll, version, selectVersion, highlightComment } = thread;
   const { selectedComment, numberedPins, stepSelection, clearSelection } = pinSelection;
 
-  function requestPin() {
-    Keyboard.dismiss();
-    target.requestPin();
-    scroll.scrollToImages();
+  function getBackHandler() {
+    if (selectedComment) return clearSelection;
+    // A placed pin is part of the stored draft, so leaving the screen does not lose it.
+    return target.isPinRequested ? target.clearTarget : null;
   }
+  useBackButton(useIsFocused() ? getBackHandler() : null);
 
   function showQueuedComment(commentId) {
     Keyboard.dismiss();
@@ -36,9 +39,10 @@ export default function ThreadFooter({ post, thread }) {
   if (!canComment) return <LockedComposer />;
   return (
     <CommentComposer
+      key={pinPlacement.composerKey}
       post={post}
       target={target}
-      onRequestPin={images.length > 0 ? requestPin : undefined}
+      onRequestPin={pinPlacement.startPlacement}
       onQueued={showQueuedComment}
     />
   );

@@ -24,7 +24,7 @@ const getRowType = (row) => row.type;
 export default function ThreadList({ post, thread, onRefreshPost }) {
   const { queryClient } = useAccount();
   const { query, rows, pins, images, postVersion, version, selectVersion } = thread;
-  const { target, pinSelection, scroll, highlightedCommentId } = thread;
+  const { target, pinSelection, pinPlacement, scroll, highlightedCommentId } = thread;
   const hasRows = rows.length > 0;
 
   const renderRow = useCallback(
@@ -34,7 +34,13 @@ export default function ThreadList({ post, thread, onRefreshPost }) {
 
   function renderPlaceholder() {
     return (
-      <CommentsPlaceholder query={query} post={post} version={version} onSelectVersion={selectVersion} />
+      <CommentsPlaceholder
+        query={query}
+        post={post}
+        version={version}
+        onSelectVersion={selectVersion}
+        onRequestPin={pinPlacement.startPlacement}
+      />
     );
   }
 
@@ -47,7 +53,7 @@ export default function ThreadList({ post, thread, onRefreshPost }) {
         target={target}
         selectedPinId={pinSelection.selectedComment?.id}
         onSelectPin={pinSelection.selectPin}
-        onPinPlaced={scroll.scrollToPin}
+        onPlacePin={pinPlacement.placePin}
       />
       {post.version > 1 && <VersionBar post={post} version={version} onSelectVersion={selectVersion} />}
       <PendingPosts postId={post.id} />

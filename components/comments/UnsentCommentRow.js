@@ -8,21 +8,23 @@ import CommentFrame from './CommentFrame';
 import CommentMenuButton from './CommentMenuButton';
 import DeliveryStatus from './DeliveryStatus';
 
-/** A comment that is still in the outbox. Its text stays until the member deletes it. */
-export default function UnsentCommentRow({ comment, isReply = false }) {
+/** A comment that is still in the outbox. `actions` go to DeliveryStatus. */
+export default function UnsentCommentRow({ comment, isReply = false, actions }) {
   return (
     <CommentFrame testID={`comment-${comment.id}`} isReply={isReply}>
       <CommentByline
         comment={comment}
-        avatarSize={isReply ? 30 : 38}
+        isCompact={isReply}
         trailing={comment.pin && <Icon name="locate-outline" color="accent" />}
       />
       <UserText color="secondary" containerStyle={styles.body}>
         {comment.body}
       </UserText>
-      <DeliveryStatus item={comment.outboxItem}>
-        <CommentMenuButton comment={comment} />
-      </DeliveryStatus>
+      <DeliveryStatus
+        item={comment.outboxItem}
+        actions={actions}
+        trailing={<CommentMenuButton comment={comment} />}
+      />
     </CommentFrame>
   );
 }

@@ -1,22 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useLocalMedia } from '../../hooks/useLocalMedia';
 import { useOutbox, useUploadProgress } from '../../hooks/useOutbox';
 import { useOverlays } from '../../hooks/useOverlays';
-import Artwork from '../ui/Artwork';
 import Card from '../ui/Card';
 import IconButton from '../ui/IconButton';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import Thumbnail from '../ui/Thumbnail';
 import UserText from '../ui/UserText';
 import DeliveryStatus from './DeliveryStatus';
 
-const THUMBNAIL_SIZE = 48;
-
-/** A version whose outbox `item` is still uploading, or has stopped. */
+/** A version whose outbox `item` is pending, failed or refused. */
 export default function UnsentVersionCard({ item, style }) {
   const { t } = useTranslation();
   const { discardItem } = useOutbox();
@@ -37,7 +35,7 @@ export default function UnsentVersionCard({ item, style }) {
   return (
     <Card isPadded style={style}>
       <Row gap="md">
-        <Artwork url={cover.thumbUrl} blurhash={cover.blurhash} style={styles.thumbnail} />
+        <Thumbnail url={cover.thumbUrl} blurhash={cover.blurhash} />
         <View style={styles.text}>
           <Text variant="label">{t('comments.versions.unsentTitle')}</Text>
           {item.payload.note !== '' && (
@@ -62,7 +60,6 @@ export default function UnsentVersionCard({ item, style }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.thumbnail },
   text: { flex: 1 },
   discard: { marginEnd: -SPACING.sm },
 });

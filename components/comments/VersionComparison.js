@@ -6,9 +6,11 @@ import { SPACING } from '../../constants/theme';
 import { getImages } from '../../functions/shared/images';
 import { getComparableVersions } from '../../functions/shared/postVersions';
 import Chip from '../ui/Chip';
+import DirectionView from '../ui/DirectionView';
 import ScrollContent from '../ui/ScrollContent';
+import Tag from '../ui/Tag';
 import Text from '../ui/Text';
-import ChoiceRow from './ChoiceRow';
+import ChipGroup from './ChipGroup';
 import ComparisonSlider from './ComparisonSlider';
 import ComparisonThumbnails from './ComparisonThumbnails';
 import VersionChips from './VersionChips';
@@ -38,20 +40,18 @@ export default function VersionComparison({ post }) {
 
   return (
     <ScrollContent contentStyle={styles.content}>
-      <ComparisonSlider before={beforeSide} after={afterSide} />
-      <View style={styles.notes}>
-        <Text variant="caption" color="muted" align="center">
+      <View style={styles.slider}>
+        <DirectionView aria-hidden direction="ltr" style={styles.legend}>
+          <Tag label={beforeSide.label} color="secondary" />
+          <Tag label={afterSide.label} color="accent" />
+        </DirectionView>
+        <ComparisonSlider before={beforeSide} after={afterSide} />
+        <Text variant="caption" color="muted" align="center" style={styles.inset}>
           {t('comments.compare.hint')}
         </Text>
-        <ComparisonThumbnails sides={[beforeSide, afterSide]} />
-        {versions
-          .filter(({ version }) => version > before.version && version <= after.version)
-          .map((postVersion) => (
-            <VersionNote key={postVersion.version} postVersion={postVersion} lang={post.lang} />
-          ))}
       </View>
       {imageCount > 1 && (
-        <ChoiceRow label={t('comments.compare.images')}>
+        <ChipGroup label={t('comments.compare.images')}>
           {Array.from({ length: imageCount }, (_, index) => (
             <Chip
               key={index}
@@ -60,11 +60,11 @@ export default function VersionComparison({ post }) {
               onPress={() => setRequestedImageIndex(index)}
             />
           ))}
-        </ChoiceRow>
+        </ChipGroup>
       )}
       {versions.length > 2 && (
         <>
-          <ChoiceRow label={t('comments.compare.before')}>
+          <ChipGroup label={t('comments.compare.before')}>
             <VersionChips
               versionNumbers={versionNumbers.slice(0, -1)}
               selectedVersion={before.version}
@@ -72,8 +72,8 @@ export default function VersionComparison({ post }) {
                 setSelection({ before: version, after: Math.max(after.version, version + 1) })
               }
             />
-          </ChoiceRow>
-          <ChoiceRow label={t('comments.compare.after')}>
+          </ChipGroup>
+          <ChipGroup label={t('comments.compare.after')}>
             <VersionChips
               versionNumbers={versionNumbers.slice(1)}
               selectedVersion={after.version}
@@ -81,14 +81,25 @@ export default function VersionComparison({ post }) {
                 setSelection({ before: Math.min(before.version, version - 1), after: version })
               }
             />
-          </ChoiceRow>
+          </ChipGroup>
         </>
       )}
+      <View style={[styles.inset, styles.notes]}>
+        {versions
+          .filter(({ version }) => version > before.version && version <= after.version)
+          .map((postVersion) => (
+            <VersionNote key={postVersion.version} postVersion={postVersion} lang={post.lang} />
+          ))}
+        <ComparisonThumbnails sides={[beforeSide, afterSide]} />
+      </View>
     </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingTop: 0 },
-  notes: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  slider: { gap: SPACING.sm },
+  legend: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACING.lg },
+  inset: { paddingHorizontal: SPACING.lg },
+  notes: { gap: SPACING.md },
 });

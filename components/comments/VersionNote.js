@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../context/ThemeContext';
 import Text from '../ui/Text';
 import UserText from '../ui/UserText';
 
-/** The author's account of what changed in `postVersion`. It shows nothing when they wrote none. */
+/** The author's note on what changed in `postVersion`. It shows nothing when they wrote none. */
 export default function VersionNote({ postVersion: { version, note, createdAt }, lang }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -18,5 +18,5 @@ export default function MemberActionRow({ action, ...memberProps }) {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  button: { maxWidth: '45%' },
+  button: { minWidth: 104, maxWidth: '45%' },
 });

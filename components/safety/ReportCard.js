@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { abridgeReportGroup } from '../../utils/groupReports';
+import { abridgeReportGroup } from '../../utils/safety/groupReports';
 import MemberLine from '../members/MemberLine';
 import Button from '../ui/Button';
 import Card from '../ui/Card';

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useOverlays } from '../../hooks/useOverlays';
-import Artwork from '../ui/Artwork';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import Thumbnail from '../ui/Thumbnail';
 import Touchable from '../ui/Touchable';
 import UserText from '../ui/UserText';
 import ReportedVoiceNote from './ReportedVoiceNote';
@@ -26,7 +26,7 @@ function Thumbnails({ images }) {
           label={t('images.open', { position: index + 1, total: images.length })}
           onPress={() => showImages(images, { initialIndex: index })}
         >
-          <Artwork url={image.thumbUrl} blurhash={image.blurhash} style={styles.thumbnail} />
+          <Thumbnail url={image.thumbUrl} blurhash={image.blurhash} size={THUMBNAIL_SIZE} />
         </Touchable>
       ))}
     </Row>
@@ -63,5 +63,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.input,
   },
   thumbnails: { rowGap: SPACING.sm, paddingTop: SPACING.sm },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.thumbnail },
 }));

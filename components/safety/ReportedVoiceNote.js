@@ -18,7 +18,7 @@ export default function ReportedVoiceNote({ url, durationSec }) {
   const positionSec = useMediumPosition(audio, mediumId);
   const title = t('moderation.voiceNote');
 
-  // A voice note has no mini player, so it must not play on once its card is gone.
+  // A voice note has no mini player, so its playback must stop when its card unmounts.
   useEffect(
     () => () => {
       if (audio.store.getState().medium?.id === mediumId) audio.stopPlayback();

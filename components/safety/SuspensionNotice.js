@@ -16,6 +16,26 @@ export default function SuspensionNotice({ reason }) {
   const navigation = useNavigation();
   const { supportEmail, contactSupport } = useContactSupport();
   const { signOut } = useSignOut();
+  const options = [
+    {
+      icon: 'mail-outline',
+      label: t('safety.suspension.appeal'),
+      description: supportEmail,
+      onPress: contactSupport,
+    },
+    {
+      icon: 'document-text-outline',
+      label: t('safety.suspension.terms'),
+      onPress: () => navigation.navigate('Legal', { document: 'terms' }),
+    },
+    { icon: 'log-out-outline', label: t('accounts.signOut.action'), trailing: null, onPress: signOut },
+    {
+      icon: 'trash-outline',
+      label: t('deletion.title'),
+      isDestructive: true,
+      onPress: () => navigation.navigate('DeleteAccount'),
+    },
+  ];
 
   return (
     <>
@@ -33,29 +53,9 @@ export default function SuspensionNotice({ reason }) {
         )}
       </EmptyState>
       <Card style={styles.options}>
-        <ListRow
-          icon="mail-outline"
-          label={t('safety.suspension.appeal')}
-          description={supportEmail}
-          onPress={contactSupport}
-        />
-        <ListRow
-          icon="document-text-outline"
-          label={t('safety.suspension.terms')}
-          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
-        />
-        <ListRow
-          icon="log-out-outline"
-          label={t('accounts.signOut.action')}
-          trailing={null}
-          onPress={signOut}
-        />
-        <ListRow
-          icon="trash-outline"
-          label={t('deletion.title')}
-          isDestructive
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        {options.map((option) => (
+          <ListRow key={option.icon} {...option} />
+        ))}
       </Card>
     </>
   );

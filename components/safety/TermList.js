@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useListedTerms } from '../../hooks/safety/useModerationQueries';
 import { useTermListUpdate } from '../../hooks/safety/useTermListUpdate';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -36,7 +38,7 @@ function TermChips({ terms }) {
     );
   }
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.chips}>
       {terms.map((term) => (
         <Chip
           key={term}
@@ -67,3 +69,7 @@ export default function TermList() {
     </QueryBoundary>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: SPACING.xs },
+});

@@ -25,7 +25,7 @@ function readCommentAlerts(transaction, { postId, commentId }) {
 
 /**
  * Blanks the caller's comment and returns it. The document stays, so that its replies keep their thread
- * and a repeated create cannot bring it back. No gate applies: a lapsed member may delete their own words.
+ * and a repeated create cannot bring it back. No gate applies: a lapsed member may delete their own comment.
  */
 export const deletePostComment = defineCallable({
   access: 'member',

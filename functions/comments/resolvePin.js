@@ -1,3 +1,4 @@
+import { createRefusal } from '../core/refusal.js';
 import { VERSION_PIN_MAX_COUNT } from '../shared/comments.js';
 import { getCommentsCollection } from './commentAccess.js';
 
@@ -9,13 +10,25 @@ async function readLastPinNumber(transaction, { postId, version }) {
 }
 
 /**
- * Returns the numbered pin to store, or null when `pin` cannot be placed: its image was replaced while the
- * comment waited offline, or the version has no pin left. The comment is worth keeping in both cases.
+ * Returns the numbered pin to store. A critique may make no sense without its pin, so a pin that cannot be
+ * stored refuses the whole comment, and its author decides what to do with the text.
  */
 export async function resolvePin(transaction, { postId, postVersion, pin }) {
   const { imageUrl, ...point } = pin;
-  if (postVersion.imageUrls[point.imageIndex] !== imageUrl) return null;
+  const { version, imageUrls } = postVersion;
+  if (imageUrls[point.imageIndex] !== imageUrl) {
+    throw createRefusal(
+      'pinImageReplaced',
+      `pin.imageUrl must be image ${point.imageIndex} of version ${version}, received ${imageUrl}`,
+    );
+  }
 
-  const lastNumber = await readLastPinNumber(transaction, { postId, version: postVersion.version });
-  return lastNumber < VERSION_PIN_MAX_COUNT ? { ...point, number: lastNumber + 1 } : null;
+  const lastNumber = await readLastPinNumber(transaction, { postId, version });
+  if (lastNumber >= VERSION_PIN_MAX_COUNT) {
+    throw createRefusal(
+      'pinLimitReached',
+      `version ${version} of posts/${postId} has ${VERSION_PIN_MAX_COUNT} pins`,
+    );
+  }
+  return { ...point, number: lastNumber + 1 };
 }

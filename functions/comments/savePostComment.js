@@ -18,8 +18,8 @@ import {
   getCommentReference,
   toCommentResult,
 } from './commentAccess.js';
-import { setReplyAlert } from './setReplyAlert.js';
 import { resolvePin } from './resolvePin.js';
+import { setReplyAlert } from './setReplyAlert.js';
 
 /** Returns the fields that position a comment which starts a thread. */
 async function getTopLevelFields(transaction, { post, input: { kind, version, pin } }) {

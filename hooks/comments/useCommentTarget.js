@@ -30,15 +30,15 @@ export function useCommentTarget(post, version) {
     [setTarget],
   );
 
-  function clearTarget() {
+  const clearTarget = useCallback(() => {
     setIsPinRequested(false);
     clearDraft();
-  }
+  }, [clearDraft]);
 
-  function requestPin() {
+  const requestPin = useCallback(() => {
     setTarget({ kind: 'critique' });
     setIsPinRequested(true);
-  }
+  }, [setTarget]);
 
   return {
     kind: draft.parent ? 'reply' : (draft.kind ?? defaultKind),
@@ -47,8 +47,11 @@ export function useCommentTarget(post, version) {
     /** A pin or a parent keeps the comment on its own version, whichever one is on screen. */
     version: (draft.pin ?? draft.parent)?.version ?? version,
     isNewlyChosen: draft !== restoredDraft && Boolean(draft.pin ?? draft.parent),
+    isPinRequested,
+    hasPinMode: isPinRequested || Boolean(draft.pin),
+    /** True while a tap on the image on screen places or moves the pin. */
     isPlacingPin: isPinRequested || draft.pin?.version === version,
-    setKind: (kind) => setTarget({ kind, pin: kind === 'critique' ? draft.pin : null }),
+    setKind: (kind) => setTarget({ kind }),
     setPin: (pin) => setTarget({ kind: 'critique', pin: { ...pin, version } }),
     setParent,
     requestPin,

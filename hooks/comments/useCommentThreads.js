@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import { getCommentsKey, refreshComments } from '../../services/comments/commentCache';
 import { fetchCommentsPage, fetchPinnedComments } from '../../services/comments/comments';
 import { prefetchProfiles } from '../../services/members/profileQueries';
-import { buildThreadRows, getThreadPins, mergeComments } from '../../utils/commentThreads';
+import { buildThreadRows, getThreadPins, mergeComments } from '../../utils/comments/commentThreads';
 import { useHiddenFilter } from '../safety/useHiddenFilter';
 import { usePagedQuery } from '../usePagedQuery';
 import { useUnsentComments } from './useUnsentComments';

@@ -11,7 +11,7 @@ import { usePost } from '../posts/usePost';
 export function useLivePost(postId) {
   const { firestore } = useServices().firebase;
   const { queryClient } = useAccount();
-  // An open listener answers fetches too, so it restarts to put a lapsed member through the gate again.
+  // An open listener answers fetches too, so it restarts to have the rules check a lapsed member again.
   const { isPro } = useMember();
   const postQuery = usePost(postId);
   const isFocused = useIsFocused();

@@ -9,6 +9,7 @@ import { useSpace } from '../posts/useSpaces';
 import { useCommentTarget } from './useCommentTarget';
 import { useCommentThreads } from './useCommentThreads';
 import { useLinkedComments } from './useLinkedComments';
+import { usePinPlacement } from './usePinPlacement';
 import { usePinSelection } from './usePinSelection';
 import { useThreadScroll } from './useThreadScroll';
 
@@ -45,16 +46,18 @@ export function usePostThread(post) {
     hasFirstPage: query.pageCount > 0,
   });
   const pinSelection = usePinSelection({ rows, pins, scrollToPin: scroll.scrollToPin });
+  const pinPlacement = usePinPlacement({ images, target, pinSelection, scroll });
 
   const { setParent } = target;
   const { showPin, clearSelection } = pinSelection;
+  const { repinComment } = pinPlacement;
   const contextValue = useMemo(() => {
     function replyToComment(comment) {
       clearSelection();
       setParent(comment);
     }
-    return { canComment, isPostAuthor, lang: post.lang, replyToComment, showPin };
-  }, [canComment, isPostAuthor, post.lang, clearSelection, setParent, showPin]);
+    return { canComment, isPostAuthor, lang: post.lang, replyToComment, showPin, repinComment };
+  }, [canComment, isPostAuthor, post.lang, clearSelection, setParent, showPin, repinComment]);
 
   function selectVersion(nextVersion) {
     clearSelection();
@@ -77,6 +80,7 @@ export function usePostThread(post) {
     selectVersion,
     target,
     pinSelection,
+    pinPlacement,
     scroll,
     highlightedCommentId,
     highlightComment,

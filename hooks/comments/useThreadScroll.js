@@ -24,7 +24,11 @@ export function useThreadScroll({ rows, images, initialCommentId, hasFirstPage }
 
     // A row that shows before the first page moves when that page arrives, so the request stays open.
     if (hasFirstPage) fulfilledRequest.current = request;
-    listRef.current.scrollToIndex({ index, animated, viewPosition: COMMENT_VIEW_POSITION });
+    const isLastUnsent = index === rows.length - 1 && Boolean(rows[index].comment?.outboxItem);
+    listRef.current.scrollToIndex({ index, animated, viewPosition: COMMENT_VIEW_POSITION }).then(() => {
+      // scrollToIndex stops before the list's end padding, with a new comment against the composer.
+      if (isLastUnsent) listRef.current?.scrollToEnd({ animated });
+    });
   }, [rows, request, isListReady, hasFirstPage, animated]);
 
   const scrollToComment = useCallback((commentId) => setRequest({ commentId }), []);
@@ -41,14 +45,14 @@ export function useThreadScroll({ rows, images, initialCommentId, hasFirstPage }
     [images, width, height, animated],
   );
 
-  /** Stays put while part of the first image is in view, so that a long page can be pinned anywhere. */
-  function scrollToImages() {
+  /** Does not scroll while part of the first image is in view, so that a long page can be pinned anywhere. */
+  const scrollToImages = useCallback(() => {
     const imageHeight = (width * images[0].height) / images[0].width;
     const lastOffset = Math.max(imageHeight - height / 2, 0);
     if (listRef.current.getAbsoluteLastScrollOffset() > lastOffset) {
       listRef.current.scrollToOffset({ offset: 0, animated });
     }
-  }
+  }, [images, width, height, animated]);
 
   return {
     listProps: { ref: listRef, onLoad: () => setIsListReady(true) },

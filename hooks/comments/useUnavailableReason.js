@@ -13,7 +13,7 @@ export function useUnavailableReason(post) {
   if (post === null) return 'missing';
   if (post.status !== 'visible') return post.status;
   if (isPostHidden(post)) return 'hidden';
-  // After an upgrade, the cached preview stands until the post itself arrives.
+  // After an upgrade, the cached preview remains until the post itself arrives.
   if (post.isLocked) return isPro ? 'loading' : 'locked';
   return null;
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
-import { toUnsentComment } from '../../utils/commentThreads';
+import { toUnsentComment } from '../../utils/comments/commentThreads';
 import { useOutboxItems } from '../useOutbox';
 
 /** Returns the member's pending, failed and refused comments on the post. */

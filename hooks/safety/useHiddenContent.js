@@ -12,7 +12,7 @@ import {
   subscribeToHiddenTargetIds,
 } from '../../services/safety/hiddenContent';
 import { isPendingSafetyItem } from '../../services/safety/outboxItems';
-import { createHiddenFilter } from '../../utils/createHiddenFilter';
+import { createHiddenFilter } from '../../utils/safety/createHiddenFilter';
 import { useLiveQuery } from '../useLiveQuery';
 import { useOutboxItems } from '../useOutbox';
 

@@ -12,7 +12,7 @@ import {
   fetchSuspendedProfilesPage,
 } from '../../services/safety/moderation';
 import { TRANSIENT_QUERY_OPTIONS } from '../../services/storage/persistQueries';
-import { groupReports } from '../../utils/groupReports';
+import { groupReports } from '../../utils/safety/groupReports';
 import { usePagedQuery } from '../usePagedQuery';
 
 export const MODERATION_QUERY_KEYS = {

@@ -1,3 +1,4 @@
+import RefusedCommentNotice from '../../components/comments/RefusedCommentNotice';
 import AddVersionScreen from '../../pages/comments/AddVersionScreen';
 import CompareVersionsScreen from '../../pages/comments/CompareVersionsScreen';
 import PostDetailScreen from '../../pages/comments/PostDetailScreen';
@@ -9,4 +10,5 @@ export default {
     { name: 'CompareVersions', component: CompareVersionsScreen },
     { name: 'AddVersion', component: AddVersionScreen, options: MODAL_OPTIONS },
   ],
+  Overlay: RefusedCommentNotice,
 };

@@ -9,7 +9,7 @@ import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import { SPACING } from '../../constants/theme';
 import { useHiddenContent } from '../../hooks/safety/useHiddenContent';
-import { getReportedUserIds } from '../../utils/createHiddenFilter';
+import { getReportedUserIds } from '../../utils/safety/createHiddenFilter';
 
 const renderMember = ({ item }) => <HiddenMemberRow userId={item.id} />;
 

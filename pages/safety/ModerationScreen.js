@@ -25,16 +25,21 @@ function OpenReportCount() {
   return count > 0 && <Tag label={t('moderation.openCount', { count })} color="accent" />;
 }
 
-export default function ModerationScreen() {
+export default function ModerationScreen({ navigation }) {
   const { t } = useTranslation();
   const { role } = useMember();
   const [section, setSection] = useState('open');
 
-  // An old alert can lead here after the role has been taken away.
+  // An old alert can lead here after the role has been revoked.
   if (role !== 'moderator') {
     return (
       <Screen title={t('moderation.title')}>
-        <EmptyState icon="shield-outline" title={t('moderation.forbiddenTitle')} />
+        <EmptyState
+          icon="shield-outline"
+          title={t('moderation.forbiddenTitle')}
+          message={t('moderation.forbiddenMessage')}
+          action={{ variant: 'secondary', label: t('comments.post.back'), onPress: navigation.goBack }}
+        />
       </Screen>
     );
   }

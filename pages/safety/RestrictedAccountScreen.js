@@ -6,7 +6,7 @@ import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
 import { useMember } from '../../context/AccountContext';
 
-/** Stands in for the whole app while the account is suspended, and until a deleted one is signed out. */
+/** Replaces the whole app while the account is suspended, and until a deleted one is signed out. */
 export default function RestrictedAccountScreen() {
   const { t } = useTranslation();
   const { status, suspensionReason } = useMember();

@@ -1,6 +1,7 @@
-import { findDocuments } from './admin.js';
+import { toImageFields } from '../../functions/shared/images.js';
+import { adminFirestore, findDocuments } from './admin.js';
 import { createId } from './createId.js';
-import { createDocument } from './factories.js';
+import { buildImage, createDocument } from './factories.js';
 import { waitUntil } from './waitUntil.js';
 
 /** Writes a comment as savePostComment would, without its alerts. The counters follow through a trigger. */
@@ -40,6 +41,11 @@ export function getCommentPath(comment) {
 /** Returns the `pin` argument of savePostComment for the first image of `post`. */
 export function buildPin(post, fields) {
   return { imageIndex: 0, x: 0.25, y: 0.75, imageUrl: post.imageUrls[0], ...fields };
+}
+
+/** Replaces the images of `post` with a new one, as updatePost would. */
+export function replacePostImage(post) {
+  return adminFirestore.doc(`posts/${post.id}`).update(toImageFields([buildImage()]));
 }
 
 export function findPostAlerts(post, member) {

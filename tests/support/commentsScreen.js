@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 
 import { fillField, pressControl, renderApp, waitUntil } from './app';
 
-/** Opens `post` as `member` and waits until its composer is up. */
+/** Opens `post` as `member` and waits until its composer shows. */
 export async function openPost(member, post, params) {
   const app = await renderApp({ member, route: ['PostDetail', { postId: post.id, ...params }] });
   await findComposer(app);
@@ -28,9 +28,17 @@ export function waitForTextRemoval(text) {
   return waitUntil(() => screen.queryByText(text) === null);
 }
 
-/** Starts a pin and taps the 4:3 image at the fractions `x` and `y`. */
-export async function placePin(app, { x, y }) {
+export function openCommentMenu(app, author) {
+  return pressControl(app.t('comments.menu', { name: author.displayName }));
+}
+
+export async function placePin(app, point) {
   await pressControl(app.t('comments.addPin'));
+  await pressImagePoint(app, point);
+}
+
+/** Taps the 4:3 image, which must be waiting for a pin, at the fractions `x` and `y`. */
+export async function pressImagePoint(app, { x, y }) {
   const image = await screen.findByRole('button', { name: app.t('images.pinHint') });
   const { width } = Dimensions.get('window');
 

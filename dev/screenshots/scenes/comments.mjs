@@ -1,3 +1,5 @@
+import { toImageFields } from '../../../functions/shared/images.js';
+
 const SAMPLE_TEXTS = {
   ar: 'الدرجتان الأخيرتان متقاربتان جدًا. افصل بينهما بدرجة أبرد.',
   en: 'The last two tones are too close. Separate them with a cooler one.',
@@ -19,6 +21,11 @@ function createPosterScene(name, { routeName = 'PostDetail', getParams, act } = 
   };
 }
 
+async function copyPost(firestore, { sourceId, postId, ...fields }) {
+  const post = (await firestore.doc(`posts/${sourceId}`).get()).data();
+  await firestore.doc(`posts/${postId}`).set({ ...post, ...fields });
+}
+
 async function writeComment({ t, locale, fillField }) {
   await fillField(t('comments.inputLabel'), SAMPLE_TEXTS[locale]);
 }
@@ -26,6 +33,31 @@ async function writeComment({ t, locale, fillField }) {
 async function sendComment(context) {
   await writeComment(context);
   await context.pressElement(context.t('common.send'));
+}
+
+async function placePin({ t, page, pressElement }) {
+  await pressElement(t('comments.addPin'));
+  await page.getByRole('button', { name: t('images.pinHint') }).click();
+}
+
+/** Sends a pinned critique after its image was replaced. `beforeReconnect` runs while it waits offline. */
+function createRefusedPinScene(name, beforeReconnect) {
+  const postId = `${name}-post`;
+  return {
+    name,
+    route: getPostRoute(postId),
+    prepare: ({ firestore }) => copyPost(firestore, { sourceId: 'desert-palette', postId }),
+    async act(context) {
+      const { t, page, firestore, getImage, findElement } = context;
+      await page.evaluate(() => window.setOnline(false));
+      await placePin(context);
+      await sendComment(context);
+      await beforeReconnect?.(context);
+      await firestore.doc(`posts/${postId}`).update(toImageFields([getImage('letter-study.jpg')]));
+      await page.evaluate(() => window.setOnline(true));
+      await findElement(t('refusals.pinImageReplaced')).waitFor();
+    },
+  };
 }
 
 async function openOwnCommentMenu({ t, members, pressElement }) {
@@ -43,10 +75,9 @@ function createBlankedPostScene(status) {
   return {
     name: `post-${status}`,
     route: getPostRoute(postId),
-    async prepare({ firestore }) {
-      const post = (await firestore.doc('posts/print-colours').get()).data();
+    prepare({ firestore }) {
       const blankFields = { status, title: '', body: '', imageUrls: [], imageDetails: [] };
-      await firestore.doc(`posts/${postId}`).set({ ...post, ...blankFields });
+      return copyPost(firestore, { sourceId: 'print-colours', postId, ...blankFields });
     },
   };
 }
@@ -83,14 +114,20 @@ export default [
     },
   }),
   {
+    name: 'pin-requested',
+    route: getPostRoute('sea-poster'),
+    act: ({ t, pressElement }) => pressElement(t('comments.addPin')),
+  },
+  {
     name: 'pin-placing',
     route: getPostRoute('desert-palette'),
     async act(context) {
-      await context.pressElement(context.t('comments.addPin'));
-      await context.page.getByRole('button', { name: context.t('images.pinHint') }).click();
+      await placePin(context);
       await writeComment(context);
     },
   },
+  createRefusedPinScene('pin-refused'),
+  createRefusedPinScene('pin-refused-elsewhere', ({ navigateTo }) => navigateTo('Search')),
   { name: 'post-unanswered', route: getPostRoute('desert-palette'), act: ({ scrollBy }) => scrollBy(600) },
   { name: 'post-long-title', route: getPostRoute('term-portfolio') },
   { name: 'post-portrait', route: getPostRoute('sea-poster') },
@@ -107,6 +144,16 @@ export default [
     async act(context) {
       await openOwnCommentMenu(context);
       await context.pressElement(context.t('common.edit'));
+    },
+  },
+  {
+    name: 'comment-edit-offline',
+    route: getPostRoute('letter-study', { commentId: 'letter-study-bowl-thanks' }),
+    state: 'offline',
+    async act(context) {
+      await openOwnCommentMenu(context);
+      await context.pressElement(context.t('common.edit'));
+      await context.pressElement(context.t('common.save'));
     },
   },
   { name: 'comment-offline', route: getPostRoute('desert-palette'), state: 'offline', act: sendComment },
@@ -142,6 +189,8 @@ export default [
       await context.scrollBy(240);
     },
   },
+  { name: 'comparison-loading', route: ['CompareVersions', { postId: 'oud-poster' }], state: 'loading' },
+  { name: 'comparison-error', route: ['CompareVersions', { postId: 'oud-poster' }], state: 'error' },
   { name: 'post-loading', route: getPostRoute('oud-poster'), state: 'loading' },
   { name: 'post-error', route: getPostRoute('oud-poster'), state: 'error' },
   { name: 'post-offline', route: getPostRoute('oud-poster'), state: 'offline' },

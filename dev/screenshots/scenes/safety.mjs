@@ -43,6 +43,7 @@ export default [
   { name: 'blocked', member: 'huda', route: 'BlockedUsers', prepare: hideMembers },
   { name: 'blocked-empty', member: 'newcomer', route: 'BlockedUsers' },
   { name: 'blocked-loading', route: 'BlockedUsers', state: 'loading' },
+  { name: 'blocked-offline', route: 'BlockedUsers', state: 'offlineUncached' },
 
   { name: 'moderation', ...MODERATION },
   { name: 'moderation-end', ...MODERATION, act: ({ scrollBy }) => scrollBy(620) },

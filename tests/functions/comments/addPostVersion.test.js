@@ -1,8 +1,8 @@
 import { getImages } from '../../../functions/shared/images.js';
 import { POST_VERSION_MAX_COUNT } from '../../../functions/shared/limits.js';
+import { blockMember } from '../../support/chatFactories.js';
 import { createComment, findPostAlerts } from '../../support/comments.js';
 import { buildImage, createMember, createPost, expectRefusal, getDocument } from '../../support/index.js';
-import { blockMember } from '../../support/chatFactories.js';
 
 let author;
 let critic;

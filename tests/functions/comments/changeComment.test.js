@@ -1,6 +1,6 @@
+import { blockMember } from '../../support/chatFactories.js';
 import { createComment, findPostAlerts, getCommentPath, saveComment } from '../../support/comments.js';
 import { createMember, createPost, createSpace, expectRefusal, getDocument } from '../../support/index.js';
-import { blockMember } from '../../support/chatFactories.js';
 
 const PIN = { imageIndex: 0, x: 0.5, y: 0.5, number: 1 };
 
@@ -18,13 +18,13 @@ beforeEach(async () => {
   critique = await createComment(post, { authorId: critic.uid, pin: PIN });
 });
 
-function callOnComment(member, name, comment, fields) {
+function callCommentFunction(member, name, comment, fields) {
   return member.callFunction(name, { postId: comment.postId, commentId: comment.id, ...fields });
 }
 
 describe('updatePostComment', () => {
   const editComment = (member, comment) =>
-    callOnComment(member, 'updatePostComment', comment, { body: 'New' });
+    callCommentFunction(member, 'updatePostComment', comment, { body: 'New' });
 
   test('an edit changes the text and keeps the pin', async () => {
     await editComment(critic, critique);
@@ -54,7 +54,7 @@ describe('updatePostComment', () => {
 });
 
 describe('deletePostComment', () => {
-  const deleteComment = (member, comment) => callOnComment(member, 'deletePostComment', comment);
+  const deleteComment = (member, comment) => callCommentFunction(member, 'deletePostComment', comment);
 
   test('deleting blanks the text and the pin', async () => {
     await deleteComment(critic, critique);
@@ -93,7 +93,7 @@ describe('deletePostComment', () => {
 
 describe('setCommentHelpful', () => {
   const setHelpful = (member, comment, isHelpful = true) =>
-    callOnComment(member, 'setCommentHelpful', comment, { isHelpful });
+    callCommentFunction(member, 'setCommentHelpful', comment, { isHelpful });
 
   test('the mark alerts the critic', async () => {
     await setHelpful(author, critique);

@@ -1,10 +1,12 @@
 import { VERSION_PIN_MAX_COUNT } from '../../../functions/shared/comments.js';
 import { COMMENT_MAX_LENGTH } from '../../../functions/shared/limits.js';
+import { blockMember } from '../../support/chatFactories.js';
 import {
   buildPin,
   createComment,
   findPostAlerts,
   getCommentPath,
+  replacePostImage,
   saveComment,
 } from '../../support/comments.js';
 import {
@@ -16,7 +18,6 @@ import {
   expectRefusal,
   getDocument,
 } from '../../support/index.js';
-import { blockMember } from '../../support/chatFactories.js';
 
 let author;
 let critic;
@@ -158,7 +159,7 @@ describe('pins', () => {
     expect(comment.pin).toEqual({ imageIndex: 0, x: 0, y: 1, number: 2 });
   });
 
-  test('a pin queued before a revision lands on the version that it was placed on', async () => {
+  test('a pin queued before a revision is stored on the version that it was placed on', async () => {
     await author.callFunction('addPostVersion', { postId: post.id, images: [buildImage()], note: '' });
 
     const comment = await saveComment(critic, post, { version: 1, pin: buildPin(post) });
@@ -166,19 +167,16 @@ describe('pins', () => {
     expect(comment).toMatchObject({ version: 1, pin: { number: 1 } });
   });
 
-  test('a pin whose image was replaced is dropped, and its text is kept', async () => {
-    const pin = buildPin(post, { imageUrl: buildImage().url });
+  test('a pin whose image was replaced is refused', async () => {
+    await replacePostImage(post);
 
-    expect(await saveComment(critic, post, { pin, body: 'Here.' })).toMatchObject({
-      pin: null,
-      body: 'Here.',
-    });
+    await expectRefusal(saveComment(critic, post, { pin: buildPin(post) }), 'pinImageReplaced');
   });
 
-  test('a version takes no pin beyond its limit', async () => {
+  test("a pin beyond the version's limit is refused", async () => {
     await createComment(post, { pin: { imageIndex: 0, x: 0, y: 0, number: VERSION_PIN_MAX_COUNT } });
 
-    expect(await saveComment(critic, post, { pin: buildPin(post) })).toMatchObject({ pin: null });
+    await expectRefusal(saveComment(critic, post, { pin: buildPin(post) }), 'pinLimitReached');
   });
 });
 

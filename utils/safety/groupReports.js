@@ -1,4 +1,4 @@
-import { truncateText } from '../functions/shared/text';
+import { truncateText } from '../../functions/shared/text';
 
 const ABRIDGED_REPORT_COUNT = 2;
 const ABRIDGED_TEXT_LENGTH = 280;

@@ -75,6 +75,12 @@ describe('getThreadPins', () => {
     expect(getThreadPins(buildRows([buildComment('a', { pin: PIN })], ['a']), 1)).toEqual([]);
   });
 
+  test('a refused comment has no pin', () => {
+    const comment = buildComment('a', { pin: PIN, outboxItem: { status: 'refused' } });
+
+    expect(getThreadPins(buildRows([comment]), 1)).toEqual([]);
+  });
+
   test('a pin shows only on its own version', () => {
     expect(getThreadPins(buildRows([buildComment('a', { pin: PIN })]), 2)).toEqual([]);
   });

@@ -20,7 +20,7 @@ function createRow(comment, isReply) {
 
 /**
  * Returns the list's rows: each top-level comment followed by its replies. A deleted or hidden comment is
- * left out, unless it has replies that need a notice to hang from. A removed one is always a notice.
+ * left out, unless it has replies, which need a notice as their parent. A removed one is always a notice.
  */
 export function buildThreadRows(comments, isCommentHidden) {
   const commentIds = new Set(comments.map(({ id }) => id));
@@ -42,9 +42,13 @@ export function buildThreadRows(comments, isCommentHidden) {
     });
 }
 
-/** Returns the pins of the comments that `rows` show on `version`. An unsent one has no number yet. */
+/**
+ * Returns the pins of the comments that `rows` show on `version`. An unsent one has no number yet. A refused
+ * one is left out, because its image may have been replaced.
+ */
 export function getThreadPins(rows, version) {
   return rows
     .filter(({ comment }) => comment?.pin && comment.version === version)
+    .filter(({ comment }) => comment.outboxItem?.status !== 'refused')
     .map(({ comment }) => ({ ...comment.pin, id: comment.id, note: comment.body }));
 }

@@ -1,4 +1,4 @@
-import { getHiddenTargetId } from '../functions/shared/safety';
+import { getHiddenTargetId } from '../../functions/shared/safety';
 
 function getUserTargetId(userId) {
   return getHiddenTargetId({ targetType: 'user', targetId: userId });

@@ -5,7 +5,7 @@ import ChipRow from '../ui/ChipRow';
 import Text from '../ui/Text';
 
 /** A labelled row of chips. */
-export default function ChoiceRow({ label, children }) {
+export default function ChipGroup({ label, children }) {
   return (
     <View role="group" aria-label={label}>
       <Text variant="label" color="secondary" style={styles.label}>
