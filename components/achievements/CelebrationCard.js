@@ -1,67 +1,66 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, FadeOut, ZoomIn } from 'react-native-reanimated';
 
-import { FLOATING_SHADOW, RADIUS, SPACING, getTint } from '../../constants/theme';
+import { FLOATING_SHADOW, MOTION_DURATION_MS, RADIUS, SPACING, getTint } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
-import Icon from '../ui/Icon';
+import { useAnnouncement } from '../../hooks/achievements/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
 import Text from '../ui/Text';
 import Confetti from './Confetti';
 
-/** A card with `emblem` in a burst of confetti, or without one a small pill. */
-export default function CelebrationCard({ emblem, title, caption }) {
+// The card has a fixed width and does not scroll.
+const CARD_MAX_FONT_SCALE = 1.4;
+
+/** `emblem` in a burst of confetti, over a scrim. A tap anywhere or Android's back button calls `onDismiss`. */
+export default function CelebrationCard({ emblem, title, caption, onDismiss }) {
+  const { t } = useTranslation();
   const styles = useStyles();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility([title, caption].filter(Boolean).join('. '));
-  }, [title, caption]);
-
-  if (!emblem) {
-    return (
-      <View style={[styles.surface, styles.pill]}>
-        <Icon name="sparkles" color="onAccent" />
-        <Text variant="heading" color="onAccent">
-          {title}
-        </Text>
-      </View>
-    );
-  }
+  useAnnouncement([title, caption].filter(Boolean).join('. '));
+  useBackButton(onDismiss);
 
   return (
-    <View style={[styles.surface, styles.card]}>
-      <View style={styles.emblem}>
-        <Confetti />
-        {emblem}
-      </View>
-      <Text variant="title" align="center">
-        {title}
-      </Text>
-      <Text variant="label" color="accent" align="center">
-        {caption}
-      </Text>
-    </View>
+    <Animated.View
+      entering={FadeIn.duration(MOTION_DURATION_MS)}
+      exiting={FadeOut.duration(MOTION_DURATION_MS)}
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('achievements.celebration.dismiss')}
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View entering={ZoomIn.duration(MOTION_DURATION_MS)} style={styles.card}>
+        <View style={styles.emblem}>
+          <Confetti />
+          {emblem}
+        </View>
+        <Text variant="title" align="center" maxFontSizeMultiplier={CARD_MAX_FONT_SCALE}>
+          {title}
+        </Text>
+        <Text weight="semibold" color="accent" align="center" maxFontSizeMultiplier={CARD_MAX_FONT_SCALE}>
+          {caption}
+        </Text>
+      </Animated.View>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: {
-    alignItems: 'center',
-    paddingHorizontal: SPACING.xl,
-    borderRadius: RADIUS.sheet,
-    boxShadow: FLOATING_SHADOW,
-  },
-  pill: {
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-    backgroundColor: colors.accent,
-  },
+  scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim },
   card: {
-    width: 272,
+    width: 280,
+    paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xl,
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: getTint(colors.accent, 0.55),
     backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+    pointerEvents: 'none',
   },
-  emblem: { alignSelf: 'stretch', height: 152, alignItems: 'center', justifyContent: 'center' },
+  emblem: { height: 160, alignItems: 'center', justifyContent: 'center' },
 }));

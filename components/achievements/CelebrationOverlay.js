@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeOut, ZoomIn } from 'react-native-reanimated';
 
-import { MOTION_DURATION_MS } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useBadges } from '../../hooks/achievements/useBadges';
 import { useCelebration } from '../../hooks/achievements/useCelebration';
@@ -10,15 +7,11 @@ import Rhombus from '../ui/Rhombus';
 import Text from '../ui/Text';
 import BadgeMedal from './BadgeMedal';
 import CelebrationCard from './CelebrationCard';
+import XpCelebration from './XpCelebration';
 
 const EMBLEM_SIZE = 88;
 
-function XpCelebration({ gainedXp }) {
-  const { t } = useTranslation();
-  return <CelebrationCard title={t('achievements.celebration.xp', { count: gainedXp })} />;
-}
-
-function LevelCelebration({ level, gainedXp }) {
+function LevelCelebration({ level, gainedXp, onDismiss }) {
   const { t } = useTranslation();
   const emblem = (
     <Rhombus size={EMBLEM_SIZE}>
@@ -33,11 +26,12 @@ function LevelCelebration({ level, gainedXp }) {
       emblem={emblem}
       title={t('achievements.celebration.level', { level })}
       caption={t('achievements.celebration.xp', { count: gainedXp })}
+      onDismiss={onDismiss}
     />
   );
 }
 
-function BadgeCelebration({ badgeId }) {
+function BadgeCelebration({ badgeId, onDismiss }) {
   const { t } = useTranslation();
   const { getLocalizedText } = useLocale();
   const badge = useBadges([badgeId]).data?.find(({ id }) => id === badgeId);
@@ -47,33 +41,19 @@ function BadgeCelebration({ badgeId }) {
       emblem={<BadgeMedal isEarned icon={badge?.icon} size={EMBLEM_SIZE} />}
       title={t('achievements.celebration.badge')}
       caption={getLocalizedText(badge, 'name')}
+      onDismiss={onDismiss}
     />
   );
 }
 
 const COMPONENT_BY_TYPE = { xp: XpCelebration, level: LevelCelebration, badge: BadgeCelebration };
 
-/** Celebrates new XP, levels and badges above any screen. It takes no touches and leaves by itself. */
+/** Celebrates new XP, levels and badges above any screen, one at a time. */
 export default function CelebrationOverlay() {
-  const celebration = useCelebration();
+  const { celebration, dismissCelebration } = useCelebration();
   if (!celebration) return null;
 
   const { key, type, ...details } = celebration;
   const Celebration = COMPONENT_BY_TYPE[type];
-
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Animated.View
-        key={key}
-        entering={ZoomIn.duration(MOTION_DURATION_MS)}
-        exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      >
-        <Celebration {...details} />
-      </Animated.View>
-    </View>
-  );
+  return <Celebration key={key} onDismiss={dismissCelebration} {...details} />;
 }
-
-const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-});

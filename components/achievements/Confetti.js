@@ -18,7 +18,7 @@ function ConfettiDot({ index, progress }) {
   const angle = ((index + 0.5) / DOT_COUNT) * 2 * Math.PI;
   const isFar = index % 2 === 0;
   const distance = isFar ? 70 : 56;
-  const flightStyle = useAnimatedStyle(() => ({
+  const translationStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: Math.cos(angle) * distance * 1.25 * progress.get() },
       { translateY: Math.sin(angle) * distance * progress.get() },
@@ -26,13 +26,13 @@ function ConfettiDot({ index, progress }) {
   }));
 
   return (
-    <Animated.View style={[styles.dot, flightStyle]}>
+    <Animated.View style={[styles.dot, translationStyle]}>
       <Rhombus size={isFar ? 10 : 7} color={DOT_COLORS[index % DOT_COLORS.length]} />
     </Animated.View>
   );
 }
 
-/** Dots that burst from the centre of a centring parent. With reduced motion they are already in place. */
+/** Dots that burst from the centre of a centring parent. With reduced motion they start at their final position. */
 export default function Confetti() {
   const progress = useSharedValue(useReducedMotion() ? 1 : 0);
 

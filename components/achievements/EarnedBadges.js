@@ -17,6 +17,7 @@ export default function EarnedBadges({ badges, profile }) {
       <SectionTitle>{t('achievements.badges.earned')}</SectionTitle>
       {badges.toReversed().map((badge) => (
         <BadgeCard key={badge.id} badge={badge} isEarned>
+          {/* The space reserves the line's height until the date loads. */}
           <Text variant="caption" color="pro">
             {earnedTimes[badge.id] ? formatDate(earnedTimes[badge.id]) : ' '}
           </Text>

@@ -22,7 +22,7 @@ function BadgeSlots({ badges, earnedBadges }) {
   return badges.map((badge) => (
     <View key={badge.id} style={styles.slot}>
       <BadgeMedal icon={badge.icon} isEarned={earnedBadges.includes(badge)} />
-      <Text variant="caption" color="secondary" align="center" numberOfLines={2}>
+      <Text variant="caption" color="secondary" align="center" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {getLocalizedText(badge, 'name')}
       </Text>
     </View>

@@ -7,8 +7,8 @@ import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-/** The level at `xp`, with a bar that runs from the start of that level to the next. */
-export default function LevelProgress({ xp }) {
+/** The level at `xp`, with a bar from the start of that level to the next. Other props go to Text. */
+export default function LevelProgress({ xp, ...textProps }) {
   const { t } = useTranslation();
   const level = getLevel(xp);
   const startXp = getLevelStartXp(level);
@@ -17,10 +17,10 @@ export default function LevelProgress({ xp }) {
   return (
     <View style={styles.progress}>
       <Row isSpread isWrapping>
-        <Text variant="label" color="accent">
+        <Text variant="label" color="accent" {...textProps}>
           {t('members.level', { level })}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" {...textProps}>
           {t('achievements.xpProgress', { xp, nextXp })}
         </Text>
       </Row>

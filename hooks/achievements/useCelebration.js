@@ -1,17 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useMember } from '../../context/AccountContext';
 import { playSuccessHaptic } from '../../services/device/haptics';
 import { getCelebrations } from '../../utils/achievements/celebrations';
 
-const DURATION_MS_BY_TYPE = { xp: 1800, level: 2800, badge: 2800 };
+export const CELEBRATION_DURATIONS_MS = { xp: 1800, level: 2800, badge: 2800 };
 
-/** Returns the celebration to show now, if any. Changes to the member's document queue them one by one. */
+/** Queues a celebration for each gain in the member's document. `celebration` is the first, until it times out. */
 export function useCelebration() {
   const member = useMember();
   const [previousMember, setPreviousMember] = useState(member);
   const [queue, setQueue] = useState([]);
   const [celebration] = queue;
+  const dismissCelebration = useCallback(() => setQueue((queued) => queued.slice(1)), []);
 
   if (member !== previousMember) {
     setPreviousMember(member);
@@ -21,12 +22,9 @@ export function useCelebration() {
   useEffect(() => {
     if (!celebration) return undefined;
     playSuccessHaptic();
-    const timer = setTimeout(
-      () => setQueue((queued) => queued.slice(1)),
-      DURATION_MS_BY_TYPE[celebration.type],
-    );
+    const timer = setTimeout(dismissCelebration, CELEBRATION_DURATIONS_MS[celebration.type]);
     return () => clearTimeout(timer);
-  }, [celebration]);
+  }, [celebration, dismissCelebration]);
 
-  return celebration;
+  return { celebration, dismissCelebration };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import BadgesSkeleton from '../../components/achievements/BadgesSkeleton';
 import EarnedBadges from '../../components/achievements/EarnedBadges';
 import RemainingBadges from '../../components/achievements/RemainingBadges';
 import XpGuide from '../../components/achievements/XpGuide';
@@ -7,8 +8,6 @@ import EmptyState from '../../components/ui/EmptyState';
 import QueryBoundary from '../../components/ui/QueryBoundary';
 import Screen from '../../components/ui/Screen';
 import ScrollContent from '../../components/ui/ScrollContent';
-import SkeletonRows from '../../components/ui/SkeletonRows';
-import { RADIUS } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useBadges } from '../../hooks/achievements/useBadges';
 import { useProfile } from '../../hooks/useProfile';
@@ -28,10 +27,7 @@ export default function BadgesScreen({ route }) {
 
   return (
     <Screen title={isOwn ? t('achievements.badges.title') : profile?.displayName}>
-      <QueryBoundary
-        query={badgesQuery}
-        skeleton={<SkeletonRows pictureSize={56} pictureRadius={RADIUS.field} />}
-      >
+      <QueryBoundary query={badgesQuery} skeleton={<BadgesSkeleton />}>
         {() => (
           <ScrollContent>
             {isOwn && <XpGuide />}

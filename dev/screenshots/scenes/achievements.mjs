@@ -20,6 +20,7 @@ export default [
   { name: 'badges', route: 'Badges' },
   { name: 'badges-free', member: 'free', route: 'Badges' },
   { name: 'badges-of-member', route: ['Badges', { userId: 'yousef' }] },
+  { name: 'badges-empty', route: ['Badges', { userId: 'newcomer' }] },
   { name: 'badges-loading', route: 'Badges', state: 'loading' },
   { name: 'badges-error', route: 'Badges', state: 'error' },
   { name: 'badges-offline', route: 'Badges', state: 'offlineUncached' },
