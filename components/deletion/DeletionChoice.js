@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import ManageSubscriptionButton from '../billing/ManageSubscriptionButton';
 import ChoiceRow from '../safety/ChoiceRow';
 import Banner from '../ui/Banner';
 import Card from '../ui/Card';
@@ -9,7 +10,7 @@ import ListRow from '../ui/ListRow';
 import SectionTitle from '../ui/SectionTitle';
 import Text from '../ui/Text';
 
-const LOSS_ICONS = {
+const ICON_BY_DELETED_DATA = {
   profile: 'person-outline',
   messages: 'chatbubbles-outline',
   activity: 'bookmark-outline',
@@ -24,12 +25,15 @@ export default function DeletionChoice({ deletesContent, onChange }) {
       <Text role="heading" variant="title">
         {t('deletion.heading')}
       </Text>
-      <Card style={styles.losses}>
-        {Object.entries(LOSS_ICONS).map(([name, icon]) => (
-          <ListRow key={name} icon={icon} label={t(`deletion.losses.${name}`)} />
+      <Card style={styles.deletedData}>
+        {Object.entries(ICON_BY_DELETED_DATA).map(([name, icon]) => (
+          <ListRow key={name} icon={icon} label={t(`deletion.deletedData.${name}`)} />
         ))}
       </Card>
-      <Banner icon="card-outline" color="pro" message={t('deletion.billing')} />
+      <View>
+        <Banner icon="card-outline" color="pro" message={t('deletion.billing')} />
+        <ManageSubscriptionButton />
+      </View>
       <SectionTitle>{t('deletion.contentTitle')}</SectionTitle>
       <Card role="radiogroup" aria-label={t('deletion.contentTitle')} style={styles.choices}>
         <ChoiceRow
@@ -50,6 +54,6 @@ export default function DeletionChoice({ deletesContent, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  losses: { paddingVertical: SPACING.xs },
+  deletedData: { paddingVertical: SPACING.xs },
   choices: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
 });

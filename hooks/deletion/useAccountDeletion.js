@@ -1,3 +1,4 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
@@ -7,8 +8,12 @@ import { getErrorReason } from '../../services/firebase/errors';
 import { useAction } from '../useAction';
 import { useOverlays } from '../useOverlays';
 
-/** `step` is `choice`, then `identity` (signing in again), then `confirmation`. */
+// The header and Android's back button dispatch GO_BACK; the iOS swipe dispatches POP.
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/** `step` is `choice`, then `identity` (signing in again), then `confirmation`. Back returns to `choice`. */
 export function useAccountDeletion() {
+  const navigation = useNavigation();
   const { functions } = useServices().firebase;
   const { signOutAccount } = useAccount();
   const { showError } = useOverlays();
@@ -27,6 +32,11 @@ export function useAccountDeletion() {
       },
     },
   );
+
+  usePreventRemove(step !== 'choice', ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) setStep('choice');
+    else navigation.dispatch(action);
+  });
 
   return { step, setStep, deletesContent, setDeletesContent, submitDeletion, isDeleting };
 }

@@ -10,7 +10,7 @@ import ScrollContent from '../../components/ui/ScrollContent';
 import Text from '../../components/ui/Text';
 import { useAccountDeletion } from '../../hooks/deletion/useAccountDeletion';
 
-function StepScreen({ footerAction, onBack, children }) {
+function StepScreen({ footerAction, children }) {
   const { t } = useTranslation();
   const footer = footerAction && (
     <BottomBar>
@@ -19,7 +19,7 @@ function StepScreen({ footerAction, onBack, children }) {
   );
 
   return (
-    <Screen title={t('deletion.title')} footer={footer} onBack={onBack}>
+    <Screen title={t('deletion.title')} footer={footer}>
       <ScrollContent>{children}</ScrollContent>
     </Screen>
   );
@@ -29,7 +29,6 @@ export default function DeleteAccountScreen() {
   const { t } = useTranslation();
   const { step, setStep, deletesContent, setDeletesContent, submitDeletion, isDeleting } =
     useAccountDeletion();
-  const returnToChoice = () => setStep('choice');
 
   if (step === 'choice') {
     return (
@@ -43,7 +42,7 @@ export default function DeleteAccountScreen() {
 
   if (step === 'identity') {
     return (
-      <StepScreen key={step} onBack={returnToChoice}>
+      <StepScreen key={step}>
         <Text role="heading" variant="title">
           {t('deletion.identityTitle')}
         </Text>
@@ -56,7 +55,6 @@ export default function DeleteAccountScreen() {
   return (
     <StepScreen
       key={step}
-      onBack={returnToChoice}
       footerAction={{
         label: t('deletion.confirm'),
         variant: 'danger',

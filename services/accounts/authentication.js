@@ -24,13 +24,19 @@ const REASON_BY_AUTH_CODE = {
   'auth/too-many-requests': 'rateLimited',
   'auth/user-disabled': 'suspended',
 };
+// Reauthentication asks for no address, so its refusal names only the password.
+const REAUTHENTICATION_REASON_BY_AUTH_CODE = {
+  ...REASON_BY_AUTH_CODE,
+  'auth/invalid-credential': 'passwordIncorrect',
+  'auth/wrong-password': 'passwordIncorrect',
+};
 
 /** Runs `sendRequest`, and rethrows the errors of the Auth SDK as refusals. */
-async function sendAuthRequest(sendRequest) {
+async function sendAuthRequest(sendRequest, reasonByAuthCode = REASON_BY_AUTH_CODE) {
   try {
     return await sendOnlineRequest(sendRequest);
   } catch (error) {
-    const reason = REASON_BY_AUTH_CODE[error.code];
+    const reason = reasonByAuthCode[error.code];
     throw reason ? createRefusal(reason, error.message) : error;
   }
 }
@@ -51,7 +57,10 @@ export function signUpWithPassword({ auth }, { email, password }) {
 
 export async function reauthenticateWithPassword({ auth }, password) {
   const credential = EmailAuthProvider.credential(await getAccountEmail({ auth }), password);
-  return sendAuthRequest(() => reauthenticateWithCredential(auth.currentUser, credential));
+  return sendAuthRequest(
+    () => reauthenticateWithCredential(auth.currentUser, credential),
+    REAUTHENTICATION_REASON_BY_AUTH_CODE,
+  );
 }
 
 /** Resolves for an unknown address too. */
@@ -62,7 +71,7 @@ export function sendPasswordReset({ auth }, { email, locale }) {
   );
 }
 
-/** Resolves when a code is on its way to `email`, which includes one that was sent moments ago. */
+/** Resolves once a code is sent to `email`, and also when one was sent within the resend delay. */
 export function requestSignInCode({ functions }, { email, locale }) {
   return sendAuthRequest(() => callFunction(functions, 'requestSignInCode', { email, locale })).catch(
     createIgnoringHandler('codeAlreadySent'),

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import {
   createMember,
@@ -95,4 +96,32 @@ test('a failed request says so, and leaves the account and the last step', async
   await screen.findByText(app.t('refusals.network'));
   expect(screen.getByText(app.t('deletion.confirm'))).toBeVisible();
   expect(await getDocument(`users/${member.uid}`)).toMatchObject({ status: 'active' });
+});
+
+test('going back from a later step returns to the first step', async () => {
+  const app = await renderApp({ member: await createMember(), route: ['DeleteAccount'] });
+  await pressControl(app.t('deletion.continue'));
+
+  app.goBack();
+
+  expect(await screen.findByText(app.t('deletion.heading'))).toBeVisible();
+});
+
+test('opening a tab from a later step leaves the screen', async () => {
+  const app = await renderApp({ member: await createMember(), route: ['DeleteAccount'] });
+  await pressControl(app.t('deletion.continue'));
+
+  app.openTab('Learn');
+
+  await waitFor(() => expect(app.getCurrentRoute().name).toBe('Learn'));
+});
+
+test('a subscriber can open the store’s subscriptions from the first step', async () => {
+  const { t } = await renderApp({ member: await createMember({ tier: 'pro' }), route: ['DeleteAccount'] });
+
+  await pressControl(t('billing.manage'));
+
+  await waitFor(() =>
+    expect(Linking.openURL).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions'),
+  );
 });

@@ -5,6 +5,7 @@ function openIdentityStep({ t, pressElement }) {
 export default [
   { name: 'choice', route: 'DeleteAccount' },
   { name: 'identity', route: 'DeleteAccount', act: openIdentityStep },
+  { name: 'identity-offline', route: 'DeleteAccount', state: 'offline', act: openIdentityStep },
   {
     name: 'confirmation',
     route: 'DeleteAccount',
