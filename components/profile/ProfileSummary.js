@@ -9,6 +9,10 @@ import ProTag from '../ui/ProTag';
 import Row from '../ui/Row';
 import UserText from '../ui/UserText';
 
+const TITLE_NAME_MAX_LENGTH = 18;
+// The header does not scroll, so larger text would leave little room for the content under it.
+const HEADER_MAX_FONT_SCALE = 1.4;
+
 /** Picture, name and level, for the curved header. Only the member's own document has `isPro`. */
 export default function ProfileSummary({ profile }) {
   return (
@@ -17,16 +21,17 @@ export default function ProfileSummary({ profile }) {
       <View style={styles.details}>
         <Row>
           <UserText
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            role="heading"
+            variant={profile.displayName.length > TITLE_NAME_MAX_LENGTH ? 'heading' : 'title'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
             containerStyle={styles.name}
           >
             {profile.displayName}
           </UserText>
           {isStaff(profile) ? <MemberTag profile={profile} /> : profile.isPro && <ProTag isLocked={false} />}
         </Row>
-        <LevelProgress xp={profile.xp} />
+        <LevelProgress xp={profile.xp} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} />
       </View>
     </Row>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useBlocking } from '../../hooks/safety/useBlocking';
 import EmptyState from '../ui/EmptyState';
 
-/** Stands in for a hidden or deleted profile. It never tells the viewer that `userId` has blocked them. */
+/** Replaces a hidden or deleted profile. It never tells the viewer that `userId` has blocked them. */
 export default function UnavailableProfile({ userId }) {
   const { t } = useTranslation();
   const { isBlocked, toggleBlock } = useBlocking();
@@ -22,5 +22,11 @@ export default function UnavailableProfile({ userId }) {
       />
     );
   }
-  return <EmptyState icon="person-outline" title={t('profile.unavailable')} />;
+  return (
+    <EmptyState
+      icon="person-outline"
+      title={t('profile.unavailable')}
+      message={t('profile.unavailableMessage')}
+    />
+  );
 }

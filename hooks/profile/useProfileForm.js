@@ -36,6 +36,8 @@ export function useProfileForm() {
     },
   });
 
+  const isSaving = runningRequestName !== null;
+
   function confirmDiscard() {
     return confirmAction({
       title: t('profile.edit.discardTitle'),
@@ -46,7 +48,9 @@ export function useProfileForm() {
   }
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    // A request in flight cannot be cancelled, so its changes cannot be discarded.
+    if (isSaving && !isSaved.current) showToast(t('profile.edit.saving'), { tone: 'primary' });
+    else if (isSaved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   return {
@@ -54,7 +58,7 @@ export function useProfileForm() {
     avatarChoice,
     previewProfile: { id: member.id, displayName: changes.displayName, avatarUrl: changes.avatarUri },
     hasChanges,
-    isSaving: runningRequestName !== null,
+    isSaving,
     submitForm: () => runRequest('saveProfile'),
     feedbackProps,
   };

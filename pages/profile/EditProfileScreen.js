@@ -30,7 +30,7 @@ export default function EditProfileScreen() {
           avatarChoice={form.avatarChoice}
           disabled={form.isSaving}
         />
-        <DisplayNameField {...form.nameInput.fieldProps} />
+        <DisplayNameField {...form.nameInput.fieldProps} readOnly={form.isSaving} />
         <Text variant="caption" color="muted">
           {t('profile.edit.hint')}
         </Text>

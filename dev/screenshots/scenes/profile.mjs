@@ -8,12 +8,14 @@ export default [
   { name: 'own-long-name', member: 'longName', route: 'Profile' },
   { name: 'own-moderator', member: 'moderator', route: 'Profile' },
   { name: 'own-loading', route: 'Profile', state: 'loading' },
+  { name: 'own-error', route: 'Profile', state: 'error' },
   { name: 'own-offline', route: 'Profile', state: 'offline' },
   { name: 'member', route: LAYLA_ROUTE },
   { name: 'member-menu', route: LAYLA_ROUTE, act: ({ t, pressElement }) => pressElement(t('common.more')) },
   { name: 'member-mentor', member: 'free', route: ['Member', { userId: 'mentor' }] },
   { name: 'member-loading', route: LAYLA_ROUTE, state: 'loading' },
   { name: 'member-error', route: LAYLA_ROUTE, state: 'error' },
+  { name: 'member-offline', route: LAYLA_ROUTE, state: 'offlineUncached' },
   { name: 'member-unavailable', route: ['Member', { userId: 'deleted-member' }] },
   {
     name: 'member-blocked',
@@ -25,6 +27,7 @@ export default [
         .set({ blockerId: 'adam', blockedId: 'suspended', createdAt: new Date() }),
   },
   { name: 'edit', member: 'yousef', route: 'EditProfile' },
+  { name: 'edit-offline', route: 'EditProfile', state: 'offline' },
   {
     name: 'edit-discard',
     route: 'EditProfile',

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
 import { openOwnProfile, pressButtonOnceEnabled } from '../../support/accountsScreens';
-import { fillField, getDocument, pressControl, queuePickedImages, waitForDocument, waitUntil } from '../../support/app';
+import {
+  fillField,
+  getDocument,
+  pressControl,
+  queuePickedImages,
+  waitForDocument,
+  waitUntil,
+} from '../../support/app';
 
 const { t } = createI18n('en');
 
@@ -70,4 +77,18 @@ test('discarding the changes closes the form', async () => {
   await pressControl(t('profile.edit.discard'));
 
   await waitUntil(() => expect(app.getCurrentRoute().name).toBe('Profile'));
+});
+
+test('leaving during a save does not offer to discard it', async () => {
+  const { app } = await openEditProfile();
+  jest.spyOn(app.services.mediaStore, 'upload').mockReturnValue(new Promise(() => {}));
+  queuePickedImages(1);
+  await pressControl(t('profile.edit.choosePicture'));
+  await pressButtonOnceEnabled(t('common.save'));
+  await screen.findByRole('button', { name: t('common.save'), busy: true });
+
+  await pressControl(t('common.close'));
+
+  expect(screen.getByText(t('profile.edit.saving'))).toBeOnTheScreen();
+  expect(screen.queryAllByText(t('profile.edit.discardTitle')).length).toBe(0);
 });

@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
 import { createBadge, deleteCreatedBadges } from '../../support/achievements';
-import { createDocument, createId, createMember, createPost, pressControl, renderApp, waitForDocument } from '../../support/app';
+import {
+  createDocument,
+  createId,
+  createMember,
+  createPost,
+  pressControl,
+  renderApp,
+  waitForDocument,
+} from '../../support/app';
 
 const { t } = createI18n('en');
 
