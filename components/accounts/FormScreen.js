@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
 import EmphasizedText from '../ui/EmphasizedText';
@@ -6,26 +7,36 @@ import Logo from '../ui/Logo';
 import Screen from '../ui/Screen';
 import ScrollContent from '../ui/ScrollContent';
 import Text from '../ui/Text';
+import TileBackdrop from './TileBackdrop';
+
+const BACKDROP_HEIGHT = 96;
+// From a field's caret to the end of the button under it, with one error between them.
+const KEYBOARD_CLEARANCE = 140;
 
 /** One step of signing in or setting up: a large title and a sentence over the form. `trailing` ends the header. */
 export default function FormScreen({ title, message, trailing = <Logo />, children, ...screenProps }) {
+  const insets = useSafeAreaInsets();
+
   return (
-    <Screen actions={<View style={styles.trailing}>{trailing}</View>} {...screenProps}>
-      <ScrollContent contentStyle={styles.content}>
-        <View style={styles.introduction}>
-          <Text role="heading" variant="display">
-            {title}
-          </Text>
-          <EmphasizedText color="secondary">{message}</EmphasizedText>
-        </View>
-        {children}
-      </ScrollContent>
-    </Screen>
+    <>
+      <TileBackdrop isFaint height={insets.top + BACKDROP_HEIGHT} />
+      <Screen actions={<View style={styles.trailing}>{trailing}</View>} {...screenProps}>
+        <ScrollContent bottomOffset={KEYBOARD_CLEARANCE} contentStyle={styles.content}>
+          <View style={styles.introduction}>
+            <Text role="heading" variant="display">
+              {title}
+            </Text>
+            <EmphasizedText color="secondary">{message}</EmphasizedText>
+          </View>
+          {children}
+        </ScrollContent>
+      </Screen>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   trailing: { paddingEnd: SPACING.md },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl },
-  introduction: { gap: SPACING.xs, marginBottom: SPACING.sm },
+  introduction: { gap: SPACING.xs, marginBottom: SPACING.xs },
 });

@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { LANGUAGE_NAMES } from '../../constants/languages';
-import { RADIUS, SPACING, getTint } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
+import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-const SPECIMENS = { ar: 'ض', en: 'Aa' };
+// The first letters of each alphabet, as on a practice sheet.
+const SPECIMENS = { ar: 'أبجد هوّز', en: 'Aa Bb Cc' };
+const SPECIMEN_HEIGHT_RATIO = 0.125;
 
 export default function LanguageOption({ locale, isSelected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const height = useWindowDimensions().height * SPECIMEN_HEIGHT_RATIO;
 
   return (
     <Card
@@ -20,38 +24,40 @@ export default function LanguageOption({ locale, isSelected, onPress }) {
       label={LANGUAGE_NAMES[locale]}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={isSelected && styles.selected}
     >
-      <View style={styles.specimen}>
-        <Text variant="title" color="accent" allowFontScaling={false}>
+      <View style={[styles.specimen, isSelected && styles.selectedSpecimen]}>
+        <Text
+          variant="display"
+          color={isSelected ? 'onAccent' : 'muted'}
+          align="center"
+          allowFontScaling={false}
+          style={{ fontSize: height * 0.42, lineHeight: height }}
+        >
           {SPECIMENS[locale]}
         </Text>
       </View>
-      <View style={styles.labels}>
-        <Text variant="heading">{LANGUAGE_NAMES[locale]}</Text>
-        <Text variant="caption" color="muted">
-          {t(`accounts.onboarding.languageHints.${locale}`)}
-        </Text>
-      </View>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isSelected ? 'primary' : 'muted'}
-      />
+      <Row gap="md" style={styles.details}>
+        <View style={styles.labels}>
+          <Text variant="heading">{LANGUAGE_NAMES[locale]}</Text>
+          <Text variant="caption" color="muted">
+            {t(`accounts.onboarding.languageHints.${locale}`)}
+          </Text>
+        </View>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={isSelected ? 'accent' : 'muted'}
+        />
+      </Row>
     </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
-  selected: { borderColor: colors.primary },
-  specimen: {
-    width: 56,
-    height: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.field,
-    backgroundColor: getTint(colors.accent),
-  },
+  selected: { borderColor: colors.accent },
+  specimen: { backgroundColor: colors.input },
+  selectedSpecimen: { backgroundColor: colors.accent },
+  details: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   labels: { flex: 1 },
 }));

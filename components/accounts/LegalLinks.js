@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import Button from '../ui/Button';
 import Row from '../ui/Row';
 
-export default function LegalLinks() {
+export default function LegalLinks({ isCentered = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
-    <Row isWrapping gap="xl" style={styles.links}>
+    <Row isWrapping gap="lg" style={isCentered && styles.centered}>
       <Button
         variant="link"
         label={t('legal.terms.title')}
@@ -26,5 +26,5 @@ export default function LegalLinks() {
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'center' },
+  centered: { justifyContent: 'center' },
 });

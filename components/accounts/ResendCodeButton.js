@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { SIGN_IN_CODE_RESEND_DELAY_MS } from '../../functions/shared/accountFields';
 import { useCountdown } from '../../hooks/accounts/useCountdown';
 import { formatDuration } from '../../utils/format';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
 
-/** Shows the wait until the server sends another code, then the button. Remount it after each code. */
+/** Counts down SIGN_IN_CODE_RESEND_DELAY_MS, then shows the button. Remount it after each code. */
 export default function ResendCodeButton(props) {
   const { t } = useTranslation();
   const remainingSeconds = useCountdown(SIGN_IN_CODE_RESEND_DELAY_MS);
@@ -22,5 +22,5 @@ export default function ResendCodeButton(props) {
 }
 
 const styles = StyleSheet.create({
-  countdown: { paddingVertical: SPACING.md - 1 },
+  countdown: { minHeight: TOUCH_TARGET_SIZE, paddingTop: SPACING.md },
 });

@@ -1,52 +1,68 @@
-import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import tilePattern from '../../assets/artwork/tile-pattern.webp';
 import { LANGUAGE_NAMES } from '../../constants/languages';
-import { SPACING, getTint } from '../../constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { usePreferences } from '../../context/PreferencesContext';
-import { useTheme } from '../../context/ThemeContext';
 import Chip from '../ui/Chip';
 import Logo from '../ui/Logo';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import TileBackdrop from './TileBackdrop';
 
-const WINDOW_HEIGHT_RATIO = 0.28;
+// The headline and the form, with room for one error. The pattern takes the rest of the window.
+const FORM_HEIGHT = 530;
+// Under this height the logo overlaps the pattern.
+const FULL_BANNER_MIN_HEIGHT = 180;
+// Under this width the English headline takes three lines at the display size.
+const DISPLAY_HEADLINE_MIN_WIDTH = 375;
 
-/** The tiled pattern with the logo and the language switch. It runs to the edges of the sign-in screen. */
+/** The pattern, logo, language switch and headline. It runs to the edges of the sign-in screen. */
 export default function SignInHero() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { preferences, updatePreferences } = usePreferences();
   const insets = useSafeAreaInsets();
-  const minHeight = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const { width, height } = useWindowDimensions();
+  const minHeight = height - insets.bottom - FORM_HEIGHT;
+  const isCompact = minHeight < FULL_BANNER_MIN_HEIGHT;
   const otherLocale = preferences.locale === 'ar' ? 'en' : 'ar';
 
   return (
-    <View style={[styles.hero, { minHeight, paddingTop: insets.top + SPACING.xs }]}>
-      <Image source={tilePattern} style={StyleSheet.absoluteFill} />
-      <LinearGradient
-        colors={[getTint(colors.background, 0.5), getTint(colors.background, 0.72), colors.background]}
-        locations={[0, 0.5, 0.92]}
-        style={StyleSheet.absoluteFill}
-      />
-      <Chip
-        icon="globe-outline"
-        label={LANGUAGE_NAMES[otherLocale]}
-        onPress={() => updatePreferences({ locale: otherLocale })}
-      />
-      <Row gap="md" style={styles.brand}>
-        <Logo size={54} />
-        <Text variant="title">{t('common.appName')}</Text>
-      </Row>
-    </View>
+    <>
+      <View style={[styles.banner, { minHeight, paddingTop: insets.top + SPACING.sm }]}>
+        <TileBackdrop isFaint={isCompact} />
+        <Row gap="md" style={styles.brand}>
+          <Logo size={isCompact ? 40 : 54} />
+          <Text variant="title" allowFontScaling={false}>
+            {t('common.appName')}
+          </Text>
+        </Row>
+        <Chip
+          icon="globe-outline"
+          label={LANGUAGE_NAMES[otherLocale]}
+          onPress={() => updatePreferences({ locale: otherLocale })}
+        />
+      </View>
+      <Text
+        role="heading"
+        maxFontSizeMultiplier={1.3}
+        variant={width < DISPLAY_HEADLINE_MIN_WIDTH ? 'title' : 'display'}
+        style={styles.headline}
+      >
+        {t('accounts.signIn.headline')}
+      </Text>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'flex-end', justifyContent: 'space-between', paddingHorizontal: SPACING.xl },
-  brand: { alignSelf: 'flex-start' },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.xl,
+  },
+  brand: { alignSelf: 'flex-end', minHeight: TOUCH_TARGET_SIZE },
+  headline: { paddingHorizontal: SPACING.xl },
 });

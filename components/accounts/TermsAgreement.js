@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
-import Card from '../ui/Card';
+import ErrorText from '../ui/ErrorText';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 import LegalLinks from './LegalLinks';
 
-export default function TermsAgreement({ isAccepted, onChange }) {
+const CHECKBOX_SIZE = 26;
+
+export default function TermsAgreement({ isAccepted, error, onChange }) {
   const { t } = useTranslation();
+  const uncheckedColor = error ? 'danger' : 'muted';
 
   return (
-    <Card style={styles.card}>
+    <View>
       <Touchable
         role="checkbox"
         aria-checked={isAccepted}
@@ -21,18 +24,23 @@ export default function TermsAgreement({ isAccepted, onChange }) {
       >
         <Icon
           name={isAccepted ? 'checkbox' : 'square-outline'}
-          size={26}
-          color={isAccepted ? 'primary' : 'muted'}
+          size={CHECKBOX_SIZE}
+          color={isAccepted ? 'primary' : uncheckedColor}
         />
-        <Text style={styles.label}>{t('accounts.onboarding.agreement')}</Text>
+        <Text variant="label" weight="regular" style={styles.label}>
+          {t('accounts.onboarding.agreement')}
+        </Text>
       </Touchable>
-      <LegalLinks />
-    </Card>
+      <View style={styles.indented}>
+        <ErrorText>{error}</ErrorText>
+        <LegalLinks isCentered={false} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
   checkbox: { flexDirection: 'row', gap: SPACING.md, minHeight: TOUCH_TARGET_SIZE },
   label: { flex: 1 },
+  indented: { marginStart: CHECKBOX_SIZE + SPACING.md },
 });

@@ -39,7 +39,7 @@ function OfferPrice({ offerQuery }) {
   return <Skeleton height={54} radius={RADIUS.card} />;
 }
 
-/** The price, Subscribe, Restore and the renewal terms. */
+/** The price, Subscribe, the renewal terms and Restore. */
 export default function OfferPanel() {
   const { t } = useTranslation();
   const services = useServices();
@@ -64,17 +64,17 @@ export default function OfferPanel() {
         isLoading={runningRequestName === 'purchaseSubscription'}
         onPress={() => runRequest('purchaseSubscription')}
       />
+      {offerQuery.data && (
+        <Text variant="caption" color="muted" align="center">
+          {t(`billing.renewalTerms.${offerQuery.data.period}`)}
+        </Text>
+      )}
       <Button
         variant="link"
         label={t('billing.restore')}
         isLoading={runningRequestName === 'restoreSubscription'}
         onPress={() => runRequest('restoreSubscription')}
       />
-      {offerQuery.data && (
-        <Text variant="caption" color="muted" align="center">
-          {t(`billing.renewalTerms.${offerQuery.data.period}`)}
-        </Text>
-      )}
     </>
   );
 }

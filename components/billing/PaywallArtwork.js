@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import coffeePackaging from '../../assets/artwork/coffee-packaging.webp';
 import gridPoster from '../../assets/artwork/grid-poster.webp';
@@ -7,9 +7,17 @@ import seaPoster from '../../assets/artwork/sea-poster.webp';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../constants/theme';
 import DirectionView from '../ui/DirectionView';
 
+// The cards shrink in a short window, so that the Subscribe button shows without scrolling.
+const OFFER_HEIGHT = 490;
+const CARD_WIDTH_RANGE = { min: 64, max: 140 };
+const CARD_ASPECT_RATIO = 0.8;
+
 function ArtworkCard({ source, style }) {
+  const fittingWidth = (useWindowDimensions().height - OFFER_HEIGHT) * CARD_ASPECT_RATIO;
+  const maxWidth = Math.min(Math.max(fittingWidth, CARD_WIDTH_RANGE.min), CARD_WIDTH_RANGE.max);
+
   return (
-    <View style={[styles.card, style]}>
+    <View style={[styles.card, { maxWidth }, style]}>
       <Image source={source} style={styles.image} />
     </View>
   );
@@ -28,9 +36,9 @@ export default function PaywallArtwork() {
 
 const styles = StyleSheet.create({
   fan: { flexDirection: 'row', justifyContent: 'center', paddingBottom: SPACING.xl },
-  card: { flex: 1, maxWidth: 140, aspectRatio: 0.8, borderRadius: RADIUS.field, boxShadow: FLOATING_SHADOW },
+  card: { flex: 1, aspectRatio: CARD_ASPECT_RATIO, borderRadius: RADIUS.field, boxShadow: FLOATING_SHADOW },
   image: { flex: 1, borderRadius: RADIUS.field },
-  firstCard: { transform: [{ translateX: 4 }, { translateY: 14 }, { rotate: '-8deg' }] },
+  firstCard: { transform: [{ translateX: 4 }, { translateY: '10%' }, { rotate: '-8deg' }] },
   middleCard: { zIndex: 1 },
-  lastCard: { transform: [{ translateX: -4 }, { translateY: 14 }, { rotate: '8deg' }] },
+  lastCard: { transform: [{ translateX: -4 }, { translateY: '10%' }, { rotate: '8deg' }] },
 });

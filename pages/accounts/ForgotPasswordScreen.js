@@ -5,9 +5,6 @@ import EmailField from '../../components/accounts/EmailField';
 import FormFeedback from '../../components/accounts/FormFeedback';
 import FormScreen from '../../components/accounts/FormScreen';
 import Button from '../../components/ui/Button';
-import EmptyState from '../../components/ui/EmptyState';
-import Screen from '../../components/ui/Screen';
-import ScrollContent from '../../components/ui/ScrollContent';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { normalizeEmail } from '../../functions/shared/text';
@@ -33,16 +30,17 @@ export default function ForgotPasswordScreen({ navigation, route }) {
 
   if (isSent) {
     return (
-      <Screen>
-        <ScrollContent>
-          <EmptyState
-            icon="mail-open-outline"
-            title={t('accounts.forgotPassword.sentTitle')}
-            message={t('accounts.forgotPassword.sentMessage', { email: normalizeEmail(emailInput.value) })}
-            action={{ label: t('accounts.forgotPassword.backToSignIn'), onPress: navigation.goBack }}
-          />
-        </ScrollContent>
-      </Screen>
+      <FormScreen
+        title={t('accounts.forgotPassword.sentTitle')}
+        message={t('accounts.forgotPassword.sentMessage', { email: normalizeEmail(emailInput.value) })}
+      >
+        <Button label={t('accounts.forgotPassword.backToSignIn')} onPress={navigation.goBack} />
+        <Button
+          variant="link"
+          label={t('accounts.forgotPassword.changeEmail')}
+          onPress={() => setIsSent(false)}
+        />
+      </FormScreen>
     );
   }
 

@@ -19,6 +19,7 @@ export default function OnboardingLanguageScreen({ navigation }) {
       position={1}
       title={t('accounts.onboarding.languageTitle')}
       message={t('accounts.onboarding.languageMessage')}
+      action={{ label: t('accounts.onboarding.next'), onPress: () => navigation.navigate('OnboardingName') }}
       onBack={null}
     >
       {Object.keys(LANGUAGE_NAMES).map((locale) => (
@@ -29,7 +30,6 @@ export default function OnboardingLanguageScreen({ navigation }) {
           onPress={() => updatePreferences({ locale })}
         />
       ))}
-      <Button label={t('accounts.onboarding.next')} onPress={() => navigation.navigate('OnboardingName')} />
       <Button variant="link" label={t('states.useAnotherAccount')} onPress={() => endSession(firebase)} />
     </OnboardingStep>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import DisplayNameField from '../../components/accounts/DisplayNameField';
 import FormFeedback from '../../components/accounts/FormFeedback';
+import NamePreview from '../../components/accounts/NamePreview';
 import OnboardingStep from '../../components/accounts/OnboardingStep';
 import TermsAgreement from '../../components/accounts/TermsAgreement';
-import Button from '../../components/ui/Button';
-import ErrorText from '../../components/ui/ErrorText';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useFormRequests } from '../../hooks/accounts/useFormRequests';
@@ -21,6 +21,8 @@ export default function OnboardingNameScreen() {
   const termsInput = useValidatedInput(getTermsError, false);
   const form = useFormRequests({
     async registerMember() {
+      // The keyboard would cover the terms and their error.
+      Keyboard.dismiss();
       if (!validateInputs(nameInput, termsInput)) return;
       await registerMember(firebase, {
         displayName: nameInput.value,
@@ -35,15 +37,19 @@ export default function OnboardingNameScreen() {
       position={2}
       title={t('accounts.onboarding.nameTitle')}
       message={t('accounts.onboarding.nameMessage')}
+      action={{
+        label: t('accounts.onboarding.submit'),
+        isLoading: form.runningRequestName === 'registerMember',
+        onPress: () => form.runRequest('registerMember'),
+      }}
     >
+      <NamePreview displayName={nameInput.value} />
       <DisplayNameField {...nameInput.fieldProps} />
-      <TermsAgreement isAccepted={termsInput.value} onChange={termsInput.setValue} />
-      <ErrorText>{termsInput.fieldProps.error}</ErrorText>
       <FormFeedback {...form.feedbackProps} />
-      <Button
-        label={t('accounts.onboarding.submit')}
-        isLoading={form.runningRequestName === 'registerMember'}
-        onPress={() => form.runRequest('registerMember')}
+      <TermsAgreement
+        isAccepted={termsInput.value}
+        error={termsInput.fieldProps.error}
+        onChange={termsInput.setValue}
       />
     </OnboardingStep>
   );

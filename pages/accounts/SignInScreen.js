@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import CredentialFields from '../../components/accounts/CredentialFields';
 import FormFeedback from '../../components/accounts/FormFeedback';
@@ -18,12 +18,11 @@ import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValid
 import { signInWithPassword } from '../../services/accounts/authentication';
 import { getCurrentPasswordError, getEmailError } from '../../utils/accounts/validation';
 
-// Below this width the larger headline takes four lines and pushes the button off the screen.
-const DISPLAY_HEADLINE_MIN_WIDTH = 370;
+// From the password's caret to the end of the Sign in button, with one error between them.
+const KEYBOARD_CLEARANCE = 170;
 
 export default function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const isNarrow = useWindowDimensions().width < DISPLAY_HEADLINE_MIN_WIDTH;
   const { firebase } = useServices();
   const emailInput = useValidatedInput(getEmailError);
   const passwordInput = useValidatedInput(getCurrentPasswordError);
@@ -39,12 +38,9 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <>
-      <ScrollContent contentStyle={styles.content}>
+      <ScrollContent bottomOffset={KEYBOARD_CLEARANCE} contentStyle={styles.content}>
         <SignInHero />
         <View style={styles.form}>
-          <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
-            {t('accounts.signIn.headline')}
-          </Text>
           <CredentialFields emailInput={emailInput} passwordInput={passwordInput} onSubmit={submitForm} />
           <FormFeedback {...form.feedbackProps} />
           <Button
@@ -80,5 +76,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingTop: 0 },
   form: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
   forgotPassword: { alignSelf: 'flex-start', marginVertical: -SPACING.sm },
-  signUp: { justifyContent: 'center' },
+  signUp: { justifyContent: 'center', marginTop: -SPACING.xs },
 });

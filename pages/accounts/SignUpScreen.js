@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import CredentialFields from '../../components/accounts/CredentialFields';
 import FormFeedback from '../../components/accounts/FormFeedback';
 import FormScreen from '../../components/accounts/FormScreen';
+import LabeledDivider from '../../components/accounts/LabeledDivider';
 import LegalLinks from '../../components/accounts/LegalLinks';
 import RequestCodeButton from '../../components/accounts/RequestCodeButton';
 import Button from '../../components/ui/Button';
-import Text from '../../components/ui/Text';
 import { useServices } from '../../context/ServicesContext';
 import { PASSWORD_MIN_LENGTH } from '../../functions/shared/limits';
 import { useFormRequests } from '../../hooks/accounts/useFormRequests';
@@ -44,9 +44,7 @@ export default function SignUpScreen({ route }) {
         isLoading={form.runningRequestName === 'signUp'}
         onPress={submitForm}
       />
-      <Text variant="caption" color="muted" align="center">
-        {t('accounts.signUp.withoutPassword')}
-      </Text>
+      <LabeledDivider label={t('accounts.signUp.withoutPassword')} />
       <RequestCodeButton form={form} />
       <LegalLinks />
     </FormScreen>

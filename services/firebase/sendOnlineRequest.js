@@ -5,6 +5,6 @@ import { applyRequestTimeout } from './requestTimeout';
 
 /** Runs `sendRequest` for a form that waits for the answer. Offline it fails at once instead of timing out. */
 export async function sendOnlineRequest(sendRequest, timeoutMs) {
-  if (!onlineManager.isOnline()) throw createRefusal('network', 'the phone is offline');
+  if (!onlineManager.isOnline()) throw createRefusal('network', 'onlineManager.isOnline() returned false');
   return applyRequestTimeout(sendRequest(), timeoutMs);
 }

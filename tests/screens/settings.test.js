@@ -14,9 +14,7 @@ test('Contact starts an email to the support address', async () => {
   const app = await renderApp({ member: await createMember(), route: ['Settings'] });
   await pressControl(t('settings.contact'));
 
-  await waitUntil(() =>
-    expect(Linking.openURL).toHaveBeenCalledWith(`mailto:${app.services.supportEmail}`),
-  );
+  await waitUntil(() => expect(Linking.openURL).toHaveBeenCalledWith(`mailto:${app.services.supportEmail}`));
 });
 
 test('Change password emails a link after a confirmation', async () => {

@@ -63,6 +63,16 @@ export default [
   { name: 'onboarding-language', member: 'unregistered' },
   { name: 'onboarding-name', member: 'unregistered', route: 'OnboardingName' },
   {
+    name: 'onboarding-name-filled',
+    member: 'unregistered',
+    route: 'OnboardingName',
+    async act({ t, locale, fillField, pressElement }) {
+      await fillField(t('accounts.displayName'), locale === 'ar' ? 'ليلى حداد' : 'Layla Haddad');
+      await pressElement(t('accounts.onboarding.agreement'));
+    },
+  },
+  { name: 'onboarding-name-offline', member: 'unregistered', route: 'OnboardingName', state: 'offline' },
+  {
     name: 'onboarding-name-invalid',
     member: 'unregistered',
     route: 'OnboardingName',

@@ -26,4 +26,5 @@ export default [
     act: ({ t, pressElement }) => pressElement(t('billing.restore')),
   },
   { name: 'paywall-subscribed', route: 'Paywall' },
+  { name: 'paywall-staff', member: 'mentor', route: 'Paywall' },
 ];

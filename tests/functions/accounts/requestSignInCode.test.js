@@ -2,7 +2,13 @@ import { hashText } from '../../../functions/accounts/hashText.js';
 import { requestSignInCode } from '../../../functions/accounts/requestSignInCode.js';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
 import { createEmail } from '../../support/accounts.js';
-import { createDocument, createMember, expectRefusal, getDocument, getSentEmails } from '../../support/index.js';
+import {
+  createDocument,
+  createMember,
+  expectRefusal,
+  getDocument,
+  getSentEmails,
+} from '../../support/index.js';
 import { getCodePath, receiveCode, requestCode, setResendTime } from '../../support/signInCodes.js';
 
 jest.mock('firebase-functions/logger');

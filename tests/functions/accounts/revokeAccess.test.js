@@ -1,7 +1,14 @@
 import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from 'firebase/auth';
 
 import { createEmail } from '../../support/accounts.js';
-import { createAccount, createClient, createDocument, createMember, expectRefusal, findDocuments } from '../../support/index.js';
+import {
+  createAccount,
+  createClient,
+  createDocument,
+  createMember,
+  expectRefusal,
+  findDocuments,
+} from '../../support/index.js';
 import { receiveCode, signInByCode } from '../../support/signInCodes.js';
 
 const REGISTRATION = { displayName: 'Layla', locale: 'en', acceptsTerms: true };

@@ -2,7 +2,14 @@ import { signInWithCustomToken } from 'firebase/auth';
 
 import { createEmail, getSentCode, getIncorrectCode } from '../../support/accounts.js';
 import { adminAuth, adminFirestore, createClient, createMember, expectRefusal } from '../../support/index.js';
-import { getCodePath, receiveCode, requestCode, setResendTime, signInByCode, verifyCode } from '../../support/signInCodes.js';
+import {
+  getCodePath,
+  receiveCode,
+  requestCode,
+  setResendTime,
+  signInByCode,
+  verifyCode,
+} from '../../support/signInCodes.js';
 
 test('the right code creates a verified account for a new address', async () => {
   const email = createEmail();
@@ -24,9 +31,7 @@ test('a code in Arabic-Indic digits with a space is accepted', async () => {
   const email = createEmail();
   const arabicCode = (await receiveCode(email)).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
 
-  expect(await verifyCode(email, `${arabicCode.slice(0, 3)} ${arabicCode.slice(3)}`)).toHaveProperty(
-    'token',
-  );
+  expect(await verifyCode(email, `${arabicCode.slice(0, 3)} ${arabicCode.slice(3)}`)).toHaveProperty('token');
 });
 
 test('a code works once', async () => {

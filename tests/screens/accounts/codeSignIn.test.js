@@ -5,7 +5,15 @@ import { SIGN_IN_CODE_RESEND_DELAY_MS } from '../../../functions/shared/accountF
 import { createI18n } from '../../../i18n/createI18n';
 import { countResetLinks, createEmail, getSentCode, getIncorrectCode } from '../../support/accounts';
 import { findTabBar } from '../../support/accountsScreens';
-import { adminFirestore, createMember, fillField, getSentEmails, pressControl, renderApp, waitUntil } from '../../support/app';
+import {
+  adminFirestore,
+  createMember,
+  fillField,
+  getSentEmails,
+  pressControl,
+  renderApp,
+  waitUntil,
+} from '../../support/app';
 
 const { t } = createI18n('en');
 

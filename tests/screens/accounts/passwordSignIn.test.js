@@ -74,6 +74,14 @@ describe('forgot password', () => {
     expect(await countResetLinks(email)).toBe(1);
   });
 
+  test('a mistyped address can be corrected afterwards', async () => {
+    const email = createEmail();
+    await requestResetLink(email);
+    await pressControl(t('accounts.forgotPassword.changeEmail'));
+
+    expect(await screen.findByDisplayValue(email)).toBeOnTheScreen();
+  });
+
   test('answers an unknown address in the same way', async () => {
     expect(await requestResetLink(createEmail())).toBeOnTheScreen();
   });

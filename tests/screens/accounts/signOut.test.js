@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
-import { submitSignInForm } from '../../support/accountsScreens';
-import { createMember, pressControl, pressText, renderApp, waitForDocument, waitUntil } from '../../support/app';
+import { findTabBar, submitSignInForm } from '../../support/accountsScreens';
+import { createMember, pressControl, pressText, renderApp, waitForDocument } from '../../support/app';
 
 const { t } = createI18n('en');
 
@@ -39,7 +39,7 @@ describe('signing out with an unsent item', () => {
     await screen.findByLabelText(t('accounts.email'));
     await app.goOnline();
     await submitSignInForm(app, await createMember());
-    await waitUntil(() => app.getCurrentRoute()?.name === 'Home');
+    await findTabBar(app);
   }
 
   test('the item does not apply to the next member', async () => {
