@@ -9,9 +9,8 @@ import { isolateText } from '../../utils/bidi';
 import DirectionView from '../ui/DirectionView';
 import Text from '../ui/Text';
 import UserText from '../ui/UserText';
-import TitleText from './TitleText';
 
-/** The title of `course`, or of its selected `item`. All lines align by the language of the course. */
+/** The title of `course`, or of its selected `item`. The block aligns by the language of the course. */
 export default function CourseHeading({ course, item }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -19,13 +18,19 @@ export default function CourseHeading({ course, item }) {
   const getTitle = useGetTitle();
   const details = [
     item && course.title && isolateText(getTitle(course)),
-    t('learn.course.parts', { count: course.items.length }),
+    course.items.length > 0 && t('learn.course.parts', { count: course.items.length }),
   ].filter(Boolean);
 
   return (
     <DirectionView direction={getLocaleDirection(course.lang ?? locale)} style={styles.heading}>
-      <TitleText document={item ?? course} role="heading" variant="title" />
-      <Text color="secondary">{details.join(' · ')}</Text>
+      <UserText lang={course.lang} role="heading" variant="title">
+        {getTitle(item ?? course)}
+      </UserText>
+      {details.length > 0 && (
+        <Text color="secondary" style={styles.details}>
+          {details.join(' · ')}
+        </Text>
+      )}
       {course.description && (
         <UserText
           lang={course.lang}
@@ -49,5 +54,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  details: { alignSelf: 'flex-start' },
   description: { marginTop: SPACING.xs },
 }));

@@ -15,6 +15,7 @@ import { isolateText } from '../../utils/bidi';
 import { findItemToContinue } from '../../utils/learn/progress';
 import { PLAYER_MAX_FONT_SCALE } from '../playback/PlayerText';
 import Button from '../ui/Button';
+import Logo from '../ui/Logo';
 import Tag from '../ui/Tag';
 import Text from '../ui/Text';
 import CourseBackButton from './CourseBackButton';
@@ -65,6 +66,7 @@ export default function CoursePoster({ course, requestedItem, params, isVideoOpe
 
   return (
     <Cover url={item?.thumbUrl ?? course.coverUrl} style={{ height }}>
+      {!isLocked && !item && !course.coverUrl && <Logo />}
       {isLocked && <LockedNotice />}
       {!isLocked && !isVideoOpen && item && (
         <>

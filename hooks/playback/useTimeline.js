@@ -2,10 +2,12 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useChannelState } from './useMedium';
 
-function selectTimeline({ medium, positionSec, durationSec }) {
+function selectTimeline({ medium, status, positionSec, durationSec }) {
   const startSec = medium?.startSec ?? 0;
   const lengthSec = Math.max(0, (medium?.endSec ?? durationSec) - startSec);
-  const elapsedSec = Math.floor(Math.min(positionSec - startSec, lengthSec || Infinity));
+  const tickSec = Math.floor(Math.min(positionSec - startSec, lengthSec || Infinity));
+  // The last tick can precede the end by up to one interval.
+  const elapsedSec = status === 'ended' ? lengthSec : tickSec;
   return { startSec, lengthSec, elapsedSec, fraction: lengthSec > 0 ? elapsedSec / lengthSec : 0 };
 }
 

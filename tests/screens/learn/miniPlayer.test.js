@@ -65,6 +65,15 @@ test('shrinking to the mini player keeps the same video view', async () => {
   expect(screen.getByTestId('video-view') === videoView).toBe(true);
 });
 
+test('an ended video shows its full length although its last tick was earlier', async () => {
+  const { app, player } = await openVideo();
+  app.goBack();
+
+  act(() => player.dispatchEvent('playToEnd'));
+
+  expect(screen.getByTestId('mini-player')).toHaveTextContent(/10:00 \/ 10:00/);
+});
+
 test('closing the mini player stops the video', async () => {
   const { app, player } = await openVideo();
   app.goBack();
