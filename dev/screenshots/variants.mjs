@@ -19,9 +19,11 @@ export const VARIANTS = [
 
 export async function applyVariant(page, { colorScheme, viewport, insets }) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  // The browser reports a layout when a width changes, but not a padding, so the insets must apply first.
+  // On the web, a bar reports its height only on a resize, and the safe area its frame only when an inset
+  // changes. So the bottom inset applies before the resize, and the exact top inset after it.
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { ...insets, top: insets.top + 1 } });
   await page.waitForTimeout(INSET_DELAY_MS);
   await page.setViewportSize(viewport);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.emulateMedia({ colorScheme });
 }
