@@ -115,9 +115,12 @@ module.exports = {
       ['<rootDir>/tests/acceptance/*.test.js'],
       screenOptions,
     ),
-    // It needs a bucket, which only `npm run test:storage` supplies.
+    // These need a bucket, which only `npm run test:storage` supplies.
     ...(process.env.MASHQ_USES_RELEASE_BUCKET
-      ? [createPhoneProject('storage', iosPreset, ['<rootDir>/tests/storage/*.test.js'], emulatorOptions)]
+      ? [
+          createPhoneProject('storage', iosPreset, ['<rootDir>/tests/storage/*.test.js'], emulatorOptions),
+          createNodeProject('storage-server', ['<rootDir>/tests/storage/server/*.test.js']),
+        ]
       : []),
   ],
 };

@@ -19,5 +19,5 @@ await runScript(async () => {
   // Throws for a missing setting, before the emulators start.
   createReleaseBucket(process.env);
 
-  return runJest(['--selectProjects', 'storage'], [await startSuite()]);
+  return runJest(['--selectProjects', 'storage', 'storage-server'], [await startSuite()]);
 });
