@@ -9,17 +9,20 @@ function isRefusedComment(item) {
   return item.type === 'savePostComment' && item.status === 'refused';
 }
 
-/** A refused comment shows only on its post, so this tells a member who has left that post. */
+/** Announces a refused comment, whose row may be out of view. Away from its post, it offers to open it. */
 export default function RefusedCommentNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useOutbox();
-  const { showActions } = useOverlays();
+  const { showActions, showToast } = useOverlays();
 
   useEffect(() => {
     function showNotice({ id, reason, payload: { postId } }) {
       const route = navigation.getCurrentRoute();
-      if (route?.name === 'PostDetail' && route.params.postId === postId) return;
+      if (route?.name === 'PostDetail' && route.params.postId === postId) {
+        showToast(t('comments.refusedTitle'), { tone: 'danger' });
+        return;
+      }
 
       showActions({
         title: t('comments.refusedTitle'),
@@ -39,7 +42,7 @@ export default function RefusedCommentNotice() {
       const refusedItem = items.find((item) => isRefusedComment(item) && !previousItems.includes(item));
       if (refusedItem) showNotice(refusedItem);
     });
-  }, [store, navigation, showActions, t]);
+  }, [store, navigation, showActions, showToast, t]);
 
   return null;
 }

@@ -1,4 +1,5 @@
 import { toImageFields } from '../../../functions/shared/images.js';
+import { DAY_MS } from '../../../functions/shared/time.js';
 
 const SAMPLE_TEXTS = {
   ar: 'الدرجتان الأخيرتان متقاربتان جدًا. افصل بينهما بدرجة أبرد.',
@@ -46,7 +47,11 @@ function createRefusedPinScene(name, beforeReconnect) {
   return {
     name,
     route: getPostRoute(postId),
-    prepare: ({ firestore }) => copyPost(firestore, { sourceId: 'desert-palette', postId }),
+    prepare({ firestore, nowMs }) {
+      // An old, answered copy stays out of the feed scenes, which share the database.
+      const fields = { createdAt: new Date(nowMs - 90 * DAY_MS), critiqueCount: 1 };
+      return copyPost(firestore, { sourceId: 'desert-palette', postId, ...fields });
+    },
     async act(context) {
       const { t, page, firestore, getImage, findElement } = context;
       await page.evaluate(() => window.setOnline(false));

@@ -147,6 +147,13 @@ describe('a pin whose image was replaced before it was sent', () => {
     await screen.findByText(app.t('refusals.pinImageReplaced'));
   }
 
+  test('a member who is still on the post gets a toast', async () => {
+    await app.goOnline();
+
+    expect(await screen.findByText(app.t('comments.refusedTitle'))).toBeOnTheScreen();
+    expect(screen.queryByText(app.t('comments.openRefused'))).toBeNull();
+  });
+
   test('its critique can be sent without it', async () => {
     await waitForRefusal();
 
