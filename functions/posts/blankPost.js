@@ -7,8 +7,8 @@ import { getPostFileUrls } from '../shared/posts.js';
 import { getLikeAlertId } from './likeAlert.js';
 
 /**
- * Empties `post`, and deletes its alerts and files. The id stays taken, so a repeated create cannot bring
- * it back. `status` is 'deleted' (by its author) or 'removed' (by moderators).
+ * Empties `post`, and deletes its alerts and files. The document remains, so a repeated create cannot
+ * restore it. `status` is 'deleted' (by its author) or 'removed' (by moderators).
  */
 export function blankPost(transaction, post, status) {
   transaction.update(getReference('posts', post.id), {

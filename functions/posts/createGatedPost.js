@@ -25,7 +25,7 @@ export const createGatedPost = defineCallable({
       if (existingPost) return assertAuthor(caller, existingPost);
 
       assertCanAccess(caller, await requireDocument(getReference('spaces', input.spaceId), transaction));
-      assertPostingAllowed(caller);
+      await assertPostingAllowed(transaction, caller);
       transaction.create(reference, {
         ...buildPostFields({ ...input, authorId: caller.id }),
         createdAt: FieldValue.serverTimestamp(),

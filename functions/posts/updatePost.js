@@ -13,7 +13,7 @@ import { getPostFileUrls } from '../shared/posts.js';
 import { assertAuthor, requireWritablePost } from './postAccess.js';
 import { editablePostSchema } from './schemas.js';
 
-/** A pin names its image by index. This reads the comments, because `commentCount` trails them. */
+/** A pin names its image by index. This reads the comments, because `commentCount` lags behind them. */
 async function assertImagesEditable(transaction, post) {
   const comments = await transaction.get(getReference('posts', post.id).collection('comments').limit(1));
   if (!comments.empty || post.version > 1) {

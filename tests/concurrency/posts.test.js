@@ -1,12 +1,15 @@
 import { countLike } from '../../functions/posts/countLike.js';
+import { POSTING_RATE_LIMIT } from '../../functions/posts/postingRate.js';
 import { recordNewPost } from '../../functions/posts/recordNewPost.js';
 import {
   createId,
   createMember,
   createPost,
+  createSpace,
   findDocuments,
   getDocument,
   waitForDocument,
+  waitForTriggers,
   waitUntil,
 } from '../support/index.js';
 import { createLike } from '../support/posts.js';
@@ -50,6 +53,31 @@ test('a new-post event delivered again counts the post once', async () => {
   await Promise.all([recordNewPost.handler({ after: post }), recordNewPost.handler({ after: post })]);
 
   expect(await getDocument(`users/${author.uid}`)).toMatchObject({ counters: { posts: 1 } });
+});
+
+test('parallel createGatedPost calls stop at the rate limit', async () => {
+  const space = await createSpace();
+  const postFields = {
+    spaceId: space.id,
+    kind: 'work',
+    title: 'Title',
+    body: 'Body',
+    lang: 'en',
+    images: [],
+    feedbackTopics: [],
+  };
+  await Promise.all(
+    Array.from({ length: POSTING_RATE_LIMIT.maxCount - 1 }, () =>
+      createPost({ ...postFields, authorId: author.uid }),
+    ),
+  );
+  await waitForTriggers();
+
+  await Promise.allSettled(
+    [1, 2, 3].map(() => author.callFunction('createGatedPost', { ...postFields, postId: createId('post') })),
+  );
+
+  expect(await findDocuments('posts', { authorId: author.uid })).toHaveLength(POSTING_RATE_LIMIT.maxCount);
 });
 
 test('200 concurrent likes count 200', async () => {

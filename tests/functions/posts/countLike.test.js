@@ -33,7 +33,7 @@ function findAlerts(post) {
   return findDocuments('alerts', { refId: post.id });
 }
 
-test('a like raises the count of the post and of its preview', async () => {
+test('a like increments the count of the post and of its preview', async () => {
   const post = await createPost({ authorId: author.uid });
 
   await likePost(post);
@@ -42,7 +42,7 @@ test('a like raises the count of the post and of its preview', async () => {
   await waitForDocument(`postPreviews/${post.id}`, { likeCount: 1 });
 });
 
-test('removing a like lowers the count', async () => {
+test('removing a like decrements the count', async () => {
   const post = await createPost({ authorId: author.uid });
   const like = await likePost(post);
 

@@ -60,7 +60,7 @@ test.each([
   await expectRefusal(member.callFunction('createGatedPost', buildInput()), 'proRequired');
 });
 
-test('repeating the call does not bring a deleted post back', async () => {
+test('repeating the call does not restore a deleted post', async () => {
   const member = await createMember({ tier: 'pro' });
   const input = buildInput();
   await member.callFunction('createGatedPost', input);
@@ -133,7 +133,7 @@ describe('rate limit', () => {
     expect(await getDocument(`users/${member.uid}`)).not.toHaveProperty('postingBlockedUntil');
   });
 
-  test('a blocked member is refused', async () => {
+  test('a member with a future postingBlockedUntil is refused', async () => {
     const member = await createMember({ tier: 'pro', postingBlockedUntil: new Date(Date.now() + HOUR_MS) });
 
     await expectRefusal(member.callFunction('createGatedPost', buildInput()), 'rateLimited');
