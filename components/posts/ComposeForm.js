@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { getImages } from '../../functions/shared/images';
@@ -46,12 +47,24 @@ function FixedImages({ post }) {
 export default function ComposeForm({ title, spaces, spaceId, post }) {
   const { t } = useTranslation();
   const { locale } = useLocale();
-  const composer = useComposer({ spaces, spaceId, post });
+  const scrollRef = useRef(null);
+  const titleInputRef = useRef(null);
+  const bodyInputRef = useRef(null);
+  const composer = useComposer({ spaces, spaceId, post, onInvalid: revealField });
   const { draft, errors, updateDraft } = composer;
   const [isPreparingImages, setIsPreparingImages] = useState(false);
 
-  function getErrorMessage(field, maxLength) {
-    return errors[field] && t(`posts.compose.errors.${field}.${errors[field]}`, { maxLength });
+  // ScrollContent keeps the focused input in view.
+  function revealField(fieldName) {
+    if (fieldName === 'title') return titleInputRef.current.focus();
+    if (fieldName === 'body') return bodyInputRef.current.focus();
+
+    Keyboard.dismiss();
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }
+
+  function getErrorMessage(fieldName, maxLength) {
+    return errors[fieldName] && t(`posts.compose.errors.${fieldName}.${errors[fieldName]}`, { maxLength });
   }
 
   const submitButton = (
@@ -66,7 +79,7 @@ export default function ComposeForm({ title, spaces, spaceId, post }) {
 
   return (
     <Screen isModal title={title} actions={submitButton}>
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         {!post && (
           <>
             <SegmentedControl
@@ -92,10 +105,13 @@ export default function ComposeForm({ title, spaces, spaceId, post }) {
           />
         )}
         <Field
+          ref={titleInputRef}
           isLabelHidden
           multiline
           variant="heading"
-          submitBehavior="blurAndSubmit"
+          submitBehavior="submit"
+          returnKeyType="next"
+          onSubmitEditing={() => bodyInputRef.current.focus()}
           label={t('posts.compose.title')}
           placeholder={t(`posts.compose.titlePlaceholders.${draft.kind}`)}
           value={draft.title}
@@ -104,6 +120,7 @@ export default function ComposeForm({ title, spaces, spaceId, post }) {
           onChangeText={(text) => updateDraft({ title: text.replace(/[\r\n]+/g, ' ') })}
         />
         <Field
+          ref={bodyInputRef}
           isLabelHidden
           multiline
           label={t('posts.compose.body')}

@@ -9,7 +9,7 @@ import Button from '../ui/Button';
 const ENTERING = FadeInUp.duration(MOTION_DURATION_MS);
 const EXITING = FadeOut.duration(MOTION_DURATION_MS);
 
-/** Offers the posts that arrived since `query` loaded, so that the list never moves under the reader. */
+/** Offers the posts that arrived since `query` loaded, so that the list does not shift while it is read. */
 export default function NewPostsPill({ filter, query, onPress }) {
   const { t } = useTranslation();
   if (!useHasNewPosts(filter, query)) return null;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useMember } from '../../context/AccountContext';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { usePendingPostMenu } from '../../hooks/posts/usePendingPostMenu';
@@ -10,15 +10,14 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocalMedia } from '../../hooks/useLocalMedia';
 import { useOutbox, useUploadProgress } from '../../hooks/useOutbox';
 import { getRefusalMessage } from '../../hooks/useOverlays';
-import Artwork from '../ui/Artwork';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 import NameText from '../ui/NameText';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import Thumbnail from '../ui/Thumbnail';
 import { FEED_ROW_STYLE } from './PostCard';
 
 function getStatusMessage(t, { type, status, reason }, isOnline) {
@@ -59,13 +58,7 @@ export default function PendingPostCard({ item }) {
   return (
     <Card style={[FEED_ROW_STYLE, hasStopped && styles.stoppedCard]}>
       <Row gap="md" style={styles.content}>
-        {cover ? (
-          <Artwork url={cover.thumbUrl} style={styles.thumbnail} />
-        ) : (
-          <View style={[styles.thumbnail, styles.iconTile]}>
-            <Icon name="document-text-outline" color="muted" />
-          </View>
-        )}
+        <Thumbnail url={cover?.thumbUrl} icon="document-text-outline" />
         <View style={styles.text}>
           <NameText variant="label">{item.payload.title}</NameText>
           <Text aria-live="polite" variant="caption" color={hasStopped ? 'danger' : 'muted'}>
@@ -89,9 +82,7 @@ export default function PendingPostCard({ item }) {
 const useStyles = createThemedStyles((colors) => ({
   stoppedCard: { borderColor: colors.danger },
   content: { paddingStart: SPACING.md, paddingVertical: SPACING.sm },
-  thumbnail: { width: 48, height: 48, borderRadius: RADIUS.thumbnail },
-  iconTile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.input },
   text: { flex: 1 },
   progress: { marginVertical: SPACING.xs },
-  recoveryButton: { alignSelf: 'flex-start', marginVertical: -SPACING.xs },
+  recoveryButton: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginVertical: -SPACING.xs },
 }));

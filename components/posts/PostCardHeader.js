@@ -11,7 +11,7 @@ import ProTag from '../ui/ProTag';
 import Row from '../ui/Row';
 import Tag from '../ui/Tag';
 
-// Below this width a tag would leave too little room for the name, so the language joins the caption.
+// Below this width a tag would truncate the name, so the caption shows the language instead.
 const TAG_MIN_WINDOW_WIDTH = 350;
 
 export default function PostCardHeader({ post, isLocked }) {

@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useComposeAction } from '../../hooks/posts/useComposeAction';
 import { usePostList } from '../../hooks/posts/usePostList';
@@ -10,13 +11,13 @@ import NewPostsPill from './NewPostsPill';
 import PendingPosts from './PendingPosts';
 import PostList from './PostList';
 
-function scrollToTop(listRef) {
-  listRef.current?.scrollToOffset({ offset: 0, animated: true });
+function scrollToTop(listRef, isMotionReduced) {
+  listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
 }
 
 /**
  * The posts of `filter`, under the member's unsent ones. The Compose button, for `space` when there is one,
- * gives way to `emptyState`, which has its own.
+ * is hidden while `emptyState` shows, because that has its own.
  */
 export default function PostFeed({
   filter,
@@ -26,17 +27,18 @@ export default function PostFeed({
   bottomInset,
 }) {
   const listRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
   const { query, posts } = usePostList(filter);
   const { refetch: refetchSpaces } = useSpaces();
   const composeAction = useComposeAction(space);
   const queuedPostId = useOutboxItems((item) => item.type === 'createPost').at(-1)?.id;
 
   useEffect(() => {
-    if (queuedPostId) scrollToTop(listRef);
-  }, [queuedPostId]);
+    if (queuedPostId) scrollToTop(listRef, isMotionReduced);
+  }, [queuedPostId, isMotionReduced]);
 
   function showNewPosts() {
-    scrollToTop(listRef);
+    scrollToTop(listRef, isMotionReduced);
     query.refetch();
   }
 

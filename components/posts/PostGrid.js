@@ -10,7 +10,7 @@ import PostTile, { TILE_STYLE } from './PostTile';
 const SKELETON_ROW_COUNT = 3;
 
 // FlashList positions its own columns from the left, whereas a row follows the layout direction.
-function toRows(posts) {
+function groupIntoRows(posts) {
   return posts.flatMap((post, index) =>
     index % 2 === 0 ? [{ id: post.id, startPost: post, endPost: posts[index + 1] }] : [],
   );
@@ -39,7 +39,7 @@ function GridSkeleton() {
 /** The posts of `filter` as two columns of tiles. Other props go to PagedList. */
 export default function PostGrid({ filter, ...listProps }) {
   const { query, posts } = usePostList(filter);
-  const rows = useMemo(() => posts && toRows(posts), [posts]);
+  const rows = useMemo(() => posts && groupIntoRows(posts), [posts]);
 
   return (
     <PagedList query={query} items={rows} renderItem={renderRow} skeleton={<GridSkeleton />} {...listProps} />

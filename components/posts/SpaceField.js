@@ -36,14 +36,14 @@ export default function SpaceField({ spaces, space, error, onChange }) {
   const { showActions } = useOverlays();
   const valueText = space ? getLocalizedText(space, 'name') : t('posts.compose.chooseSpace');
 
-  function toAction(option) {
-    const isOpen = canAccess(member, option);
+  function createSpaceAction(option) {
+    const isAccessible = canAccess(member, option);
     return {
       label: getLocalizedText(option, 'name'),
-      icon: isOpen ? (SPACE_ICONS_BY_SLUG[option.slug] ?? DEFAULT_SPACE_ICON) : 'lock-closed',
-      description: isOpen ? undefined : t('posts.card.locked'),
+      icon: isAccessible ? (SPACE_ICONS_BY_SLUG[option.slug] ?? DEFAULT_SPACE_ICON) : 'lock-closed',
+      description: isAccessible ? undefined : t('posts.card.locked'),
       isSelected: option.id === space?.id,
-      onPress: () => (isOpen ? onChange(option.id) : navigation.navigate('Paywall')),
+      onPress: () => (isAccessible ? onChange(option.id) : navigation.navigate('Paywall')),
     };
   }
 
@@ -52,7 +52,9 @@ export default function SpaceField({ spaces, space, error, onChange }) {
       <Touchable
         label={t('posts.compose.space')}
         aria-valuetext={valueText}
-        onPress={() => showActions({ title: t('posts.compose.chooseSpace'), actions: spaces.map(toAction) })}
+        onPress={() =>
+          showActions({ title: t('posts.compose.chooseSpace'), actions: spaces.map(createSpaceAction) })
+        }
         style={[styles.frame, error && styles.invalid]}
       >
         <Text color="secondary">{t('posts.compose.space')}</Text>

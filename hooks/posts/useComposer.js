@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { useMember } from '../../context/AccountContext';
 import { useLocale } from '../../context/LocaleContext';
@@ -16,6 +15,7 @@ import {
   createEmptyDraft,
   getDraftErrors,
   getDraftKey,
+  hasDraftContent,
   toCreatePostItem,
   toUpdatePostItem,
 } from '../../services/posts/postDrafts';
@@ -24,8 +24,11 @@ import { useDraft } from '../useDraft';
 import { useOutbox } from '../useOutbox';
 import { useOverlays } from '../useOverlays';
 
-/** The state of the Compose form: for a new post in the optional `spaceId`, or for editing `post`. */
-export function useComposer({ spaces, spaceId, post }) {
+/**
+ * The state of the Compose form: for a new post in the optional `spaceId`, or for editing `post`.
+ * A submission with errors calls `onInvalid(fieldName)` for the first invalid field.
+ */
+export function useComposer({ spaces, spaceId, post, onInvalid }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const member = useMember();
@@ -38,7 +41,7 @@ export function useComposer({ spaces, spaceId, post }) {
     post ? createDraftFromPost(post) : createEmptyDraft(spaceId),
   );
   const [showsErrors, setShowsErrors] = useState(false);
-  // The screen still takes taps while it slides away.
+  // The screen still receives taps during its closing transition.
   const isQueuedRef = useRef(false);
   const space = spaces.find(({ id }) => id === draft.spaceId);
   const errors = getDraftErrors(draft, space);
@@ -53,10 +56,10 @@ export function useComposer({ spaces, spaceId, post }) {
     if (space && !canAccess(member, space)) {
       throw createRefusal('proRequired', `space ${space.id} is gated and the member has no Pro`);
     }
-    if (Object.values(errors).some(Boolean)) {
+    const invalidFieldName = Object.keys(errors).find((fieldName) => errors[fieldName]);
+    if (invalidFieldName) {
       setShowsErrors(true);
-      // The field with the error may be under the keyboard.
-      Keyboard.dismiss();
+      onInvalid(invalidFieldName);
       return;
     }
 
@@ -72,14 +75,23 @@ export function useComposer({ spaces, spaceId, post }) {
     await clearDraft();
   });
 
-  async function discardDraft() {
-    const isConfirmed = await confirmAction({
+  function confirmDiscard(message) {
+    return confirmAction({
       title: t('posts.compose.discardTitle'),
-      message: t('posts.discardMessage'),
+      message,
       confirmLabel: t('posts.discard'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
+  }
+
+  usePreventRemove(saveStatus === 'failed' && hasDraftContent(draft), async ({ data }) => {
+    if (isQueuedRef.current || (await confirmDiscard(t('posts.compose.unsavedMessage')))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  async function discardDraft() {
+    if (!(await confirmDiscard(t('posts.discardMessage')))) return;
 
     deleteAttachmentFiles(attachmentFiles, getDraft().attachments);
     setShowsErrors(false);

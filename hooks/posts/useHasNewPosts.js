@@ -10,8 +10,8 @@ import { useIsPostHidden } from './useIsPostHidden';
 import { usePostReader } from './usePostReader';
 
 /**
- * Returns true when `filter` has a newer post than its `query` holds. It listens only
- * while the screen is focused. The member's own post, or a first one, loads without being asked for.
+ * Returns true when `filter` has a newer post than its `query` holds. It listens only while the screen is
+ * focused. The member's own post, or the first post of an empty list, refetches `query` automatically.
  */
 export function useHasNewPosts(filter, query) {
   const reader = usePostReader();
@@ -21,18 +21,19 @@ export function useHasNewPosts(filter, query) {
   const afterMs = Math.max(0, ...(query.data ?? []).map((post) => post.createdAt));
   const { data: newerPost } = useLiveQuery({
     queryKey: ['newerPost', filter, afterMs],
-    subscribe: (onData, onError) => subscribeToNewerPost(reader, { filter, afterMs }, onData, onError),
+    subscribe: (onData, onError) =>
+      subscribeToNewerPost(reader, { filter, afterMs, isPostHidden }, onData, onError),
     enabled: isFocused && query.data !== undefined && filter.spaceIds?.length !== 0,
     ...TRANSIENT_QUERY_OPTIONS,
   });
 
   const hasNewPosts = Boolean(newerPost) && !isPostHidden(newerPost);
-  const loadsAtOnce = hasNewPosts && (query.data.length === 0 || newerPost.authorId === reader.account.uid);
+  const shouldRefetch = hasNewPosts && (query.data.length === 0 || newerPost.authorId === reader.account.uid);
 
   const refetchList = useEffectEvent(() => query.refetch());
   useEffect(() => {
-    if (loadsAtOnce) refetchList();
-  }, [loadsAtOnce]);
+    if (shouldRefetch) refetchList();
+  }, [shouldRefetch]);
 
   return hasNewPosts && !isFetching;
 }

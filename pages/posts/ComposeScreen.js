@@ -8,7 +8,7 @@ import Screen from '../../components/ui/Screen';
 import Skeleton from '../../components/ui/Skeleton';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { usePost } from '../../hooks/posts/usePost';
-import { useSpaces } from '../../hooks/posts/useSpaces';
+import { useAllSpaces, useSpaces } from '../../hooks/posts/useSpaces';
 
 const SKELETON_FIELD_HEIGHTS = [44, 50, 114, 76, 160];
 
@@ -46,7 +46,7 @@ export default function ComposeScreen({ route }) {
   const { spaceId, postId } = route.params ?? {};
   const { t } = useTranslation();
   const spacesQuery = useSpaces();
-  const spaces = spacesQuery.data;
+  const spaces = useAllSpaces().data ?? spacesQuery.data;
   const title = postId ? t('posts.menu.edit') : t('posts.compose.newTitle');
 
   if (!spaces) return <LoadingScreen title={title} query={spacesQuery} />;

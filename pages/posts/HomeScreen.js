@@ -2,15 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import CurrentChallengeCard from '../../components/challenges/CurrentChallengeCard';
-import EmptyFeed from '../../components/posts/EmptyFeed';
 import FeedChips from '../../components/posts/FeedChips';
 import FollowingFeed from '../../components/posts/FollowingFeed';
-import { FEED_ROW_STYLE } from '../../components/posts/PostCard';
+import NeedsCritiqueFeed from '../../components/posts/NeedsCritiqueFeed';
 import PostFeed from '../../components/posts/PostFeed';
 import TabScreen from '../../components/shell/TabScreen';
-import Text from '../../components/ui/Text';
 import { useFollows } from '../../hooks/posts/useFollows';
-import { ALL_POSTS_FILTER, NEEDS_CRITIQUE_FILTER } from '../../services/posts/postFilters';
+import { ALL_POSTS_FILTER } from '../../services/posts/postFilters';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
@@ -26,22 +24,7 @@ export default function HomeScreen() {
     >
       {feedName === 'all' && <PostFeed filter={ALL_POSTS_FILTER} header={<CurrentChallengeCard />} />}
       {feedName === 'following' && <FollowingFeed follows={follows} />}
-      {feedName === 'needsCritique' && (
-        <PostFeed
-          filter={NEEDS_CRITIQUE_FILTER}
-          header={
-            <Text variant="caption" color="muted" style={FEED_ROW_STYLE}>
-              {t('posts.needsCritique.hint')}
-            </Text>
-          }
-          emptyState={
-            <EmptyFeed
-              title={t('posts.needsCritique.emptyTitle')}
-              message={t('posts.needsCritique.emptyMessage')}
-            />
-          }
-        />
-      )}
+      {feedName === 'needsCritique' && <NeedsCritiqueFeed />}
     </TabScreen>
   );
 }

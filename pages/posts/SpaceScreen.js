@@ -10,13 +10,12 @@ import Screen from '../../components/ui/Screen';
 import UserText from '../../components/ui/UserText';
 import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { useSpace, useSpaces } from '../../hooks/posts/useSpaces';
+import { useSpaceQuery } from '../../hooks/posts/useSpaces';
 
 export default function SpaceScreen({ route }) {
   const { t } = useTranslation();
   const { getLocalizedText } = useLocale();
-  const spacesQuery = useSpaces();
-  const space = useSpace(route.params.spaceId);
+  const { query: spacesQuery, space } = useSpaceQuery(route.params.spaceId);
 
   if (!space) {
     return (

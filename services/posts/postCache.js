@@ -22,7 +22,7 @@ function findPost(listQuery, postId) {
   return listQuery.state.data.pages.flatMap((page) => page.items).find((post) => post.id === postId);
 }
 
-/** Keeps the list's age, so that a local change does not put off its next refresh. */
+/** Keeps the list's `dataUpdatedAt`, so that a local change does not postpone its next refetch. */
 function updateList(queryClient, queryKey, updateItems) {
   const { data = EMPTY_LIST, dataUpdatedAt, isInvalidated } = queryClient.getQueryState(queryKey) ?? {};
   const pages = data.pages.map((page, pageIndex) => ({ ...page, items: updateItems(page.items, pageIndex) }));
@@ -61,7 +61,7 @@ export function updateCachedPost(queryClient, postId, changes) {
   }
 }
 
-/** Puts the member's new post on top of each cached list that it belongs to. */
+/** Prepends the member's new post to each cached list that it belongs to. */
 export function addCachedPost(queryClient, post) {
   for (const { queryKey } of getLoadedLists(queryClient)) {
     const [, filter] = queryKey;
@@ -73,7 +73,7 @@ export function addCachedPost(queryClient, post) {
   queryClient.invalidateQueries({ queryKey: getPostListQueryKey(NEEDS_CRITIQUE_FILTER) });
 }
 
-/** Starts the saved list when it has never loaded, so that the post reads offline from now on. */
+/** Creates the saved list when it has never loaded, so that the post reads offline from now on. */
 export function addSavedPost(queryClient, post) {
   prependToList(queryClient, getPostListQueryKey(SAVED_FILTER), post);
 }

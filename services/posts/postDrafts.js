@@ -32,7 +32,7 @@ function getTextError(text, maxLength) {
   return text.length > maxLength ? 'tooLong' : null;
 }
 
-/** Returns 'missing', 'tooLong' or null for each field. `space` is the draft's, if it still exists. */
+/** Returns 'missing', 'tooLong' or null for each field, in form order. `space` is the draft's, if it exists. */
 export function getDraftErrors(draft, space) {
   return {
     space: space ? null : 'missing',
@@ -46,7 +46,7 @@ export function hasFixedImages(post) {
   return post.commentCount > 0 || post.version > 1;
 }
 
-function createPostItem(type, { draft, postId, locale, attachments }, fields) {
+function buildOutboxItem(type, { draft, postId, locale, attachments }, fields) {
   const payload = {
     ...fields,
     postId,
@@ -61,14 +61,14 @@ function createPostItem(type, { draft, postId, locale, attachments }, fields) {
 /** Returns the outbox item that publishes `draft` in `space` under the new `postId`. */
 export function toCreatePostItem({ draft, postId, space, locale }) {
   const fields = { spaceId: space.id, kind: draft.kind, isGated: isGated(space) };
-  return createPostItem('createPost', { draft, postId, locale, attachments: draft.attachments }, fields);
+  return buildOutboxItem('createPost', { draft, postId, locale, attachments: draft.attachments }, fields);
 }
 
 /** Returns the outbox item that applies `draft` to `post`. */
 export function toUpdatePostItem({ draft, post, locale }) {
   const keepsImages = hasFixedImages(post);
   const attachments = keepsImages ? [] : draft.attachments;
-  return createPostItem('updatePost', { draft, postId: post.id, locale, attachments }, { keepsImages });
+  return buildOutboxItem('updatePost', { draft, postId: post.id, locale, attachments }, { keepsImages });
 }
 
 export function isPostItem(item) {

@@ -14,7 +14,7 @@ import { getFilterConditions, isLockedFor } from './postFilters';
 // `reader` is `{ firestore, account, isPro }`. Each fetched post gains the reader's `isLiked` and `isSaved`,
 // and `fetchedAt`, the phone's time.
 
-/** Rules let only Pro members list the posts of others. A card renders a preview just as well. */
+/** Rules let only Pro members list the posts of others. A preview has every field that a card shows. */
 function getCollectionName({ account, isPro }, filter) {
   return isPro || filter.authorId === account.uid ? 'posts' : 'postPreviews';
 }
@@ -53,7 +53,7 @@ export function addReactions(post, { likedPostIds = [], savedPostIds = [] } = {}
 }
 
 /** Takes one round trip: the likes, the saves and the authors load together. */
-async function completePosts(reader, posts) {
+async function hydratePosts(reader, posts) {
   const postIds = posts.map((post) => post.id);
   const [likedPostIds, savedPostIds] = await Promise.all([
     fetchReactedPostIds(reader, 'likes', postIds),
@@ -88,7 +88,7 @@ export async function fetchPostsPage(reader, filter, cursor) {
     direction,
     cursor,
   });
-  return { ...page, items: await completePosts(reader, page.items) };
+  return { ...page, items: await hydratePosts(reader, page.items) };
 }
 
 async function fetchPostOrPreview(firestore, postId) {
@@ -108,19 +108,19 @@ export async function fetchPost(reader, postId) {
     fetchPostOrPreview(firestore, postId),
     !isPro && fetchDocument(firestore, 'postPreviews', postId),
   ]);
-  // The server's clock can trail the phone's, and what it serves just after a lapse would stay cached.
+  // The server's clock can lag behind the phone's, and what it serves just after a lapse would stay cached.
   const post = preview && isLockedFor({ id: account.uid, isPro }, preview) ? preview : readablePost;
   if (!post) return null;
 
-  const [completePost] = await completePosts(reader, [{ isLocked: false, ...post }]);
-  return completePost;
+  const [hydratedPost] = await hydratePosts(reader, [{ isLocked: false, ...post }]);
+  return hydratedPost;
 }
 
 /**
- * Reports null, and then `{ id, authorId, createdAt }` of the first post of `filter` to appear after
- * `afterMs`. It stops there, because every like of a post that it listened to would cost a read.
+ * Reports null, and then `{ id, authorId, createdAt }` of the first post of `filter` after `afterMs` that
+ * `isPostHidden` does not match. It stops there, because each like of that post would cost a read.
  */
-export function subscribeToNewerPost(reader, { filter, afterMs }, onData, onError) {
+export function subscribeToNewerPost(reader, { filter, afterMs, isPostHidden }, onData, onError) {
   const newerQuery = query(
     createListQuery(reader, filter),
     // `createdAt` has microseconds, so the bound is the millisecond after `afterMs`.
@@ -128,8 +128,10 @@ export function subscribeToNewerPost(reader, { filter, afterMs }, onData, onErro
   );
 
   function handlePage({ items: [post] }) {
-    if (post) unsubscribe();
-    onData(post ? { id: post.id, authorId: post.authorId, createdAt: post.createdAt } : null);
+    if (!post || isPostHidden(post)) return onData(null);
+
+    unsubscribe();
+    onData({ id: post.id, authorId: post.authorId, createdAt: post.createdAt });
   }
 
   const unsubscribe = subscribeToPage(

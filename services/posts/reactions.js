@@ -13,7 +13,7 @@ function getTargetKey(type, postId) {
   return `${type}:${postId}`;
 }
 
-/** Remembers a delivered reaction, for the copies of its post that were fetched before it. */
+/** Records a delivered reaction, for the copies of its post that were fetched before it. */
 export function recordSentReaction(queryClient, type, reaction) {
   const targetKey = getTargetKey(type, reaction.postId);
   queryClient.setQueryData(SENT_REACTIONS_QUERY_KEY, (sentReactions = []) =>

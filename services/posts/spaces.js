@@ -3,18 +3,28 @@ import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import { IN_FILTER_MAX_COUNT } from '../../functions/shared/limits';
 import { fetchDocuments } from '../firebase/documents';
 
-// The Following feed is one `in` query over the followed spaces.
-const SPACE_MAX_COUNT = IN_FILTER_MAX_COUNT;
+export const INITIAL_SPACE_COUNT = 30;
+/** The Following feed is one `in` query over the followed spaces. */
+export const FOLLOW_MAX_COUNT = IN_FILTER_MAX_COUNT;
 
 export const FOLLOWS_QUERY_KEY = ['follows'];
 
-export function fetchSpaces(firestore) {
-  return fetchDocuments(query(collection(firestore, 'spaces'), orderBy('sortOrder'), limit(SPACE_MAX_COUNT)));
+function createSpacesQuery(firestore) {
+  return query(collection(firestore, 'spaces'), orderBy('sortOrder'));
+}
+
+export function fetchInitialSpaces(firestore) {
+  return fetchDocuments(query(createSpacesQuery(firestore), limit(INITIAL_SPACE_COUNT)));
+}
+
+/** Only staff create spaces, so their number does not grow with the community. */
+export function fetchAllSpaces(firestore) {
+  return fetchDocuments(createSpacesQuery(firestore));
 }
 
 export async function fetchFollowedSpaceIds(firestore, userId) {
   const follows = await fetchDocuments(
-    query(collection(firestore, 'follows'), where('userId', '==', userId), limit(SPACE_MAX_COUNT)),
+    query(collection(firestore, 'follows'), where('userId', '==', userId), limit(FOLLOW_MAX_COUNT)),
   );
   return follows.map((follow) => follow.spaceId).sort();
 }

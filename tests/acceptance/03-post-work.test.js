@@ -14,7 +14,7 @@ import { addImages, fillComposeForm, findCard, getCardIds } from '../support/pos
 test.each([
   ['a public space', false, 'en'],
   ['a Pro space', true, 'ar'],
-])("a Pro member's work with 2 images tops %s with both thumbnails", async (_, proOnly, locale) => {
+])("a Pro member's work with 2 images is first in %s with both thumbnails", async (_, proOnly, locale) => {
   const member = await createMember({ tier: 'pro', locale });
   const space = await createSpace({ proOnly });
   const olderPost = await createPost({ authorId: null, spaceId: space.id });

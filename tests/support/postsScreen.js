@@ -1,8 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { fillField, pressControl, pressText } from './app/controls';
+import { createMember, fillField, findDocuments, pressControl, pressText, renderApp, waitUntil } from './app';
 
 const CARD_ID_PREFIX = 'post-card-';
+
+/** Opens the space as `member`, or else as a new free member. */
+export async function renderSpace(spaceId, member) {
+  return renderApp({ member: member ?? (await createMember()), route: ['Space', { spaceId }] });
+}
 
 /** Returns the queries of the card of `post`. */
 export async function findCard(post) {
@@ -36,6 +41,26 @@ export async function pressMenuAction({ t }, post, actionLabel) {
 export async function fillComposeForm({ t }, { title, body = 'What would you change?' }) {
   await fillField(t('posts.compose.title'), title);
   await fillField(t('posts.compose.body'), body);
+}
+
+/** Opens Compose from the empty `space`, and fills in the required fields. */
+export async function renderFilledForm({ member, space, title }) {
+  const app = await renderSpace(space.id, member);
+  await pressText(app.t('posts.compose.newTitle'));
+  await fillComposeForm(app, { title });
+  return app;
+}
+
+export function submitForm({ t }) {
+  return pressControl(t('posts.compose.submit'));
+}
+
+/** Waits until `member` has a post and the outbox has no more to send, and returns their posts. */
+export async function waitForSentPosts({ t }, member) {
+  const findPosts = () => findDocuments('posts', { authorId: member.uid });
+  await waitUntil(async () => (await findPosts()).length > 0);
+  await waitUntil(() => !screen.queryByLabelText(t('posts.pending.options')));
+  return findPosts();
 }
 
 /** Presses Add images and waits until the form holds `expectedCount` images and can be sent. */

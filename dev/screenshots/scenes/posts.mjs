@@ -41,7 +41,7 @@ function openFirstPostMenu({ page, t }) {
   return page.getByLabel(t('common.more')).first().click();
 }
 
-/** A free member's feed is the previews. They return once the page can no longer load them. */
+/** Deletes the previews, which are a free member's feed, and restores them once the page's requests hang. */
 function createEmptyHomeScene() {
   let previews;
   return {
@@ -57,6 +57,8 @@ function createEmptyHomeScene() {
     },
   };
 }
+
+const SPACE_ROUTE = ['Space', { spaceId: 'typography' }];
 
 export default [
   { name: 'home' },
@@ -76,7 +78,11 @@ export default [
   { name: 'home-offline', state: 'offline', act: submitDraft },
 
   { name: 'space', route: ['Space', { spaceId: 'foundations' }], act: ({ scrollBy }) => scrollBy(480) },
-  { name: 'space-followed', route: ['Space', { spaceId: 'typography' }] },
+  { name: 'space-followed', route: SPACE_ROUTE },
+  { name: 'space-loading', route: SPACE_ROUTE, state: 'loading' },
+  { name: 'space-error', route: SPACE_ROUTE, state: 'error' },
+  { name: 'space-offline', route: SPACE_ROUTE, state: 'offline' },
+  { name: 'space-missing', route: ['Space', { spaceId: 'missing' }] },
   { name: 'space-locked', member: 'free', route: ['Space', { spaceId: 'branding' }] },
   {
     name: 'space-empty',
@@ -97,7 +103,11 @@ export default [
     act: ({ t, pressElement }) => pressElement(t('posts.compose.space')),
   },
   { name: 'compose-edit', member: 'layla', route: ['Compose', { postId: 'oud-poster' }] },
+  { name: 'compose-blank', route: 'Compose' },
   { name: 'compose-loading', route: 'Compose', state: 'loading' },
+  { name: 'compose-error', route: 'Compose', state: 'error' },
+  { name: 'compose-offline', route: 'Compose', state: 'offlineUncached' },
+  { name: 'compose-unavailable', route: ['Compose', { postId: 'missing' }] },
 
   {
     name: 'pending-sending',

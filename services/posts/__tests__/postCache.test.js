@@ -57,7 +57,7 @@ describe('updateCachedPost', () => {
     expect(getList(ALL_POSTS_FILTER)[1]).toBe(otherPost);
   });
 
-  test('does not make a stale list look fresh', () => {
+  test('keeps a stale list stale', () => {
     const queryKey = getPostListQueryKey(ALL_POSTS_FILTER);
     setList(ALL_POSTS_FILTER, [buildPost('a')], { updatedAt: 1000 });
     queryClient.invalidateQueries({ queryKey });
@@ -69,7 +69,7 @@ describe('updateCachedPost', () => {
 });
 
 describe('addCachedPost', () => {
-  test('puts the post on top of the lists that it belongs to, and of no other', () => {
+  test('prepends the post to the lists that it belongs to, and to no other', () => {
     [COLOUR_FILTER, LAYOUT_FILTER, SAVED_FILTER].forEach((filter) => setList(filter, [buildPost('old')]));
 
     addCachedPost(queryClient, buildPost('new'));
@@ -87,7 +87,7 @@ describe('addCachedPost', () => {
   });
 });
 
-test('saving before the saved list has ever loaded starts a list that is due a refresh', () => {
+test('saving before the saved list has ever loaded creates an invalidated list', () => {
   addSavedPost(queryClient, buildPost('a'));
 
   expect(getList(SAVED_FILTER)).toEqual([buildPost('a')]);

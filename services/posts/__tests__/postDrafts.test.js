@@ -72,7 +72,7 @@ describe('toDraftChanges', () => {
     expect(toDraftChanges(createItem(fields))).toEqual(buildDraft(fields));
   });
 
-  test('forgets the uploads of local files, and keeps images that exist only on the server', () => {
+  test('drops the upload URLs of local files, and keeps images that exist only on the server', () => {
     const serverImage = { url: 'https://media/b', thumbUrl: 'https://media/b-thumb' };
     const item = createItem({ attachments: [{ ...LOCAL_IMAGE, url: 'https://media/a' }, serverImage] });
 

@@ -38,7 +38,7 @@ test('a queued like shows at once', async () => {
   expect(getLikeState(account, buildPost())).toEqual({ isLiked: true, likeCount: 6 });
 });
 
-test('a second tap takes a queued like back', async () => {
+test('a second tap undoes a queued like', async () => {
   await toggleLike(account, buildPost());
   await toggleLike(account, buildPost());
 
@@ -53,7 +53,7 @@ test('a refused like rolls back', async () => {
   expect(getLikeState(account, buildPost())).toEqual({ isLiked: false, likeCount: 5 });
 });
 
-test('a delivered like stays counted on a post fetched before the counter caught up', async () => {
+test('a delivered like stays counted on a post fetched before the counter was updated', async () => {
   await toggleLike(account, buildPost());
   deliverQueuedItems();
 
@@ -69,7 +69,7 @@ test('a post fetched after the counter delay replaces the delivered like', async
   expect(getLikeState(account, laterPost)).toEqual({ isLiked: false, likeCount: 9 });
 });
 
-test('taking back a like that was never counted stops at zero', async () => {
+test('undoing a like that was never counted stops at zero', async () => {
   const post = buildPost({ isLiked: true, likeCount: 0 });
 
   await toggleLike(account, post);
@@ -77,7 +77,7 @@ test('taking back a like that was never counted stops at zero', async () => {
   expect(getLikeState(account, post).likeCount).toBe(0);
 });
 
-test('a save leaves the like of the same post alone', async () => {
+test('a save does not change the like of the same post', async () => {
   await toggleSave(account, buildPost());
 
   expect(getIsSaved(account, buildPost())).toBe(true);

@@ -21,8 +21,8 @@ import {
   createSave,
   deletePreviews,
 } from '../../support/posts';
-import { holdReads, readMeter, releaseHeldReads, resetReadMeter } from '../../support/readMeter';
 import { findCard, getCardIds, mockCardHeight } from '../../support/postsScreen';
+import { holdReads, readMeter, releaseHeldReads, resetReadMeter } from '../../support/readMeter';
 
 jest.mock('firebase/firestore', () =>
   require('../../support/readMeter').meterFirestore(jest.requireActual('firebase/firestore')),

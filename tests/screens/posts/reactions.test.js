@@ -11,7 +11,7 @@ import {
   waitUntil,
 } from '../../support/app';
 import { createListedPost, createSave } from '../../support/posts';
-import { findCard, openSavedPosts } from '../../support/postsScreen';
+import { findCard, openSavedPosts, renderSpace } from '../../support/postsScreen';
 
 let author;
 
@@ -23,30 +23,40 @@ function createAuthoredPost(fields) {
   return createListedPost({ authorId: author.uid, ...fields });
 }
 
-async function renderSpaceOf({ spaceId }, member) {
-  return renderApp({ member: member ?? (await createMember()), route: ['Space', { spaceId }] });
-}
+describe('a like made offline', () => {
+  async function likeOfflineAndRestart(post) {
+    const app = await renderSpace(post.spaceId);
+    await findCard(post);
+    await app.goOffline();
+    await pressControl(app.t('posts.actions.like'));
+    await app.restartApp();
+    return app;
+  }
 
-test('a like made offline shows at once and after a restart, and is sent on reconnecting', async () => {
-  const post = await createAuthoredPost({ likeCount: 4 });
-  const app = await renderSpaceOf(post);
-  await findCard(post);
-  await app.goOffline();
+  test('shows after a restart', async () => {
+    const post = await createAuthoredPost({ likeCount: 4 });
+    const app = await likeOfflineAndRestart(post);
 
-  await pressControl(app.t('posts.actions.like'));
-  await app.restartApp();
-  app.navigateTo('Space', { spaceId: post.spaceId });
+    app.navigateTo('Space', { spaceId: post.spaceId });
 
-  expect((await findCard(post)).getByRole('button', { name: 'Like', selected: true })).toHaveTextContent(
-    /5$/,
-  );
-  await app.goOnline();
-  await waitForDocument(`posts/${post.id}`, { likeCount: 5 });
+    expect((await findCard(post)).getByRole('button', { name: 'Like', selected: true })).toHaveTextContent(
+      /5$/,
+    );
+  });
+
+  test('is sent on reconnecting', async () => {
+    const post = await createAuthoredPost({ likeCount: 4 });
+    const app = await likeOfflineAndRestart(post);
+
+    await app.goOnline();
+
+    await waitForDocument(`posts/${post.id}`, { likeCount: 5 });
+  });
 });
 
 test('pressing Like again removes the like', async () => {
   const [post, member] = await Promise.all([createAuthoredPost(), createMember()]);
-  const { t } = await renderSpaceOf(post, member);
+  const { t } = await renderSpace(post.spaceId, member);
   await findCard(post);
   await pressControl(t('posts.actions.like'));
   await waitForDocument(`posts/${post.id}`, { likeCount: 1 });
@@ -58,7 +68,7 @@ test('pressing Like again removes the like', async () => {
 
 test('a like that the server refuses rolls back', async () => {
   const post = await createAuthoredPost();
-  const { t } = await renderSpaceOf(post);
+  const { t } = await renderSpace(post.spaceId);
   const card = await findCard(post);
   await author.callFunction('deletePost', { postId: post.id });
 
@@ -69,7 +79,7 @@ test('a like that the server refuses rolls back', async () => {
 
 test('a save made offline survives a restart and is stored exactly once', async () => {
   const [post, member] = await Promise.all([createAuthoredPost(), createMember()]);
-  const app = await renderSpaceOf(post, member);
+  const app = await renderSpace(post.spaceId, member);
   await findCard(post);
   await app.goOffline();
 
