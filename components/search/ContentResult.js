@@ -1,29 +1,19 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
-import { createThemedStyles } from '../../context/ThemeContext';
+import { SPACING } from '../../constants/theme';
 import { isolateText } from '../../utils/bidi';
-import Artwork from '../ui/Artwork';
-import Icon from '../ui/Icon';
 import ProTag from '../ui/ProTag';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import Thumbnail from '../ui/Thumbnail';
+import TouchableRow from '../ui/TouchableRow';
 
-export const RESULT_PICTURE_SIZE = 56;
+export const RESULT_THUMBNAIL_SIZE = 56;
 
-/** A post, lesson or course among search results. `icon` stands in for a missing picture. */
-export default function ContentResult({ title, caption, pictureUrl, icon, isLocked, onPress }) {
-  const styles = useStyles();
-
+/** A post, lesson or course among search results. `icon` shows when there is no `thumbUrl`. */
+export default function ContentResult({ title, caption, thumbUrl, icon, isLocked, onPress }) {
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      {pictureUrl ? (
-        <Artwork url={pictureUrl} style={styles.picture} />
-      ) : (
-        <View style={[styles.picture, styles.iconFrame]}>
-          <Icon name={icon} color="muted" />
-        </View>
-      )}
+    <TouchableRow onPress={onPress} style={styles.row}>
+      <Thumbnail url={thumbUrl} icon={icon} size={RESULT_THUMBNAIL_SIZE} />
       <View style={styles.text}>
         <Text variant="label" numberOfLines={2}>
           {isolateText(title)}
@@ -33,19 +23,11 @@ export default function ContentResult({ title, caption, pictureUrl, icon, isLock
         </Text>
       </View>
       {isLocked && <ProTag />}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  picture: { width: RESULT_PICTURE_SIZE, height: RESULT_PICTURE_SIZE, borderRadius: RADIUS.thumbnail },
-  iconFrame: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.input },
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
   text: { flex: 1 },
-}));
+});

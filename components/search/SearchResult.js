@@ -20,7 +20,7 @@ function PostResult({ document: post }) {
     <ContentResult
       title={post.title}
       caption={`${t(`posts.kinds.${post.kind}`)} · ${formatAge(post.createdAt)}`}
-      pictureUrl={getImages(post)[0]?.thumbUrl}
+      thumbUrl={getImages(post)[0]?.thumbUrl}
       icon={post.kind === 'work' ? 'image-outline' : 'help-outline'}
       isLocked={isLocked}
       onPress={openPost}
@@ -32,12 +32,13 @@ function LessonResult({ document: lesson }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getLocalizedText } = useLocale();
+  const caption = [t('search.lesson'), getLocalizedText(lesson, 'moduleTitle')].filter(Boolean).join(' · ');
 
   return (
     <ContentResult
-      title={getLocalizedText(lesson, 'title')}
-      caption={t('search.lesson')}
-      pictureUrl={lesson.coverUrl}
+      title={getLocalizedText(lesson, 'title') || t('learn.untitled')}
+      caption={caption}
+      thumbUrl={lesson.coverUrl}
       icon="book-outline"
       isLocked={!canAccess(useMember(), lesson)}
       onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
@@ -51,9 +52,9 @@ function CourseResult({ document: course }) {
 
   return (
     <ContentResult
-      title={course.title}
+      title={course.title ?? t('learn.untitled')}
       caption={t('search.course')}
-      pictureUrl={course.coverUrl}
+      thumbUrl={course.coverUrl}
       icon="play-circle-outline"
       isLocked={!canAccess(useMember(), course)}
       onPress={() => navigation.navigate('Course', { courseId: course.id })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { endsWithUnfinishedWord } from '../../functions/shared/searchTokens';
 import { useSearchResults } from '../../hooks/search/useSearchResults';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
@@ -10,7 +11,7 @@ import PagedList from '../ui/PagedList';
 import Row from '../ui/Row';
 import SectionTitle from '../ui/SectionTitle';
 import SkeletonRows from '../ui/SkeletonRows';
-import { RESULT_PICTURE_SIZE } from './ContentResult';
+import { RESULT_THUMBNAIL_SIZE } from './ContentResult';
 import SearchResult from './SearchResult';
 
 const getRowType = (row) => (row.isHeader ? 'header' : row.scope);
@@ -26,8 +27,17 @@ function SectionHeader({ scope, hasMore, onSelectScope }) {
   );
 }
 
-function SearchResultList({ scope, text, onSelectScope }) {
+function NoResults({ text }) {
   const { t } = useTranslation();
+
+  return endsWithUnfinishedWord(text) ? (
+    <EmptyState icon="search-outline" color="primary" title={t('search.unfinishedTitle')} />
+  ) : (
+    <EmptyState title={t('search.emptyTitle', { text: text.trim() })} message={t('search.emptyMessage')} />
+  );
+}
+
+function SearchResultList({ scope, text, onSelectScope }) {
   const { query, rows } = useSearchResults({ scope, text });
   const renderRow = useCallback(
     ({ item }) =>
@@ -45,13 +55,8 @@ function SearchResultList({ scope, text, onSelectScope }) {
       items={rows}
       renderItem={renderRow}
       getItemType={getRowType}
-      skeleton={<SkeletonRows pictureSize={RESULT_PICTURE_SIZE} pictureRadius={RADIUS.thumbnail} />}
-      emptyState={
-        <EmptyState
-          title={t('search.emptyTitle', { text: text.trim() })}
-          message={t('search.emptyMessage')}
-        />
-      }
+      skeleton={<SkeletonRows pictureSize={RESULT_THUMBNAIL_SIZE} pictureRadius={RADIUS.thumbnail} />}
+      emptyState={<NoResults text={text} />}
     />
   );
 }

@@ -5,6 +5,7 @@ const TOKEN_MAX_LENGTH = 12;
 const TOKEN_MAX_COUNT = 200;
 // "والتكوين", "بالألوان" and "للتصميم" carry a particle in front of the definite article.
 const PARTICLE_WITH_ARTICLE = /^(?:[وبفك]ال|لل)(?=\p{L}{3})/u;
+const UNFINISHED_LAST_WORD = /(?:^| )ال\p{L}?$/u;
 
 /** Returns the words of `text` in the form that `searchTokens` holds, longest first. */
 export function getSearchWords(text) {
@@ -13,6 +14,11 @@ export function getSearchWords(text) {
     .map((word) => [...word].slice(0, TOKEN_MAX_LENGTH).join(''))
     .filter((word) => word.length >= TOKEN_MIN_LENGTH)
     .sort((first, second) => second.length - first.length);
+}
+
+/** Tokens omit the definite article, so "الت" cannot match "التكوين" until a second letter follows it. */
+export function endsWithUnfinishedWord(text) {
+  return UNFINISHED_LAST_WORD.test(normalizeSearchText(text));
 }
 
 function getPrefixes(word) {

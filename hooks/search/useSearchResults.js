@@ -7,7 +7,7 @@ import { TRANSIENT_QUERY_OPTIONS } from '../../services/storage/persistQueries';
 import { useHiddenFilter } from '../safety/useHiddenFilter';
 import { usePagedQuery } from '../usePagedQuery';
 
-const SECTION_RESULT_COUNT = 4;
+const SECTION_RESULT_MAX_COUNT = 4;
 
 function getSafetyTarget({ scope, document }) {
   if (scope === 'posts') return { authorId: document.authorId, targetType: 'post', targetId: document.id };
@@ -15,13 +15,18 @@ function getSafetyTarget({ scope, document }) {
   return null;
 }
 
-function toSections(results) {
+function groupIntoSections(results) {
   return SEARCH_SCOPES.flatMap((scope) => {
     const scopeResults = results.filter((result) => result.scope === scope);
     if (scopeResults.length === 0) return [];
 
-    const header = { id: scope, scope, isHeader: true, hasMore: scopeResults.length > SECTION_RESULT_COUNT };
-    return [header, ...scopeResults.slice(0, SECTION_RESULT_COUNT)];
+    const header = {
+      id: scope,
+      scope,
+      isHeader: true,
+      hasMore: scopeResults.length > SECTION_RESULT_MAX_COUNT,
+    };
+    return [header, ...scopeResults.slice(0, SECTION_RESULT_MAX_COUNT)];
   });
 }
 
@@ -40,7 +45,7 @@ export function useSearchResults({ scope, text }) {
       const target = getSafetyTarget(result);
       return !target || !isHidden(target);
     });
-    return scope === 'all' ? toSections(results) : results;
+    return scope === 'all' ? groupIntoSections(results) : results;
   }, [query.data, scope, isHidden]);
 
   return { query, rows };

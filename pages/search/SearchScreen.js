@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import SearchPrompt from '../../components/search/SearchPrompt';
 import SearchResultList from '../../components/search/SearchResultList';
 import Chip from '../../components/ui/Chip';
 import ChipRow from '../../components/ui/ChipRow';
-import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
-import ScrollContent from '../../components/ui/ScrollContent';
 import SearchField from '../../components/ui/SearchField';
 import { getSearchWords } from '../../functions/shared/searchTokens';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -34,20 +33,14 @@ export default function SearchScreen() {
   return (
     <Screen
       isCurved
+      avoidsKeyboard
       title={<SearchField autoFocus label={t('search.placeholder')} value={text} onChangeText={setText} />}
       headerContent={scopeChips}
     >
       {getSearchWords(searchText).length > 0 ? (
         <SearchResultList scope={scope} text={searchText} onSelectScope={setScope} />
       ) : (
-        <ScrollContent>
-          <EmptyState
-            icon="search-outline"
-            color="primary"
-            title={t('search.promptTitle')}
-            message={t('search.promptMessage')}
-          />
-        </ScrollContent>
+        <SearchPrompt />
       )}
     </Screen>
   );

@@ -3,28 +3,34 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createDocument,
   createMember,
-  createPost,
   createSpace,
+  fillField,
+  pressControl,
   renderApp,
   waitForDocument,
 } from '../support/app';
 import { createCourse, createLesson } from '../support/learnFactories';
+import { createListedPost } from '../support/posts';
 
-async function createListedPost(fields) {
-  const post = await createPost({ authorId: (await createMember()).uid, ...fields });
-  await waitForDocument(`postPreviews/${post.id}`);
-  return post;
+let author;
+
+beforeAll(async () => {
+  author = await createMember();
+});
+
+function createAuthoredPost(fields) {
+  return createListedPost({ authorId: author.uid, ...fields });
 }
 
-// Both phone presets and other files share the database, so each test searches for a word of its own.
-function createWord() {
+// Test files share the database, so each test searches for a word of its own.
+function createUniqueWord() {
   return `w${Math.random().toString(36).slice(2, 11)}`;
 }
 
-async function searchAs(member, text) {
+async function renderSearch(member, text) {
   const app = await renderApp({ member });
-  fireEvent.press(await screen.findByLabelText(app.t('search.title')));
-  fireEvent.changeText(await screen.findByLabelText(app.t('search.placeholder')), text);
+  await pressControl(app.t('search.title'));
+  await fillField(app.t('search.placeholder'), text);
   return app;
 }
 
@@ -34,34 +40,49 @@ test.each([
   ['هويه', 'هوية'],
   ['مستوي', 'مستوى'],
 ])('"%s" finds a post titled "%s"', async (searchText, titleWord) => {
-  const word = createWord();
-  const post = await createListedPost({ title: `${titleWord} ${word}` });
+  const word = createUniqueWord();
+  const post = await createAuthoredPost({ title: `${titleWord} ${word}` });
 
-  await searchAs(await createMember({ locale: 'ar' }), `${searchText} ${word}`);
+  await renderSearch(await createMember({ locale: 'ar' }), `${searchText} ${word}`);
 
   expect(await screen.findByText(post.title)).toBeOnTheScreen();
 });
 
 test('one search covers posts, lessons, courses and members, whatever the letter case', async () => {
-  const word = createWord();
-  await createListedPost({ title: `Post ${word}` });
+  const word = createUniqueWord();
+  await createAuthoredPost({ title: `Post ${word}` });
   await createLesson({ titleEn: `Lesson ${word}` });
   await createCourse({ title: `Course ${word}` });
   await createMember({ displayName: `Member ${word}` });
 
-  await searchAs(await createMember(), word.toUpperCase());
+  await renderSearch(await createMember(), word.toUpperCase());
 
   for (const kind of ['Post', 'Lesson', 'Course', 'Member']) {
     expect(await screen.findByText(`${kind} ${word}`)).toBeOnTheScreen();
   }
 });
 
+test('a search that ends in an unfinished word asks for the rest of it', async () => {
+  const { t } = await renderSearch(await createMember({ locale: 'ar' }), `${createUniqueWord()} الت`);
+
+  expect(await screen.findByText(t('search.unfinishedTitle'))).toBeOnTheScreen();
+});
+
+test('before a word is typed, a space opens from its chip', async () => {
+  const space = await createSpace();
+  const app = await renderSearch(await createMember(), '');
+
+  await pressControl(space.nameEn);
+
+  expect(app.getCurrentRoute()).toMatchObject({ name: 'Space', params: { spaceId: space.id } });
+});
+
 test('a gated post leads a free member to the paywall', async () => {
-  const post = await createListedPost({
-    title: createWord(),
+  const post = await createAuthoredPost({
+    title: createUniqueWord(),
     spaceId: (await createSpace({ proOnly: true })).id,
   });
-  const app = await searchAs(await createMember(), post.title);
+  const app = await renderSearch(await createMember(), post.title);
 
   fireEvent.press(await screen.findByText(post.title));
 
@@ -69,9 +90,9 @@ test('a gated post leads a free member to the paywall', async () => {
 });
 
 test('a blocked member and their posts are not found', async () => {
-  const word = createWord();
+  const word = createUniqueWord();
   const [member, blockedMember] = await Promise.all([createMember(), createMember({ displayName: word })]);
-  await createListedPost({ title: word, authorId: blockedMember.uid });
+  await createAuthoredPost({ title: word, authorId: blockedMember.uid });
   await createDocument('blocks', {
     id: `${member.uid}_${blockedMember.uid}`,
     blockerId: member.uid,
@@ -80,23 +101,23 @@ test('a blocked member and their posts are not found', async () => {
   });
   await waitForDocument(`users/${member.uid}`, { hiddenUserIds: [blockedMember.uid] });
 
-  const app = await searchAs(member, word);
+  const app = await renderSearch(member, word);
 
   expect(await screen.findByText(app.t('search.emptyTitle', { text: word }))).toBeOnTheScreen();
 });
 
 test('a removed post is not found', async () => {
-  const post = await createListedPost({ title: createWord(), status: 'removed' });
+  const post = await createAuthoredPost({ title: createUniqueWord(), status: 'removed' });
 
-  const app = await searchAs(await createMember(), post.title);
+  const app = await renderSearch(await createMember(), post.title);
 
   expect(await screen.findByText(app.t('search.emptyTitle', { text: post.title }))).toBeOnTheScreen();
 });
 
 test('"See all" lists the results that the overview leaves out', async () => {
-  const word = createWord();
-  for (let index = 0; index < 5; index += 1) await createListedPost({ title: `${word} ${index}` });
-  const app = await searchAs(await createMember(), word);
+  const word = createUniqueWord();
+  for (let index = 0; index < 5; index += 1) await createAuthoredPost({ title: `${word} ${index}` });
+  const app = await renderSearch(await createMember(), word);
 
   fireEvent.press(await screen.findByText(app.t('search.seeAll')));
 

@@ -12,6 +12,8 @@ export default [
   { name: 'locked', member: 'free', route: 'Search', act: createSearchAction({ ar: 'هويه', en: 'brand' }) },
   { name: 'members', route: 'Search', act: createSearchAction({ ar: 'عمر', en: 'ada' }) },
   { name: 'empty', route: 'Search', act: createSearchAction({ ar: 'زرافة', en: 'giraffe' }) },
+  { name: 'unfinished', route: 'Search', act: createSearchAction({ ar: 'الت', en: 'الت' }) },
+  { name: 'module', route: 'Search', act: createSearchAction({ ar: 'اللون', en: 'colour' }) },
   { name: 'offline', route: 'Search', state: 'offline', act: searchCommonWord },
   { name: 'loading', route: 'Search', state: 'loading', act: searchCommonWord },
   {

@@ -1,4 +1,9 @@
-import { getSearchTokens, getSearchWords, matchesSearchWords } from '../searchTokens.js';
+import {
+  endsWithUnfinishedWord,
+  getSearchTokens,
+  getSearchWords,
+  matchesSearchWords,
+} from '../searchTokens.js';
 
 function isFound(searchText, title) {
   return matchesSearchWords({ searchTokens: getSearchTokens(title) }, getSearchWords(searchText));
@@ -18,6 +23,16 @@ test.each([
 
 test('every search word must match', () => {
   expect(isFound('oud logo', 'Oud Nights poster')).toBe(false);
+});
+
+test.each([
+  ['ال', true],
+  ['الت', true],
+  ['نظرية الألو', true],
+  ['التك', false],
+  ['جمال', false],
+])('endsWithUnfinishedWord("%s") is %s', (searchText, expectedResult) => {
+  expect(endsWithUnfinishedWord(searchText)).toBe(expectedResult);
 });
 
 test('a missing title adds no tokens', () => {
