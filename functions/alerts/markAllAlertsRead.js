@@ -2,17 +2,30 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { defineCallable } from '../core/defineCallable.js';
-import { runTransaction } from '../core/documents.js';
 import { MINUTE_MS } from '../shared/time.js';
 
-const WRITE_PAGE_SIZE = 500;
+const PAGE_SIZE = 2000;
+const BATCH_SIZE = 500;
 
-function markPageRead(pageQuery) {
-  return runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(pageQuery);
-    docs.forEach((snapshot) => transaction.update(snapshot.ref, { read: true }));
-    return docs.length;
-  });
+// An alert that is raised again after the query must stay unread, so a change to it fails its batch.
+// The app's outbox then repeats the call.
+function markBatchRead(snapshots) {
+  const batch = getFirestore().batch();
+  snapshots.forEach(({ ref, updateTime }) =>
+    batch.update(ref, { read: true }, { lastUpdateTime: updateTime }),
+  );
+  return batch.commit();
+}
+
+/** Returns the number of alerts that it marked. */
+async function markPageRead(pageQuery) {
+  const { docs } = await pageQuery.get();
+  const commits = [];
+  for (let startIndex = 0; startIndex < docs.length; startIndex += BATCH_SIZE) {
+    commits.push(markBatchRead(docs.slice(startIndex, startIndex + BATCH_SIZE)));
+  }
+  await Promise.all(commits);
+  return docs.length;
 }
 
 /** `untilMs` is the time of the newest alert that the caller saw; later alerts stay unread. */
@@ -30,11 +43,11 @@ export const markAllAlertsRead = defineCallable({
       .where('createdAt', '<', Timestamp.fromMillis(upperBoundMs))
       .orderBy('createdAt', 'desc')
       .select()
-      .limit(WRITE_PAGE_SIZE);
+      .limit(PAGE_SIZE);
 
     let markedCount;
     do {
       markedCount = await markPageRead(pageQuery);
-    } while (markedCount === WRITE_PAGE_SIZE);
+    } while (markedCount === PAGE_SIZE);
   },
 });

@@ -2,9 +2,9 @@ import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { countUnreadAlerts, createAlert, createAlerts } from '../../support/alerts.js';
 import { createMember, findDocuments } from '../../support/index.js';
 
-test('it clears 1,000 unread alerts', async () => {
+test.each([1000, 2001])('it clears %i unread alerts', async (alertCount) => {
   const member = await createMember();
-  await createAlerts(member, 1000);
+  await createAlerts(member, alertCount);
 
   await member.callFunction('markAllAlertsRead', { untilMs: Date.now() });
 
