@@ -32,7 +32,7 @@ export default function ScreenHeader({
         )}
         <View style={styles.title}>
           {typeof title === 'string' ? (
-            <NameText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+            <NameText role="heading" variant="heading" maxFontSizeMultiplier={1.7}>
               {title}
             </NameText>
           ) : (
