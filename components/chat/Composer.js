@@ -11,14 +11,14 @@ import ComposerRow from './ComposerRow';
 import RecordButton from './RecordButton';
 import RecordingBar from './RecordingBar';
 
-/** The text lives in ComposerRow, so that a keystroke re-renders none of the other parts. */
+/** ComposerRow holds the text state, so that a keystroke re-renders no other component. */
 export default function Composer({ conversationId }) {
   const { outbox } = useAccount();
   const { showError } = useOverlays();
   const { attachments, addAttachments, discardAttachment, takeAttachments } =
     useAttachmentDraft(conversationId);
 
-  /** Queues the messages in order. What the phone cannot store returns to the draft. */
+  /** Queues the messages in order. A message that the outbox cannot store is restored to the draft. */
   function sendMessages(messages, restoreText) {
     for (const { text, attachment } of messages) {
       enqueueMessage(outbox, { conversationId, text, attachment }).catch((error) => {

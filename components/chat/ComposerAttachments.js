@@ -11,7 +11,7 @@ import VoiceNoteDraft from './VoiceNoteDraft';
 
 const TILE_SIZE = 72;
 
-/** The images and the interrupted voice note that the next Send takes along. */
+/** Lists the draft's `attachments`: picked images and interrupted voice notes. */
 export default function ComposerAttachments({ attachments, onDiscard }) {
   const { t } = useTranslation();
   const styles = useStyles();

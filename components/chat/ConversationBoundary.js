@@ -5,7 +5,7 @@ import EmptyState from '../ui/EmptyState';
 import QueryPlaceholder from '../ui/QueryPlaceholder';
 import Screen from '../ui/Screen';
 
-/** Renders the screen `children(conversation)`, or a screen with the state that stands in for it. */
+/** Renders the screen `children(conversation)`, or its loading, error, offline or unavailable state. */
 export default function ConversationBoundary({ conversationId, skeleton, children, ...screenProps }) {
   const { t } = useTranslation();
   const query = useConversation(conversationId);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useMember } from '../../context/AccountContext';
+import { useConversationPages } from '../../hooks/chat/useConversations';
 import { useConversationSummaries } from '../../hooks/chat/useConversationSummaries';
 import EmptyState from '../ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
@@ -20,7 +21,9 @@ export default function ConversationList() {
   const navigation = useNavigation();
   const { isPro } = useMember();
   // The list stays mounted under an open conversation, where each message would re-render it.
-  const { query, summaries } = useConversationSummaries({ isActive: useIsFocused() });
+  const isVisible = useIsFocused();
+  const query = useConversationPages({ isVisible });
+  const summaries = useConversationSummaries(query.data, { isVisible });
 
   const emptyState = isPro ? (
     <EmptyState

@@ -5,7 +5,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
 import { useLocale } from '../../context/LocaleContext';
 import { createThemedStyles } from '../../context/ThemeContext';
@@ -22,7 +21,7 @@ import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Skeleton from '../ui/Skeleton';
 import Text from '../ui/Text';
-import Touchable from '../ui/Touchable';
+import TouchableRow from '../ui/TouchableRow';
 import UserText from '../ui/UserText';
 import GroupAvatar from './GroupAvatar';
 import MessagePreview from './MessagePreview';
@@ -61,11 +60,10 @@ function ConversationRow({ summary }) {
   const title = summary.title ?? (peer === null ? t('members.former') : peer?.displayName);
 
   return (
-    <Touchable
+    <TouchableRow
       accessibilityHint={unreadCount > 0 ? t('chat.unreadCount', { count: unreadCount }) : undefined}
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}
       onLongPress={() => showActions({ title, actions: [muteAction, isGroup && leaveAction] })}
-      style={styles.row}
     >
       {isGroup ? (
         <GroupAvatar conversationId={id} size={CONVERSATION_AVATAR_SIZE} />
@@ -93,24 +91,17 @@ function ConversationRow({ summary }) {
           <CountBadge count={unreadCount} style={isMuted && styles.mutedBadge} />
         </Row>
       </View>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
-// Every summary is a new object after any conversation changes, so its fields decide.
+// Every summary is a new object after any conversation changes, so the comparison is deep.
 export default memo(
   ConversationRow,
   (previous, next) => replaceEqualDeep(previous.summary, next.summary) === previous.summary,
 );
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md - 1,
-  },
   fill: { flex: 1 },
   title: { flexShrink: 1 },
   time: { flexShrink: 0 },

@@ -21,7 +21,7 @@ function StatusLine({ icon, color, children }) {
   );
 }
 
-/** Says where an unsent `message` stands: sending, waiting for a connection, failed or refused. */
+/** Shows the status of an unsent `message`: sending, waiting for a connection, failed or refused. */
 export default function DeliveryStatus({ message }) {
   const { t } = useTranslation();
   const outbox = useOutbox();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../ui/Button';
 
-/** Scrolling loads earlier messages by itself. This shows that work, and repeats it after a failure. */
+/** Shows the loading state of the page that scrolling requests, and retries it after a failure. */
 export default function EarlierMessagesButton({ query }) {
   const { t } = useTranslation();
 

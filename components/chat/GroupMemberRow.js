@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAccount } from '../../context/AccountContext';
+import { isStaff } from '../../functions/shared/entitlement';
 import { useOpenDirectChat } from '../../hooks/chat/useOpenDirectChat';
 import { useSafetyActions } from '../../hooks/safety/useSafetyActions';
 import { useOverlays } from '../../hooks/useOverlays';
@@ -37,8 +38,15 @@ export default function GroupMemberRow({ userId }) {
       onPress={showMemberMenu}
     />
   );
+  const levelText = profile && t('members.level', { level: profile.level });
   return (
-    <MemberLine userId={userId} caption={isSelf && t('chat.you')} trailing={menuButton} style={styles.row} />
+    <MemberLine
+      userId={userId}
+      hasTag={isStaff(profile)}
+      caption={isSelf ? t('chat.you') : levelText}
+      trailing={menuButton}
+      style={styles.row}
+    />
   );
 }
 

@@ -24,7 +24,7 @@ export default function ImageMessage(props) {
   return (
     <MessageBubble
       {...props}
-      label={message.text ? t('chat.photoWithCaption', { caption: message.text }) : t('chat.photo')}
+      label={message.text ? t('chat.imageWithCaption', { caption: message.text }) : t('chat.image')}
       onPress={() => showImages(images)}
       style={styles.bubble}
     >

@@ -6,8 +6,10 @@ import MemberTag from '../members/MemberTag';
 import Avatar from '../ui/Avatar';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
-import Touchable from '../ui/Touchable';
+import TouchableRow from '../ui/TouchableRow';
 import UserText from '../ui/UserText';
+
+export const OPTION_AVATAR_SIZE = 44;
 
 /** One row of MemberSearchList. */
 export default function MemberOption({ profile, selectedIds, busyId, onSelect }) {
@@ -15,13 +17,13 @@ export default function MemberOption({ profile, selectedIds, busyId, onSelect })
   const isChecked = selectedIds?.includes(profile.id);
 
   return (
-    <Touchable
+    <TouchableRow
       role={selectedIds ? 'checkbox' : 'button'}
       aria-checked={isChecked}
       onPress={() => onSelect(profile)}
       style={styles.row}
     >
-      <Avatar profile={profile} size={44} />
+      <Avatar profile={profile} size={OPTION_AVATAR_SIZE} />
       <Row style={styles.identity}>
         <UserText weight="semibold" numberOfLines={1} containerStyle={styles.name}>
           {profile.displayName}
@@ -36,18 +38,12 @@ export default function MemberOption({ profile, selectedIds, busyId, onSelect })
           color={isChecked ? 'primary' : 'muted'}
         />
       )}
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  row: { paddingVertical: SPACING.sm },
   identity: { flex: 1 },
   name: { flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ import Text from '../ui/Text';
 import MemberSearchList from './MemberSearchList';
 
 /** Chooses `selection`, a list of `{ id, displayName }`, to join the group's `memberIds` within its limit. */
-export default function MemberPicker({ memberIds, selection, onChange }) {
+export default function MemberPicker({ memberIds, selection, error, onChange }) {
   const { t } = useTranslation();
   const { showToast } = useOverlays();
   const selectedIds = selection.map((member) => member.id);
@@ -49,6 +49,7 @@ export default function MemberPicker({ memberIds, selection, onChange }) {
       selectedIds={selectedIds}
       onSelect={toggleMember}
       header={header}
+      error={error}
     />
   );
 }

@@ -5,10 +5,12 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useMemberSearch } from '../../hooks/chat/useMemberSearch';
 import EmptyState from '../ui/EmptyState';
+import ErrorText from '../ui/ErrorText';
 import PagedList from '../ui/PagedList';
 import SearchField from '../ui/SearchField';
+import SkeletonRows from '../ui/SkeletonRows';
 import Text from '../ui/Text';
-import MemberOption from './MemberOption';
+import MemberOption, { OPTION_AVATAR_SIZE } from './MemberOption';
 
 const renderOption = ({ item, extraData }) => <MemberOption profile={item} {...extraData} />;
 
@@ -16,14 +18,14 @@ const renderOption = ({ item, extraData }) => <MemberOption profile={item} {...e
  * Finds members by name. Until a name is typed it shows `header` and the mentors. With `selectedIds` the
  * rows are checkboxes. `busyId` shows a spinner on one row.
  */
-export default function MemberSearchList({ excludedIds, selectedIds, busyId, onSelect, header }) {
+export default function MemberSearchList({ excludedIds, selectedIds, busyId, onSelect, header, error }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const { query, profiles, isSearching } = useMemberSearch({ text, excludedIds });
 
   const optionProps = useMemo(() => {
     function selectProfile(profile) {
-      // A picker starts over, ready for the next name.
+      // Multiple selection clears the search text after each choice.
       if (selectedIds) setText('');
       onSelect(profile);
     }
@@ -33,6 +35,7 @@ export default function MemberSearchList({ excludedIds, selectedIds, busyId, onS
   return (
     <>
       <SearchField label={t('chat.searchMembers')} value={text} onChangeText={setText} style={styles.field} />
+      <ErrorText style={styles.error}>{error}</ErrorText>
       <PagedList
         query={query}
         items={profiles}
@@ -50,6 +53,7 @@ export default function MemberSearchList({ excludedIds, selectedIds, busyId, onS
             </>
           )
         }
+        skeleton={<SkeletonRows pictureSize={OPTION_AVATAR_SIZE} />}
         emptyState={
           <EmptyState
             icon="search"
@@ -64,5 +68,6 @@ export default function MemberSearchList({ excludedIds, selectedIds, busyId, onS
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+  error: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
   heading: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

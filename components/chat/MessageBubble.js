@@ -10,13 +10,13 @@ const TAIL_RADIUS = 6;
 
 /**
  * The frame of every message: a long press opens its menu, and a tap retries one that was not sent.
- * `children` may be a function of the menu's opener, for a control inside that takes the long press.
+ * `children(showMenu)` returns the content, so that a nested control can forward its long press.
  */
-export default function MessageBubble({ message, isOwn, onDeleted, onPress, style, children, ...props }) {
+export default function MessageBubble({ message, isOwn, onPress, style, children, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const outbox = useOutbox();
-  const showMenu = useMessageMenu(message, onDeleted);
+  const showMenu = useMessageMenu(message);
   const pressHandlerByStatus = { failed: () => outbox.retryItem(message.id), refused: showMenu };
 
   return (
@@ -29,7 +29,7 @@ export default function MessageBubble({ message, isOwn, onDeleted, onPress, styl
       style={[styles.bubble, isOwn ? styles.own : styles.received, style]}
       {...props}
     >
-      {typeof children === 'function' ? children(showMenu) : children}
+      {children(showMenu)}
     </Touchable>
   );
 }

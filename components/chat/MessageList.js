@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,8 +9,9 @@ import { useAccount } from '../../context/AccountContext';
 import { useMessages } from '../../hooks/chat/useMessages';
 import { useMessageScroll } from '../../hooks/chat/useMessageScroll';
 import { useReadMark } from '../../hooks/chat/useReadMark';
-import { useVoiceNoteCleanup } from '../../hooks/chat/useVoiceNote';
+import { useVoiceNoteCleanup } from '../../hooks/chat/useVoiceNoteCleanup';
 import { useMiniPlayerHeight } from '../../hooks/useBottomLayout';
+import { useNow } from '../../hooks/useNow';
 import { buildMessageRows } from '../../utils/chat/messageRows';
 import EmptyState from '../ui/EmptyState';
 import QueryPlaceholder from '../ui/QueryPlaceholder';
@@ -28,11 +30,12 @@ const getRowType = (row) => row.message.type;
 export default function MessageList({ conversationId, isGroup }) {
   const { t } = useTranslation();
   const { uid } = useAccount();
-  const { query, messages, hideDeletedMessage } = useMessages(conversationId);
+  const { query, messages } = useMessages(conversationId);
   const rows = useMemo(() => buildMessageRows(messages), [messages]);
   const { isAtEnd, newMessageCount, scrollToEnd, listProps } = useMessageScroll(messages);
   const paddingBottom = useMiniPlayerHeight() + SPACING.md;
   const contentStyle = useMemo(() => ({ paddingBottom }), [paddingBottom]);
+  const todayMs = startOfDay(useNow()).getTime();
   const { hasNextPage, pageCount } = query;
 
   const newestReceivedMessage = query.data?.find((message) => message.senderId !== uid);
@@ -46,8 +49,8 @@ export default function MessageList({ conversationId, isGroup }) {
   }, [needsMoreRows, pageCount]);
 
   const renderRow = useCallback(
-    ({ item }) => <MessageRow row={item} isGroup={isGroup} onDeleted={hideDeletedMessage} />,
-    [isGroup, hideDeletedMessage],
+    ({ item }) => <MessageRow row={item} isGroup={isGroup} todayMs={todayMs} />,
+    [isGroup, todayMs],
   );
 
   if (rows.length === 0 && (query.data === undefined || hasNextPage)) {

@@ -26,11 +26,11 @@ function getContentText(t, message) {
   if (!message) return t('chat.noMessages');
   if (message.status === 'removed') return t('common.removedByModerators');
   if (message.text) return message.text.replace(/\s+/g, ' ');
-  if (message.type === 'image') return t('chat.photo');
+  if (message.type === 'image') return t('chat.image');
   return `${t('chat.voiceNote')} · ${formatDuration(message.durationSec)}`;
 }
 
-/** One line about a conversation's last `message`, which is null when there is none to show. */
+/** Previews a conversation's last visible `message`, or null, on one line. */
 export default function MessagePreview({ message, isGroup }) {
   const { t } = useTranslation();
   const { direction: layoutDirection } = useLocale();
@@ -41,7 +41,7 @@ export default function MessagePreview({ message, isGroup }) {
   const color = ['failed', 'refused'].includes(message?.status) ? 'danger' : 'secondary';
   const textProps = { variant: 'label', weight: 'regular', color, numberOfLines: 1 };
 
-  // Another member's name leads their text in that text's direction, so the two read as one line.
+  // The sender's name uses the direction of the text, so that it precedes the text.
   const direction = groupSender ? getTextDirection(message.text ?? '', layoutDirection) : layoutDirection;
 
   return (
@@ -53,7 +53,7 @@ export default function MessagePreview({ message, isGroup }) {
           </Text>
         )}
         {icon && <Icon name={icon} size={14} color={color} />}
-        {/* On its own, so that text in the other direction is cut at its end and not at its start. */}
+        {/* A separate element, so that text in the other direction is truncated at its end and not at its start. */}
         <UserText {...textProps} containerStyle={styles.content}>
           {getContentText(t, message)}
         </UserText>

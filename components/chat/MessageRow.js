@@ -14,16 +14,18 @@ import VoiceMessage from './VoiceMessage';
 
 const COMPONENT_BY_TYPE = { text: TextMessage, image: ImageMessage, voice: VoiceMessage };
 
-/** `row` comes from buildMessageRows. */
-function MessageRow({ row: { message, separator, startsRun }, isGroup, onDeleted }) {
+/** `row` comes from buildMessageRows. `todayMs` is the start of the current day. */
+function MessageRow({ row: { message, separator, startsRun }, isGroup, todayMs }) {
   const isOwn = message.senderId === useAccount().uid;
   const Message = message.status === 'removed' ? RemovedMessage : COMPONENT_BY_TYPE[message.type];
 
   return (
     <View style={[styles.row, isOwn && styles.ownRow, startsRun && styles.runStart]}>
-      {separator && <TimeSeparator timeMs={message.createdAt} hasDay={separator === 'day'} />}
+      {separator && (
+        <TimeSeparator timeMs={message.createdAt} todayMs={todayMs} hasDay={separator === 'day'} />
+      )}
       {isGroup && startsRun && !isOwn && <SenderLabel userId={message.senderId} />}
-      <Message message={message} isOwn={isOwn} onDeleted={onDeleted} />
+      <Message message={message} isOwn={isOwn} />
       {isUnsent(message) && <DeliveryStatus message={message} />}
     </View>
   );

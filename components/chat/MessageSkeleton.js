@@ -11,9 +11,9 @@ const BUBBLES = [
   { width: '50%', height: 42, alignSelf: 'flex-end' },
 ];
 
-export default function MessageSkeleton() {
+export default function MessageSkeleton({ bottomInset = 0 }) {
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, { marginBottom: bottomInset }]}>
       {BUBBLES.map(({ width, height, alignSelf }, index) => (
         <Skeleton key={index} width={width} height={height} radius={RADIUS.card} style={{ alignSelf }} />
       ))}

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -17,7 +18,7 @@ import Rhombus from '../ui/Rhombus';
 import Text from '../ui/Text';
 import Waveform from './Waveform';
 
-const LIVE_BAR_COUNT_BY_MODE = { holding: 18, handsFree: 32 };
+const LIVE_BAR_COUNT_BY_MODE = { holding: 24, handsFree: 40 };
 /** The timer turns red for this long before the limit. */
 const WARNING_SECONDS = 10;
 
@@ -62,6 +63,9 @@ function SlideHint({ slideDistance }) {
 export default function RecordingBar({ recording, gesture: { mode, slideDistance } }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The screen's idle timeout would background the app, which interrupts the recording. Deactivation
+  // rejects when Android has already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <View style={styles.bar}>

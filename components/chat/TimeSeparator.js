@@ -2,31 +2,22 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
-import { useNow } from '../../hooks/useNow';
-import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-function DayLabel({ timeMs }) {
-  const { formatDay } = useLocale();
-  const nowMs = useNow();
+export default function TimeSeparator({ timeMs, todayMs, hasDay }) {
+  const { formatDay, formatTime } = useLocale();
 
   return (
-    <Text role="heading" variant="caption" weight="semibold" color="muted">
-      {formatDay(timeMs, nowMs)}
+    <Text
+      role={hasDay ? 'heading' : undefined}
+      variant="caption"
+      color="muted"
+      align="center"
+      style={styles.separator}
+    >
+      {hasDay && `${formatDay(timeMs, todayMs)} · `}
+      {formatTime(timeMs)}
     </Text>
-  );
-}
-
-export default function TimeSeparator({ timeMs, hasDay }) {
-  const { formatTime } = useLocale();
-
-  return (
-    <Row isWrapping style={styles.separator}>
-      {hasDay && <DayLabel timeMs={timeMs} />}
-      <Text variant="caption" color="muted">
-        {formatTime(timeMs)}
-      </Text>
-    </Row>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { usePlayback } from '../../context/PlaybackContext';
@@ -14,15 +14,31 @@ import Waveform from './Waveform';
 const ICON_BY_STATUS = { playing: 'pause', error: 'refresh' };
 const CONTROL_SIZE = 34;
 
+function SeekOverlay({ onSeek, onLongPress }) {
+  const widthRef = useRef(1);
+
+  return (
+    <Pressable
+      testID="seekOverlay"
+      accessible={false}
+      onLayout={({ nativeEvent }) => {
+        widthRef.current = nativeEvent.layout.width;
+      }}
+      onPress={({ nativeEvent }) => onSeek(nativeEvent.locationX / widthRef.current)}
+      onLongPress={onLongPress}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 /**
- * The face of a voice note. Its parent is the play control; once the note has started, a tap on the
+ * A voice note's status icon, waveform and time. Its parent is the play control; once the note has started, a tap on the
  * waveform calls `onSeek(fraction)`. It never mirrors.
  */
 export default function VoiceNotePlayer({ note, status, isOnPrimary = false, onSeek, onLongPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const positionSec = useMediumPosition(usePlayback().audio, note.id);
-  const waveformWidthRef = useRef(1);
   const hasStarted = status === 'playing' || status === 'paused';
   const playedFraction = hasStarted ? positionSec / note.durationSec : 0;
 
@@ -35,21 +51,14 @@ export default function VoiceNotePlayer({ note, status, isOnPrimary = false, onS
           <Icon name={ICON_BY_STATUS[status] ?? 'play'} size={20} color="onPrimary" />
         )}
       </View>
-      <Pressable
-        accessible={false}
-        onLayout={({ nativeEvent }) => {
-          waveformWidthRef.current = nativeEvent.layout.width;
-        }}
-        onPress={({ nativeEvent }) => onSeek(nativeEvent.locationX / waveformWidthRef.current)}
-        onLongPress={onLongPress}
-        style={[styles.track, !hasStarted && styles.inertTrack]}
-      >
+      <View style={styles.track}>
         <Waveform
           levels={note.waveform}
           color={isOnPrimary ? 'onPrimary' : 'primary'}
           playedBarCount={Math.round(playedFraction * note.waveform.length)}
         />
-      </Pressable>
+        {hasStarted && <SeekOverlay onSeek={onSeek} onLongPress={onLongPress} />}
+      </View>
       <Text variant="caption" color={isOnPrimary ? 'onPrimary' : 'secondary'} style={styles.time}>
         {formatDuration(hasStarted ? positionSec : note.durationSec)}
       </Text>
@@ -68,6 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primary,
   },
   track: { flex: 1, justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
-  inertTrack: { pointerEvents: 'none' },
   time: { fontVariant: ['tabular-nums'] },
 }));

@@ -8,7 +8,7 @@ import { releaseMedia } from '../media/releaseMedia.js';
 import { BLANK_MESSAGE_FIELDS, getMessageFileUrls } from '../shared/messages.js';
 import { getMessageReference } from './conversationAccess.js';
 
-/** Blanks the message and keeps its id, so a late retry of createChatMessage cannot bring it back. */
+/** Blanks the message and keeps its id, so a late retry of createChatMessage cannot recreate it. */
 export const deleteChatMessage = defineCallable({
   access: 'member',
   schema: z.object({ conversationId: idSchema, messageId: idSchema }),

@@ -5,7 +5,7 @@ import { getConversationReference } from './conversationAccess.js';
 import { rebuildRecentMessages } from './rebuildRecentMessages.js';
 import { sendMessagePushes } from './sendMessagePushes.js';
 
-/** An event that is retried for longer than this no longer announces a new message. */
+/** An event that is retried for longer than this sends no push. */
 const PUSH_MAX_AGE_MS = HOUR_MS;
 
 function refreshRecentMessages({ conversationId, messageId }) {
@@ -21,7 +21,7 @@ function refreshRecentMessages({ conversationId, messageId }) {
   });
 }
 
-/** Announces a new message, and keeps the conversation's previews true to one that changes or goes. */
+/** Sends the pushes for a created message, and rebuilds `recentMessages` for an updated or deleted one. */
 export const handleChatMessageWrite = defineWriteTrigger({
   document: 'conversations/{conversationId}/messages/{messageId}',
   async handler({ params, before, after, dependencies }) {

@@ -5,7 +5,7 @@ import { runTransaction } from '../core/documents.js';
 import { idSchema } from '../core/schemas.js';
 import { getConversationReference, requireOwnConversation } from './conversationAccess.js';
 
-/** Records that the caller has read up to `sequence`. The position never moves back. */
+/** Records that the caller has read up to `sequence`. The stored sequence never decreases. */
 export const markConversationRead = defineCallable({
   access: 'member',
   schema: z.object({ conversationId: idSchema, sequence: z.int().positive() }),

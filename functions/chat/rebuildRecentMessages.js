@@ -2,7 +2,7 @@ import { toDocument } from '../core/documents.js';
 import { getConversationReference } from './conversationAccess.js';
 import { RECENT_MESSAGE_MAX_COUNT, toRecentMessage, trimRecentMessages } from './recentMessages.js';
 
-/** Returns `recentMessages` as the stored messages now give it, whatever the conversation lists. */
+/** Computes `recentMessages` from the message documents, ignoring the conversation's current value. */
 export async function rebuildRecentMessages({ conversationId, readSequences, transaction }) {
   const { docs } = await transaction.get(
     getConversationReference(conversationId)

@@ -4,8 +4,8 @@ import { conversationDeletionJob } from './conversationDeletionJob.js';
 import { rebuildRecentMessages } from './rebuildRecentMessages.js';
 
 /**
- * Takes `userId` out of the conversation and rebuilds its previews, so nothing in the document names a
- * member whose messages are already deleted. The last member takes the conversation with them.
+ * Removes `userId` from the conversation and rebuilds its previews, so nothing in the document names a
+ * member whose messages are already deleted. Removing the last member deletes the conversation.
  * Idempotent, and `userId` need not be a member.
  */
 export function removeMemberFromConversation({ conversationId, userId }) {
@@ -17,7 +17,7 @@ export function removeMemberFromConversation({ conversationId, userId }) {
 
     const memberIds = conversation.memberIds.filter((memberId) => memberId !== userId);
     if (memberIds.length === 0) {
-      // The document goes last: while it exists, nobody can reuse its id to read the remaining messages.
+      // The document is deleted last: while it exists, nobody can reuse its id to read the remaining messages.
       transaction.update(reference, { memberIds, title: null, readSequences: {}, recentMessages: [] });
       conversationDeletionJob.startJob({ conversationId }, transaction);
       return;

@@ -2,7 +2,7 @@ import { useServices } from '../../context/ServicesContext';
 import { deleteAttachmentFiles } from '../../services/outbox/attachments';
 import { useDraft } from '../useDraft';
 
-/** The images and voice notes that wait in a conversation's composer. They survive a restart. */
+/** The images and voice notes in a conversation's composer. They persist across restarts. */
 export function useAttachmentDraft(conversationId) {
   const { attachmentFiles } = useServices().device;
   const { draft, getDraft, updateDraft, clearDraft } = useDraft(`messageAttachments:${conversationId}`, {

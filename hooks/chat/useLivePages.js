@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 
-import { appendPage, mergeFirstPage } from '../../utils/chat/livePages';
+import { appendPage, mergeFirstPage, replaceItems } from '../../utils/chat/livePages';
 import { useLiveQuery } from '../useLiveQuery';
 
 /**
@@ -35,7 +35,7 @@ export function useLivePages({ subscribe, fetchPage, orderField, ...queryOptions
     setNextPageStatus('loading');
     try {
       const page = await fetchPage(cursor);
-      // The list can start again from a newer first page while this one loads.
+      // The list can reset to a newer first page while this one loads.
       setLoadedList((list) => (list.nextCursor === cursor ? appendPage(list, page) : list));
       setNextPageStatus('idle');
     } catch {
@@ -45,10 +45,9 @@ export function useLivePages({ subscribe, fetchPage, orderField, ...queryOptions
     }
   }
 
-  /** Applies the member's own change to an item, which no listener reports beyond the first page. */
-  const updateOlderItem = useCallback((id, changes) => {
-    const applyChanges = (item) => (item.id === id ? { ...item, ...changes } : item);
-    setLoadedList((list) => list && { ...list, items: list.items.map(applyChanges) });
+  /** Applies changes from another listener, since `subscribe` reports none beyond the first page. */
+  const updateItems = useCallback((changedItems) => {
+    if (changedItems.length > 0) setLoadedList((list) => list && replaceItems(list, changedItems));
   }, []);
 
   return {
@@ -60,6 +59,6 @@ export function useLivePages({ subscribe, fetchPage, orderField, ...queryOptions
     isFetchingNextPage: nextPageStatus === 'loading',
     isFetchNextPageError: nextPageStatus === 'error',
     fetchNextPage,
-    updateOlderItem,
+    updateItems,
   };
 }

@@ -12,8 +12,8 @@ import { isUnsent } from '../../utils/chat/outgoingMessages';
 import { useSafetyActions } from '../safety/useSafetyActions';
 import { getRefusalMessage, useOverlays } from '../useOverlays';
 
-/** Returns the function that opens the menu of `message`. `onDeleted(id)` follows the member's delete. */
-export function useMessageMenu(message, onDeleted) {
+/** Returns the function that opens the menu of `message`. */
+export function useMessageMenu(message) {
   const { t } = useTranslation();
   const { uid, outbox } = useAccount();
   const { functions } = useServices().firebase;
@@ -40,7 +40,7 @@ export function useMessageMenu(message, onDeleted) {
     if (outbox.store.getState().items.some((item) => item.id === id)) {
       outbox.discardItem(id);
     } else {
-      await deleteMessage(functions, message).then(() => onDeleted(id), showError);
+      await deleteMessage(functions, message).catch(showError);
     }
   }
 

@@ -3,18 +3,18 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAccount } from '../../context/AccountContext';
 
-/** Within this fraction of the list's height from its end, the reader is following the conversation. */
+/** The list counts as scrolled to its end within this fraction of its height. */
 const END_THRESHOLD = 0.2;
 
 /**
- * The list follows new messages only while the reader is at its end, or when they send one. Spread
- * `listProps` on the FlashList of `messages`. `newMessageCount` counts what arrived since they scrolled up.
+ * Scrolls to a new message only while the list is at its end, or when the member sends one. Spread
+ * `listProps` on the FlashList of `messages`. `newMessageCount` counts those received since it left the end.
  */
 export function useMessageScroll(messages) {
   const { uid } = useAccount();
   const isAnimated = !useReducedMotion();
   const listRef = useRef(null);
-  // The newest sequence when the reader left the end, or null while they are there.
+  // The newest sequence when the list left its end, or null while it is at the end.
   const [seenSequence, setSeenSequence] = useState(null);
 
   const lastMessage = messages.at(-1);
@@ -22,6 +22,13 @@ export function useMessageScroll(messages) {
   useEffect(() => {
     if (sendingId) listRef.current?.scrollToEnd({ animated: isAnimated });
   }, [sendingId, isAnimated]);
+
+  const isAtEnd = seenSequence === null || messages.length === 0;
+
+  // The keyboard shrinks the list faster than FlashList's animated autoscroll follows it.
+  function handleLayout() {
+    if (isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -39,7 +46,6 @@ export function useMessageScroll(messages) {
     [isAnimated],
   );
 
-  const isAtEnd = seenSequence === null || messages.length === 0;
   return {
     isAtEnd,
     newMessageCount: isAtEnd
@@ -50,6 +56,7 @@ export function useMessageScroll(messages) {
       ref: listRef,
       maintainVisibleContentPosition,
       onScroll: handleScroll,
+      onLayout: handleLayout,
       // FlashList opens at the top of its last row, which leaves the end of a tall one out of view.
       onLoad: () => listRef.current?.scrollToEnd({ animated: false }),
     },

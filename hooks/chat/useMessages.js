@@ -1,10 +1,12 @@
-import { useCallback, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import {
   fetchMessagesPage,
   getMessagesKey,
   MESSAGE_ORDER_FIELD,
+  MESSAGE_PAGE_SIZE,
+  subscribeToBlankedMessages,
   subscribeToNewestMessages,
 } from '../../services/chat/messages';
 import { isMessageHidden } from '../../utils/chat/conversationSummary';
@@ -12,7 +14,7 @@ import { useHiddenFilter } from '../safety/useHiddenFilter';
 import { useLivePages } from './useLivePages';
 import { useUnsentMessages } from './useUnsentMessages';
 
-/** Returns the stored messages as `query`, and as `messages` what shows: oldest first, unsent ones last. */
+/** Returns the stored messages as `query`, and the visible ones as `messages`: oldest first, unsent last. */
 export function useMessages(conversationId) {
   const { firestore } = useServices().firebase;
   const isHidden = useHiddenFilter();
@@ -24,7 +26,17 @@ export function useMessages(conversationId) {
     fetchPage: (cursor) => fetchMessagesPage(firestore, { conversationId, cursor }),
   });
 
-  const storedMessages = query.data;
+  const { data: storedMessages, updateItems } = query;
+
+  // Deletion and removal are the only changes to a stored message, so one listener covers all older pages.
+  const minSequence = storedMessages?.length > MESSAGE_PAGE_SIZE ? storedMessages.at(-1).sequence : null;
+  useEffect(() => {
+    if (minSequence === null) return undefined;
+    // The first page's listener has the same access rule, and reports the same failure.
+    const ignoreError = () => {};
+    return subscribeToBlankedMessages(firestore, { conversationId, minSequence }, updateItems, ignoreError);
+  }, [firestore, conversationId, minSequence, updateItems]);
+
   const messages = useMemo(() => {
     const storedIds = new Set(storedMessages?.map((message) => message.id));
     const visibleMessages = (storedMessages ?? []).filter(
@@ -34,11 +46,5 @@ export function useMessages(conversationId) {
     return [...visibleMessages.reverse(), ...unsentMessages.filter(({ id }) => !storedIds.has(id))];
   }, [storedMessages, unsentMessages, isHidden]);
 
-  const { updateOlderItem } = query;
-  const hideDeletedMessage = useCallback(
-    (id) => updateOlderItem(id, { status: 'deleted' }),
-    [updateOlderItem],
-  );
-
-  return { query, messages, hideDeletedMessage };
+  return { query, messages };
 }

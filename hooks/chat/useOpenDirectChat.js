@@ -13,14 +13,14 @@ export function useOpenDirectChat({ replacesScreen = false } = {}) {
   const { isPro } = useMember();
 
   return useAction(async (userId) => {
-    // A conversation that the phone already holds opens offline, and without Pro.
-    const knownConversation = findCachedConversation(
+    // A cached conversation opens offline, and without Pro.
+    const cachedConversation = findCachedConversation(
       queryClient,
       ({ type, memberIds }) => type === 'direct' && memberIds.includes(userId),
     );
-    if (!knownConversation && !isPro) return navigation.navigate('Paywall');
+    if (!cachedConversation && !isPro) return navigation.navigate('Paywall');
 
-    const conversationId = knownConversation?.id ?? (await openDirectConversation(functions, userId));
+    const conversationId = cachedConversation?.id ?? (await openDirectConversation(functions, userId));
     // The member may have left the screen while the call ran.
     if (!navigation.isFocused()) return undefined;
     const openScreen = replacesScreen ? StackActions.replace : StackActions.push;

@@ -21,7 +21,7 @@ export function useRecordGesture(recording) {
   const slideDistance = useSharedValue(0);
   const pressRef = useRef(null);
 
-  // Going back first ends the recording, which then waits in the draft.
+  // Going back first ends the recording, which is then added to the draft.
   usePreventRemove(isRecording && isHandsFree, recording.interruptRecording);
 
   function startRecording({ isTap }) {
@@ -62,7 +62,7 @@ export function useRecordGesture(recording) {
   return {
     mode: isRecording ? activeMode : 'idle',
     slideDistance,
-    /** What a screen reader's double tap does. */
+    /** Handles the screen reader's activate action. */
     toggleRecording: () => (isRecording ? recording.finishRecording() : startRecording({ isTap: true })),
     responderProps: {
       onStartShouldSetResponder: () => true,

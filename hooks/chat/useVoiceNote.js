@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlayback } from '../../context/PlaybackContext';
@@ -29,24 +27,4 @@ export function useVoiceNote({ id, conversationId, mediaUrl, durationSec }) {
     togglePlayback: () => (isRunning(status) ? audio.pausePlayback() : audio.playMedium(medium)),
     playFromFraction: (fraction) => audio.playMedium(medium, fraction * durationSec),
   };
-}
-
-/** A voice note has no controls outside its bubble, so it stops when the bubble or the screen goes. */
-export function useVoiceNoteCleanup(conversationId, messages) {
-  const { audio } = usePlayback();
-
-  useEffect(() => {
-    const { medium } = audio.store.getState();
-    if (medium?.conversationId !== conversationId) return;
-    if (!messages.some(({ id, mediaUrl }) => id === medium.id && mediaUrl)) audio.stopPlayback();
-  }, [audio, conversationId, messages]);
-
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        if (audio.store.getState().medium?.kind === 'voiceNote') audio.stopPlayback();
-      },
-      [audio],
-    ),
-  );
 }

@@ -34,7 +34,7 @@ export default function AddMembersScreen({ navigation, route }) {
   return (
     <ConversationBoundary conversationId={conversationId} {...screenProps}>
       {({ memberIds }) => (
-        <Screen {...screenProps} actions={addButton}>
+        <Screen {...screenProps} avoidsKeyboard actions={addButton}>
           <MemberPicker memberIds={memberIds} selection={selection} onChange={setSelection} />
         </Screen>
       )}

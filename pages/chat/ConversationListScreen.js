@@ -11,7 +11,7 @@ export default function ConversationListScreen({ navigation, route }) {
 
   return (
     <TabScreen title={t('tabs.Chat')}>
-      {/* Only the first page is live, so leaving a group starts the list again. */}
+      {/* Only the first page is live, so leaving a group remounts the list. */}
       <ConversationList key={route.params?.leftConversationId} />
       {isPro && <FloatingButton label={t('chat.newChat')} onPress={() => navigation.navigate('NewChat')} />}
     </TabScreen>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ConversationBoundary from '../../components/chat/ConversationBoundary';
 import ConversationFooter from '../../components/chat/ConversationFooter';
@@ -12,6 +13,7 @@ import Screen from '../../components/ui/Screen';
 export default function ConversationScreen({ route }) {
   const { conversationId } = route.params;
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
 
   return (
     <ConversationBoundary
@@ -19,7 +21,7 @@ export default function ConversationScreen({ route }) {
       conversationId={conversationId}
       isCurved
       title={t('chat.conversation')}
-      skeleton={<MessageSkeleton />}
+      skeleton={<MessageSkeleton bottomInset={insets.bottom} />}
     >
       {(conversation) => (
         <Screen

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import MemberPicker from '../../components/chat/MemberPicker';
 import Button from '../../components/ui/Button';
-import ErrorText from '../../components/ui/ErrorText';
 import Field from '../../components/ui/Field';
 import Screen from '../../components/ui/Screen';
 import { SPACING } from '../../constants/theme';
@@ -18,6 +17,7 @@ export default function NewGroupScreen() {
   return (
     <Screen
       isModal
+      avoidsKeyboard
       title={t('chat.newGroup')}
       actions={
         <Button isCompact label={t('chat.createGroup')} isLoading={isSubmitting} onPress={submitForm} />
@@ -32,10 +32,10 @@ export default function NewGroupScreen() {
         onChangeText={(title) => updateDraft({ title })}
         style={styles.field}
       />
-      <ErrorText style={styles.error}>{selectionError}</ErrorText>
       <MemberPicker
         memberIds={[uid]}
         selection={draft.selection}
+        error={selectionError}
         onChange={(selection) => updateDraft({ selection })}
       />
     </Screen>
@@ -43,6 +43,5 @@ export default function NewGroupScreen() {
 }
 
 const styles = StyleSheet.create({
-  field: { marginHorizontal: SPACING.lg, marginBottom: SPACING.xs },
-  error: { marginHorizontal: SPACING.lg },
+  field: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
 });

@@ -1,4 +1,5 @@
 import { getRecordingPermissionsAsync, RecordingPresets, requestRecordingPermissionsAsync } from 'expo-audio';
+import { File } from 'expo-file-system';
 import { createStore } from 'zustand/vanilla';
 
 import { VOICE_NOTE_MAX_SECONDS } from '../../functions/shared/limits.js';
@@ -16,7 +17,7 @@ const METERING_INTERVAL_MS = 100;
 /** Android cannot finish a very short file, and its stop() does not reject. */
 const NOTE_MIN_MS = SECOND_MS;
 
-const IDLE_STATE = { status: 'idle', outcome: null, durationMs: 0, levels: [] };
+const IDLE_STATE = { status: 'idle', outcome: null, durationMs: 0, levels: [], fileUri: null };
 
 async function hasMicrophonePermission() {
   // On Android even a request that shows no prompt can send the app to the background.
@@ -24,9 +25,19 @@ async function hasMicrophonePermission() {
   return (await requestRecordingPermissionsAsync()).granted;
 }
 
+function deleteRecordingFile(fileUri) {
+  try {
+    const file = new File(fileUri);
+    if (file.exists) file.delete();
+  } catch (error) {
+    console.warn(`deleting ${fileUri} failed`, error);
+  }
+}
+
 /**
  * Records one voice note at a time with `recorder`, an expo-audio recorder. `store` holds `status` (idle,
- * starting or recording), `outcome` (null until the recording ends), `durationMs` and the meter's `levels`.
+ * starting or recording), `outcome` (null until the recording ends), `durationMs`, the meter's `levels` and
+ * `fileUri` (null until the recorder is prepared).
  */
 export function createVoiceRecorder({ recorder, playback }) {
   const store = createStore(() => IDLE_STATE);
@@ -74,18 +85,17 @@ export function createVoiceRecorder({ recorder, playback }) {
     });
   }
 
-  /** Returns the file's URI. The member can let go during any step, and the later steps are then skipped. */
+  /** The recording can end during any step, and the later steps are then skipped. */
   async function captureAudio() {
     // Without options, iOS writes every recording to the same file.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     try {
-      const { uri } = recorder;
+      setState({ fileUri: recorder.uri });
       if (!getState().outcome) {
         recorder.record({ forDuration: VOICE_NOTE_MAX_SECONDS });
         setState({ status: 'recording' });
         await waitForOutcome();
       }
-      return uri;
     } finally {
       // Also after a prepare alone, because Android refuses to prepare twice.
       await recorder.stop();
@@ -95,13 +105,13 @@ export function createVoiceRecorder({ recorder, playback }) {
   async function captureInRecordingMode() {
     try {
       await playback.suspendForRecording();
-      return getState().outcome ? null : await captureAudio();
+      if (!getState().outcome) await captureAudio();
     } finally {
       await playback.resumeAfterRecording();
     }
   }
 
-  function buildResult(uri) {
+  function buildResult() {
     const { outcome, durationMs, levels } = getState();
     if (outcome === 'cancelled' || outcome === 'failed') return { outcome };
     // The first permission prompt interrupts the press before anything is recorded.
@@ -109,26 +119,35 @@ export function createVoiceRecorder({ recorder, playback }) {
     if (durationMs < NOTE_MIN_MS) return { outcome: 'tooShort' };
 
     const durationSec = Math.min(Math.round(durationMs / SECOND_MS), VOICE_NOTE_MAX_SECONDS);
-    return { outcome, note: { uri, durationSec, waveform: buildWaveform(levels) } };
+    return { outcome, note: { uri: recorder.uri, durationSec, waveform: buildWaveform(levels) } };
+  }
+
+  async function captureNote() {
+    try {
+      if (!(await hasMicrophonePermission())) return { outcome: 'denied' };
+      await captureInRecordingMode();
+      return buildResult();
+    } catch {
+      // Leaving the screen cancels the note and releases the recorder, whose stop() then throws.
+      return { outcome: getState().outcome === 'cancelled' ? 'cancelled' : 'failed' };
+    }
   }
 
   /**
    * Records until the member or the system ends it, and resolves to `{ outcome, note? }`. `note` is
    * `{ uri, durationSec, waveform }`, with the outcomes `finished` and `interrupted` (a call, the
-   * background or the time limit). The others are `cancelled`, `tooShort`, `denied` and `failed`.
+   * background or the time limit). The others are `cancelled`, `tooShort`, `denied` and `failed`,
+   * which leave no file.
    */
   async function recordNote() {
     if (getState().status !== 'idle') return { outcome: 'cancelled' };
     setState({ status: 'starting' });
-    try {
-      if (!(await hasMicrophonePermission())) return { outcome: 'denied' };
-      return buildResult(await captureInRecordingMode());
-    } catch {
-      // Leaving the screen cancels the note and releases the recorder, whose stop() then throws.
-      return { outcome: getState().outcome === 'cancelled' ? 'cancelled' : 'failed' };
-    } finally {
-      setState(IDLE_STATE);
-    }
+
+    const result = await captureNote();
+    const { fileUri } = getState();
+    if (fileUri && !result.note) deleteRecordingFile(fileUri);
+    setState(IDLE_STATE);
+    return result;
   }
 
   return {

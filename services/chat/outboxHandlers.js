@@ -8,7 +8,7 @@ function buildContent({ type, text }, [media]) {
   return { type, mediaUrl: media.url, durationSec: media.durationSec, waveform: media.waveform };
 }
 
-// The response can arrive before the listener's snapshot, and the message must not vanish in between.
+// The response can arrive before the listener's snapshot, and the message must stay listed in between.
 function cacheSentMessage({ queryClient, result: message }) {
   queryClient.setQueryData(getMessagesKey(message.conversationId), (page) => {
     const isNewest = page?.items.every((item) => item.sequence < message.sequence);
@@ -20,7 +20,7 @@ async function sendReadMark({ payload, firebase }) {
   try {
     await callFunction(firebase.functions, 'markConversationRead', payload);
   } catch (error) {
-    // The member has left the group since, and has nothing to be told.
+    // The member has since left the group, so the read mark is obsolete.
     if (!['notInConversation', 'notFound'].includes(getErrorReason(error))) throw error;
   }
 }

@@ -3,11 +3,11 @@ export const LOCAL_READ_SEQUENCES_KEY = ['localReadSequences'];
 
 const LOCAL_READ_SEQUENCE_MAX_COUNT = 100;
 
-/** Records that the member has read `conversationId` up to `sequence`, here and then on the server. */
+/** Records that the member has read `conversationId` up to `sequence`, locally and then on the server. */
 export async function markConversationRead({ queryClient, outbox }, { conversationId, sequence }) {
-  const { [conversationId]: knownSequence = 0, ...otherSequences } =
+  const { [conversationId]: localSequence = 0, ...otherSequences } =
     queryClient.getQueryData(LOCAL_READ_SEQUENCES_KEY) ?? {};
-  if (sequence <= knownSequence) return;
+  if (sequence <= localSequence) return;
 
   const entries = [...Object.entries(otherSequences), [conversationId, sequence]];
   queryClient.setQueryData(

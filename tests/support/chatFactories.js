@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildConversation } from '../../functions/chat/buildConversation.js';
 import { toMessageFields } from '../../functions/chat/messageContent.js';
 import { toRecentMessage, trimRecentMessages } from '../../functions/chat/recentMessages.js';
-import { WAVEFORM_BAR_COUNT } from '../../functions/shared/messages.js';
+import { BLANK_MESSAGE_FIELDS, WAVEFORM_BAR_COUNT } from '../../functions/shared/messages.js';
 import { DAY_MS } from '../../functions/shared/time.js';
 import { adminFirestore, getDocument } from './admin.js';
 import { createId } from './createId.js';
@@ -66,6 +66,21 @@ export async function appendMessages({ conversationId, sender, messageCount }) {
     recentMessages: trimRecentMessages(recentMessages, readSequences),
   });
   await batch.commit();
+}
+
+/** Returns the texts that appendMessages gives the messages from `firstSequence` to `lastSequence`. */
+export function buildMessageTexts(firstSequence, lastSequence) {
+  return Array.from(
+    { length: lastSequence - firstSequence + 1 },
+    (_, index) => `Message ${firstSequence + index}`,
+  );
+}
+
+/** Blanks the message as the moderation action does. */
+export function removeMessage(conversationId, messageId) {
+  return adminFirestore
+    .doc(`conversations/${conversationId}/messages/${messageId}`)
+    .update({ ...BLANK_MESSAGE_FIELDS, status: 'removed' });
 }
 
 /** Returns the stored messages, oldest first. */

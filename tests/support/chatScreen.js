@@ -1,14 +1,53 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp, waitUntil } from './app';
-import { createProMembers, openDirectChat } from './chatFactories';
+import { REQUEST_TIMEOUT_MS } from '../../services/firebase/requestTimeout';
+import { buildImage, renderApp, waitUntil } from './app';
+import {
+  appendMessages,
+  buildVoiceContent,
+  createProMembers,
+  getConversation,
+  getMessages,
+  openDirectChat,
+  sendMessage,
+} from './chatFactories';
 import { getAudioRecorder } from './fakes/expoAudioRecorder';
 
 const PRESS_X = 350;
 
+/** `[messageKind, buildContent]` for each layout of a message. */
+export const INCOMING_MESSAGE_CASES = [
+  ['text message', () => 'Incoming'],
+  ['image with a caption', () => ({ type: 'image', image: buildImage(), text: 'Incoming' })],
+  ['voice note', buildVoiceContent],
+];
+
 export async function createDirectChat() {
   const [member, peer] = await createProMembers(2);
   return { member, peer, conversationId: await openDirectChat(member, peer) };
+}
+
+export function appendPeerMessages({ conversationId, peer }, messageCount) {
+  return appendMessages({ conversationId, sender: peer, messageCount });
+}
+
+export function waitForStoredTexts({ conversationId }, expectedTexts) {
+  return waitUntil(async () => {
+    expect((await getMessages(conversationId)).map((message) => message.text)).toEqual(expectedTexts);
+  });
+}
+
+/** Waits until the server has `member`'s read mark for the last message. */
+export function waitForReadMark({ conversationId, member }) {
+  return waitUntil(async () => {
+    const { readSequences, lastSequence } = await getConversation(conversationId);
+    return readSequences[member.uid] === lastSequence;
+  });
+}
+
+export async function receiveAndReadMessage(chat, content) {
+  await sendMessage(chat.peer, chat.conversationId, content);
+  await waitForReadMark(chat);
 }
 
 /** Opens the conversation on a new phone, and waits until its messages have loaded. */
@@ -16,6 +55,17 @@ export async function renderConversation({ member, conversationId }, options) {
   const app = await renderApp({ member, route: ['Conversation', { conversationId }], ...options });
   await waitForMessages(app);
   return app;
+}
+
+export async function restartInConversation(app, { conversationId }) {
+  await app.restartApp();
+  app.navigateTo('Conversation', { conversationId });
+  await waitForMessages(app);
+}
+
+/** Waits for less than the request timeout, so an error that only the timeout raises is not found. */
+export function findNetworkError(app) {
+  return screen.findByText(app.t('refusals.network'), {}, { timeout: REQUEST_TIMEOUT_MS / 2 });
 }
 
 export function waitForMessages(app) {
@@ -35,7 +85,7 @@ export function sendText(app, text) {
   pressSend(app);
 }
 
-/** Presses the record button and keeps the finger on it. Returns what that finger can do next. */
+/** Starts a touch on the record button, and returns the functions that move and release it. */
 export function touchRecordButton(app) {
   const button = screen.getByRole('button', { name: app.t('chat.record') });
   const fireTouch = (eventName, pageX, timestamp) =>
@@ -48,15 +98,15 @@ export function touchRecordButton(app) {
   };
 }
 
-export async function speakFor(seconds) {
+export async function advanceRecording(seconds) {
   await waitUntil(() => getAudioRecorder().state === 'recording');
   getAudioRecorder().advanceTime(seconds);
 }
 
 export async function recordVoiceNote(app, seconds) {
-  const finger = touchRecordButton(app);
-  await speakFor(seconds);
-  finger.releaseAfter(seconds);
+  const touch = touchRecordButton(app);
+  await advanceRecording(seconds);
+  touch.releaseAfter(seconds);
 }
 
 export function findPlayButton(app, duration) {
@@ -78,4 +128,12 @@ export function scrollMessagesTo(offset, contentHeight) {
 export function getLoadedTexts() {
   const [list] = screen.UNSAFE_root.findAll(({ props }) => props.testID === 'messageList' && props.data);
   return list.props.data.map((row) => row.message.text);
+}
+
+export function loadEarlierMessagesUntil(app, expectedTexts) {
+  return waitFor(() => {
+    const button = screen.queryByText(app.t('chat.earlierMessages'));
+    if (button) fireEvent.press(button);
+    expect(getLoadedTexts()).toEqual(expectedTexts);
+  });
 }

@@ -32,3 +32,10 @@ export function mergeFirstPage(list, firstPage, orderField) {
 export function appendPage(list, page) {
   return { items: [...list.items, ...excludeItems(page.items, list.items)], nextCursor: page.nextCursor };
 }
+
+/** Replaces the items of `list` that share an id with one of `changedItems`. Equal items keep their identity. */
+export function replaceItems(list, changedItems) {
+  const changedItemsById = new Map(changedItems.map((item) => [item.id, item]));
+  const items = list.items.map((item) => replaceEqualDeep(item, changedItemsById.get(item.id) ?? item));
+  return { ...list, items };
+}

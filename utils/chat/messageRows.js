@@ -2,15 +2,15 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { MINUTE_MS } from '../../functions/shared/time';
 
-/** After a pause this long, the next message shows its time. */
-const PAUSE_MIN_MS = 20 * MINUTE_MS;
+/** A message that follows the previous one by at least this long shows its time. */
+const TIME_SEPARATOR_MIN_GAP_MS = 20 * MINUTE_MS;
 
-// A list re-renders every row whose object changes, so a message keeps its row while the row holds true.
+// A list re-renders every row whose object changes, so an unchanged row keeps its identity.
 const rowsByMessage = new WeakMap();
 
 function getSeparator(message, previousMessage) {
   if (!previousMessage || !isSameDay(message.createdAt, previousMessage.createdAt)) return 'day';
-  return message.createdAt - previousMessage.createdAt >= PAUSE_MIN_MS ? 'time' : null;
+  return message.createdAt - previousMessage.createdAt >= TIME_SEPARATOR_MIN_GAP_MS ? 'time' : null;
 }
 
 /**
@@ -23,8 +23,8 @@ export function buildMessageRows(messages) {
     const separator = getSeparator(message, previousMessage);
     const startsRun = separator !== null || previousMessage.senderId !== message.senderId;
 
-    const knownRow = rowsByMessage.get(message);
-    if (knownRow?.separator === separator && knownRow.startsRun === startsRun) return knownRow;
+    const cachedRow = rowsByMessage.get(message);
+    if (cachedRow?.separator === separator && cachedRow.startsRun === startsRun) return cachedRow;
 
     const row = { id: message.id, message, separator, startsRun };
     rowsByMessage.set(message, row);

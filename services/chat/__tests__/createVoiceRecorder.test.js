@@ -1,3 +1,5 @@
+import { File } from 'expo-file-system';
+
 import { WAVEFORM_BAR_COUNT } from '../../../functions/shared/messages';
 import { getAudioPlayer } from '../../../tests/support/fakes/expoAudio';
 import { FakeAudioRecorder, setMicrophonePermission } from '../../../tests/support/fakes/expoAudioRecorder';
@@ -26,11 +28,11 @@ async function recordSound(seconds, levelDb) {
   await jest.advanceTimersByTimeAsync(seconds * 1000);
 }
 
-/** Starts a note, runs `whileRecording`, and returns the note's result. */
-async function recordNote(whileRecording) {
+/** Starts a note, runs `duringRecording`, and returns the note's result. */
+async function recordNote(duringRecording) {
   const resultPromise = voiceRecorder.recordNote();
   await settlePlayers();
-  await whileRecording();
+  await duringRecording();
   await settlePlayers();
   return resultPromise;
 }
@@ -71,6 +73,22 @@ test('a note under one second is dropped', async () => {
   expect(await recordAndEnd(0.3, voiceRecorder.finishRecording)).toEqual({ outcome: 'tooShort' });
 });
 
+test('a finished note keeps its file', async () => {
+  const { note } = await recordAndEnd(2, voiceRecorder.finishRecording);
+
+  expect(new File(note.uri).exists).toBe(true);
+});
+
+test.each([
+  ['cancelled', 5, () => voiceRecorder.cancelRecording()],
+  ['too short', 0.3, () => voiceRecorder.finishRecording()],
+  ['failed', 5, () => recorder.failEncoding()],
+])('the file of a %s note is deleted', async (_, seconds, endRecording) => {
+  await recordAndEnd(seconds, endRecording);
+
+  expect(new File(recorder.uri).exists).toBe(false);
+});
+
 test('recording stops by itself at two minutes and keeps the note', async () => {
   const result = await recordNote(async () => {
     await recordSound(119.9);
@@ -91,7 +109,7 @@ test('a failed encoder gives no note', async () => {
   expect(await recordAndEnd(5, () => recorder.failEncoding())).toEqual({ outcome: 'failed' });
 });
 
-test('letting go while the recorder prepares leaves nothing prepared', async () => {
+test('finishing while the recorder prepares leaves nothing prepared', async () => {
   const prepareRecorder = recorder.prepareToRecordAsync.bind(recorder);
   recorder.prepareToRecordAsync = (options) => prepareRecorder(options).then(voiceRecorder.finishRecording);
 

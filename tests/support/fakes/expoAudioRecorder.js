@@ -1,4 +1,4 @@
-// Stands in for the recording half of expo-audio, with the stricter behaviour of iOS and Android.
+// Fakes the recording API of expo-audio, with the stricter behaviour of iOS and Android.
 import { useEffect, useState } from 'react';
 
 import { audioSession } from './audioSession';
@@ -12,7 +12,7 @@ export const RecordingPresets = {
   HIGH_QUALITY: { extension: '.m4a', sampleRate: 44100, numberOfChannels: 2, bitRate: 128000 },
 };
 
-let permission = { status: 'granted', promptAnswer: 'granted' };
+let permission = { status: 'granted', promptResult: 'granted' };
 let latestRecorder = null;
 let fileCount = 0;
 
@@ -102,13 +102,13 @@ export async function getRecordingPermissionsAsync() {
 }
 
 export function requestRecordingPermissionsAsync() {
-  if (permission.status === 'undetermined') permission.status = permission.promptAnswer;
+  if (permission.status === 'undetermined') permission.status = permission.promptResult;
   return getRecordingPermissionsAsync();
 }
 
-/** `status` is 'granted', 'denied' or 'undetermined'; `promptAnswer` is what the system prompt gives. */
-export function setMicrophonePermission(status, promptAnswer = 'granted') {
-  permission = { status, promptAnswer };
+/** `status` is 'granted', 'denied' or 'undetermined'; `promptResult` is what the system prompt gives. */
+export function setMicrophonePermission(status, promptResult = 'granted') {
+  permission = { status, promptResult };
 }
 
 /** Returns the recorder that the app mounted last, or null. */

@@ -11,11 +11,11 @@ function buildSummary(recentMessages, options) {
 
 const ENTRIES = [buildEntry(4, 'omar'), buildEntry(3, 'sara'), buildEntry(2, 'huda'), buildEntry(1, 'huda')];
 
-test("only other members' messages after the read position are unread", () => {
+test("only other members' messages after the read sequence are unread", () => {
   expect(buildSummary(ENTRIES).unreadCount).toBe(2);
 });
 
-test('a read position that has not reached the server counts', () => {
+test('a read sequence that has not reached the server counts', () => {
   expect(buildSummary(ENTRIES, { localReadSequence: 4 }).unreadCount).toBe(0);
 });
 

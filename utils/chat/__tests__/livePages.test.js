@@ -1,4 +1,4 @@
-import { appendPage, mergeFirstPage } from '../livePages';
+import { appendPage, mergeFirstPage, replaceItems } from '../livePages';
 
 /** Returns the items from `newest` down to `oldest`. The page that holds item 1 is the last. */
 function buildPage(newest, oldest) {
@@ -43,4 +43,14 @@ test('an unchanged item keeps its identity', () => {
 
 test('an older page adds only what the list lacks', () => {
   expect(appendPage(buildPage(70, 39), buildPage(40, 11))).toEqual(buildPage(70, 11));
+});
+
+test('a changed item replaces the one with its id', () => {
+  const changedItem = { id: 'm2', sequence: 2, status: 'deleted' };
+
+  expect(replaceItems(buildPage(3, 1), [changedItem]).items[1]).toEqual(changedItem);
+});
+
+test('a changed item that the list lacks is not added', () => {
+  expect(replaceItems(buildPage(9, 5), [{ id: 'm2', sequence: 2 }])).toEqual(buildPage(9, 5));
 });

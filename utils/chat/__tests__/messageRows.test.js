@@ -12,7 +12,7 @@ const MESSAGES = [
   buildMessage('huda', '2027-03-02T09:00'),
 ];
 
-test('a new day and a long pause each get a separator', () => {
+test('a new day and a long gap each get a separator', () => {
   expect(buildMessageRows(MESSAGES).map((row) => row.separator)).toEqual(['day', 'day', null, null, 'time']);
 });
 

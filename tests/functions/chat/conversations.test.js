@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { removeMemberFromConversation } from '../../functions/chat/removeMemberFromConversation.js';
-import { GROUP_MEMBER_MAX_COUNT } from '../../functions/shared/limits.js';
+import { removeMemberFromConversation } from '../../../functions/chat/removeMemberFromConversation.js';
+import { GROUP_MEMBER_MAX_COUNT } from '../../../functions/shared/limits.js';
 import {
   blockMember,
   buildVoiceContent,
@@ -11,7 +11,7 @@ import {
   getMessages,
   openDirectChat,
   sendMessage,
-} from '../support/chatFactories.js';
+} from '../../support/chatFactories.js';
 import {
   adminFirestore,
   createId,
@@ -20,7 +20,7 @@ import {
   findDocuments,
   getDeletedFileUrls,
   waitUntil,
-} from '../support/index.js';
+} from '../../support/index.js';
 
 let member;
 let peer;
@@ -155,7 +155,7 @@ describe('leaveGroup', () => {
     expect((await getConversation(conversationId)).memberIds).toEqual([peer.uid]);
   });
 
-  test('the last member takes the group, its messages and their files with them', async () => {
+  test('a group without members is deleted, with its messages and their files', async () => {
     const conversationId = await createGroup([member]);
     const content = buildVoiceContent();
     await sendMessage(member, conversationId, content);
