@@ -18,7 +18,7 @@ import Row from '../ui/Row';
 import ComposerTarget from './ComposerTarget';
 import TopicPrompt from './TopicPrompt';
 
-// On a shorter phone, the keyboard and a growing input leave no room for the prompt.
+// On a shorter phone, or with larger text, the keyboard and a growing input leave no room for the prompt.
 const TALL_WINDOW_HEIGHT = 700;
 
 /** Writes a comment on `post` for the `target` of useCommentTarget. Omit `onRequestPin` without images. */
@@ -31,7 +31,8 @@ export default function CommentComposer({ post, target, onRequestPin, onQueued }
   const [isFocused, setIsFocused] = useState(false);
   const { kind, version, pin, parent, hasPinMode } = target;
   const excessLength = draft.body.trim().length - COMMENT_MAX_LENGTH;
-  const canShowPrompt = useWindowDimensions().height >= TALL_WINDOW_HEIGHT || draft.body === '';
+  const { height, fontScale } = useWindowDimensions();
+  const canShowPrompt = height / fontScale >= TALL_WINDOW_HEIGHT || draft.body === '';
   const hasPrompt = kind === 'critique' && (isFocused || Boolean(pin)) && canShowPrompt;
 
   // Choosing a point or a comment opens the keyboard; restoring one from the draft does not.
