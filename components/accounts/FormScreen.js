@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
+import { useHeadlineVariant } from '../../hooks/accounts/useHeadlineVariant';
 import EmphasizedText from '../ui/EmphasizedText';
 import Logo from '../ui/Logo';
 import Screen from '../ui/Screen';
@@ -16,6 +17,7 @@ const KEYBOARD_CLEARANCE = 140;
 /** One step of signing in or setting up: a large title and a sentence over the form. `trailing` ends the header. */
 export default function FormScreen({ title, message, trailing = <Logo />, children, ...screenProps }) {
   const insets = useSafeAreaInsets();
+  const headlineVariant = useHeadlineVariant();
 
   return (
     <>
@@ -23,7 +25,7 @@ export default function FormScreen({ title, message, trailing = <Logo />, childr
       <Screen actions={<View style={styles.trailing}>{trailing}</View>} {...screenProps}>
         <ScrollContent bottomOffset={KEYBOARD_CLEARANCE} contentStyle={styles.content}>
           <View style={styles.introduction}>
-            <Text role="heading" variant="display">
+            <Text role="heading" variant={headlineVariant}>
               {title}
             </Text>
             <EmphasizedText color="secondary">{message}</EmphasizedText>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LANGUAGE_NAMES } from '../../constants/languages';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { usePreferences } from '../../context/PreferencesContext';
+import { useHeadlineVariant } from '../../hooks/accounts/useHeadlineVariant';
 import Chip from '../ui/Chip';
 import Logo from '../ui/Logo';
 import Row from '../ui/Row';
@@ -15,16 +16,14 @@ import TileBackdrop from './TileBackdrop';
 const FORM_HEIGHT = 530;
 // Under this height the logo overlaps the pattern.
 const FULL_BANNER_MIN_HEIGHT = 180;
-// Under this width the English headline takes three lines at the display size.
-const DISPLAY_HEADLINE_MIN_WIDTH = 375;
 
 /** The pattern, logo, language switch and headline. It runs to the edges of the sign-in screen. */
 export default function SignInHero() {
   const { t } = useTranslation();
   const { preferences, updatePreferences } = usePreferences();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const minHeight = height - insets.bottom - FORM_HEIGHT;
+  const headlineVariant = useHeadlineVariant();
+  const minHeight = useWindowDimensions().height - insets.bottom - FORM_HEIGHT;
   const isCompact = minHeight < FULL_BANNER_MIN_HEIGHT;
   const otherLocale = preferences.locale === 'ar' ? 'en' : 'ar';
 
@@ -44,12 +43,7 @@ export default function SignInHero() {
           onPress={() => updatePreferences({ locale: otherLocale })}
         />
       </View>
-      <Text
-        role="heading"
-        maxFontSizeMultiplier={1.3}
-        variant={width < DISPLAY_HEADLINE_MIN_WIDTH ? 'title' : 'display'}
-        style={styles.headline}
-      >
+      <Text role="heading" maxFontSizeMultiplier={1.3} variant={headlineVariant} style={styles.headline}>
         {t('accounts.signIn.headline')}
       </Text>
     </>
