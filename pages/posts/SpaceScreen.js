@@ -19,7 +19,7 @@ export default function SpaceScreen({ route }) {
 
   if (!space) {
     return (
-      <Screen title="">
+      <Screen isCurved title="">
         {spacesQuery.data ? (
           <EmptyState icon="compass-outline" title={t('refusals.notFound')} />
         ) : (
