@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember, createSpace, pressControl, pressText, renderApp } from '../support/app';
-import { deletePreviews } from '../support/posts';
+import { deletePreviews } from '../support/server/posts';
 
 let proSpace;
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember, pressControl, pressText, renderApp, waitForDocument } from '../support/app';
-import { createListedPost } from '../support/posts';
-import { openSavedPosts } from '../support/postsScreen';
+import { createListedPost } from '../support/server/posts';
+import { openSavedPosts } from '../support/screens/posts';
 
 test('a free member likes and saves a public post, and finds it in Saved after a restart', async () => {
   const [member, author] = await Promise.all([createMember(), createMember()]);

@@ -9,7 +9,7 @@ import {
   renderApp,
   waitUntil,
 } from '../support/app';
-import { addImages, fillComposeForm, findCard, getCardIds } from '../support/postsScreen';
+import { addImages, fillComposeForm, findCard, getCardIds } from '../support/screens/posts';
 
 test.each([
   ['a public space', false, 'en'],

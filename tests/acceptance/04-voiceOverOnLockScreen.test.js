@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createMember, renderApp } from '../support/app';
-import { createLesson, createMediaUrl } from '../support/learnFactories';
-import { playSeconds, startVoiceOver } from '../support/learnScreens';
+import { createLesson, createMediaUrl } from '../support/server/learn';
+import { playSeconds, startVoiceOver } from '../support/screens/learn';
 
 test('check 4: a voice-over continues on a locked phone, and the lock-screen controls pause it', async () => {
   const member = await createMember({ tier: 'pro' });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember, pressControl, renderApp, waitForDocument } from '../support/app';
-import { createCourse, createVideo, getProgressPath } from '../support/learnFactories';
-import { playSeconds, waitForVideo } from '../support/learnScreens';
+import { createCourse, createVideo, getProgressPath } from '../support/server/learn';
+import { playSeconds, waitForVideo } from '../support/screens/learn';
 
 async function watchFortySeconds() {
   const member = await createMember({ tier: 'pro' });

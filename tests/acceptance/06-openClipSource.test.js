@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createMember, renderApp } from '../support/app';
-import { createClip, createProgress, createVideo } from '../support/learnFactories';
-import { openSegment, waitForVideo } from '../support/learnScreens';
+import { createClip, createProgress, createVideo } from '../support/server/learn';
+import { openSegment, waitForVideo } from '../support/screens/learn';
 
 test('check 6: "Open full lesson" on a clip with startSec 312 starts its source at 5:12', async () => {
   const [member, video] = await Promise.all([createMember({ tier: 'pro' }), createVideo()]);

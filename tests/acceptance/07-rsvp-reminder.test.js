@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../../functions/shared/time';
 import { createMember, getDocument, renderApp, waitForDocument, waitUntil } from '../support/app';
-import { createLiveSession, deleteAllLiveSessions, getRsvpPath } from '../support/live';
+import { createLiveSession, deleteAllLiveSessions, getRsvpPath } from '../support/server/live';
 
 async function rsvpToSessionInThreeHours() {
   await deleteAllLiveSessions();

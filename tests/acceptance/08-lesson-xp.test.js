@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember, getDocument, pressControl, renderApp } from '../support/app';
-import { createLesson } from '../support/learnFactories';
+import { createLesson } from '../support/server/learn';
 
 test('completing a 20-XP lesson at 380 XP gives 400 XP and level 3', async () => {
   const [member, lesson] = await Promise.all([

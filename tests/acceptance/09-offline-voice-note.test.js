@@ -2,8 +2,13 @@ import { fireEvent } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
 import { purgeCache, waitUntil } from '../support/app';
-import { getMessages } from '../support/chatFactories';
-import { createDirectChat, findPlayButton, recordVoiceNote, renderConversation } from '../support/chatScreen';
+import { getMessages } from '../support/server/chat';
+import {
+  createDirectChat,
+  findPlayButton,
+  recordVoiceNote,
+  renderConversation,
+} from '../support/screens/chat';
 import { getAudioPlayer } from '../support/fakes/expoAudio';
 
 test('a 10 s voice note recorded in airplane mode sends on reconnect and plays for the recipient', async () => {

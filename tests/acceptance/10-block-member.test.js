@@ -8,9 +8,9 @@ import {
   renderApp,
   waitForDocument,
 } from '../support/app';
-import { createProMembers, openDirectChat, sendMessage } from '../support/chatFactories';
-import { createComment } from '../support/comments';
-import { confirmBlock } from '../support/safetyScreens';
+import { createProMembers, openDirectChat, sendMessage } from '../support/server/chat';
+import { createComment } from '../support/server/comments';
+import { confirmBlock } from '../support/screens/safety';
 
 test("blocking B hides B's posts and comments, and makes the direct chat read-only", async () => {
   const [member, memberB, otherMember] = await createProMembers(3);

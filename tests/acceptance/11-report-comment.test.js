@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember, createPost, pressControl, renderApp, waitUntil } from '../support/app';
-import { createComment } from '../support/comments';
-import { deleteAllReports, findReports } from '../support/safety';
-import { submitReport } from '../support/safetyScreens';
+import { createComment } from '../support/server/comments';
+import { deleteAllReports, findReports } from '../support/server/safety';
+import { submitReport } from '../support/screens/safety';
 
 test('a reported comment disappears for the reporter, and opens a report in Moderation', async () => {
   await deleteAllReports();

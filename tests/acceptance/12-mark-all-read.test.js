@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { countUnreadAlerts, createAlerts } from '../support/alerts';
+import { countUnreadAlerts, createAlerts } from '../support/server/alerts';
 import { createMember, renderApp, waitUntil } from '../support/app';
 import { createFakeNotifications } from '../support/fakes/expoNotifications';
 

@@ -14,7 +14,7 @@ import {
   waitForDocument,
   waitUntil,
 } from '../support/app';
-import { findPostAlerts, getCommentPath, waitForComment } from '../support/comments';
+import { findPostAlerts, getCommentPath, waitForComment } from '../support/server/comments';
 import {
   findCommentRow,
   getPinLabel,
@@ -22,7 +22,7 @@ import {
   placePin,
   sendComment,
   waitForTextRemoval,
-} from '../support/commentsScreen';
+} from '../support/screens/comments';
 
 const PIN_POINT = { x: 0.25, y: 0.5 };
 const TEXTS = {

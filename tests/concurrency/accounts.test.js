@@ -1,5 +1,5 @@
 import { consumeSignInCode, issueSignInCode } from '../../functions/accounts/signInCodes.js';
-import { createEmail, getIncorrectCode } from '../support/accounts.js';
+import { createEmail, getIncorrectCode } from '../support/server/accounts.js';
 import { expectRefusal } from '../support/index.js';
 
 /** Returns the refusal reason of each attempt, or "accepted". */

@@ -1,5 +1,5 @@
 import { recordActivity } from '../../functions/achievements/recordActivity.js';
-import { createBadge, deleteCreatedBadges } from '../support/achievements.js';
+import { createBadge, deleteCreatedBadges } from '../support/server/achievements.js';
 import { createMember, findDocuments, getDocument } from '../support/index.js';
 
 const CALL_COUNT = 20;

@@ -5,7 +5,7 @@ import {
   createChallenge,
   createSubmission,
   submitChallenge,
-} from '../support/challenges.js';
+} from '../support/server/challenges.js';
 import { createMember, findDocuments, getDocument } from '../support/index.js';
 
 let mentors;

@@ -4,7 +4,7 @@ import {
   getMessages,
   openDirectChat,
   sendMessage,
-} from '../support/chatFactories.js';
+} from '../support/server/chat.js';
 
 test('two members who start a chat at once get one conversation', async () => {
   const [member, peer] = await createProMembers(2);

@@ -1,4 +1,4 @@
-import { buildPin, saveComment } from '../support/comments.js';
+import { buildPin, saveComment } from '../support/server/comments.js';
 import {
   buildImage,
   createId,

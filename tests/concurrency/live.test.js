@@ -1,5 +1,5 @@
 import { createMember, getDocument } from '../support/index.js';
-import { createLiveSession, setRsvp } from '../support/live.js';
+import { createLiveSession, setRsvp } from '../support/server/live.js';
 
 async function getRsvpCount(session) {
   return (await getDocument(`liveSessionPreviews/${session.id}`)).rsvpCount;

@@ -11,7 +11,7 @@ import {
   waitForDocument,
   waitUntil,
 } from '../support/index.js';
-import { createLike } from '../support/posts.js';
+import { createLike } from '../support/server/posts.js';
 
 const LIKE_COUNT = 200;
 // Each like runs several triggers, and the emulator runs only a few at a time.

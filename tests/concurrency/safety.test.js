@@ -1,5 +1,5 @@
 import { createId, createMember, createPost, getDocument } from '../support/index.js';
-import { applyAction, createReportedPost, findReports, reportPost } from '../support/safety.js';
+import { applyAction, createReportedPost, findReports, reportPost } from '../support/server/safety.js';
 
 test('two reports at once by one member file one', async () => {
   const [member, post] = await Promise.all([createMember(), createPost({ authorId: createId('author') })]);

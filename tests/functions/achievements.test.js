@@ -1,6 +1,6 @@
 import { recordActivity } from '../../functions/achievements/recordActivity.js';
 import { getWeekIndex } from '../../functions/shared/streak.js';
-import { createBadge, deleteCreatedBadges } from '../support/achievements.js';
+import { createBadge, deleteCreatedBadges } from '../support/server/achievements.js';
 import {
   adminFirestore,
   createMember,

@@ -1,4 +1,4 @@
-import { buildPost, USERS } from '../support/rules.js';
+import { buildPost, USERS } from './rulesProject.js';
 
 const MEMBERS = ['free', 'lapsed', 'pro', 'mentor', 'moderator'];
 export const CALLERS = ['signedOut', ...MEMBERS, 'suspended', 'deleted', 'revoked'];

@@ -1,7 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collectionGroup, documentId, getDoc, getDocs } from 'firebase/firestore';
 
-import { buildPost, setUpRulesProject, USERS } from '../support/rules.js';
+import { buildPost, setUpRulesProject, USERS } from './rulesProject.js';
 
 const { writeDocuments, getClient, getReference, listDocuments } = setUpRulesProject();
 

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { deleteDoc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
-import { setUpRulesProject } from '../support/rules.js';
+import { setUpRulesProject } from './rulesProject.js';
 import { ACCESS_MATRIX, CALLERS } from './accessMatrix.js';
 
 const { writeDocuments, getReference, listDocuments } = setUpRulesProject();

@@ -1,7 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteDoc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
-import { buildPost, setUpRulesProject } from '../support/rules.js';
+import { buildPost, setUpRulesProject } from './rulesProject.js';
 
 const { writeDocuments, getReference, listDocuments } = setUpRulesProject();
 

@@ -9,7 +9,7 @@ import {
 } from '../../functions/shared/limits.js';
 import { FEEDBACK_TOPICS } from '../../functions/shared/posts.js';
 import { HOUR_MS } from '../../functions/shared/time.js';
-import { buildPost, getMediaUrlPrefix, setUpRulesProject, USERS } from '../support/rules.js';
+import { buildPost, getMediaUrlPrefix, setUpRulesProject, USERS } from './rulesProject.js';
 
 const { writeDocuments, getReference } = setUpRulesProject();
 

@@ -2,7 +2,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteField, documentId, getDoc, setDoc, updateDoc } from 'firebase/firestore';
 
 import { DISPLAY_NAME_MAX_LENGTH, DISPLAY_NAME_MIN_LENGTH } from '../../functions/shared/limits.js';
-import { getMediaUrlPrefix, setUpRulesProject, USERS } from '../support/rules.js';
+import { getMediaUrlPrefix, setUpRulesProject, USERS } from './rulesProject.js';
 
 const { getReference, listDocuments } = setUpRulesProject();
 

@@ -4,7 +4,7 @@ import { createFakeReceipt } from '../../dev/fakes/billing';
 import { DAY_MS, HOUR_MS } from '../../functions/shared/time';
 import { createI18n } from '../../i18n/createI18n';
 import { createUnavailableBilling } from '../../services/billing/unavailableBilling';
-import { findTabBar, pressButtonOnceEnabled, submitSignInForm } from '../support/accountsScreens';
+import { findTabBar, pressButtonOnceEnabled, submitSignInForm } from '../support/screens/accounts';
 import {
   createId,
   createMember,

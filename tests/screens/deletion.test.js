@@ -10,7 +10,7 @@ import {
   pressText,
   renderApp,
 } from '../support/app';
-import { waitForDeletion } from '../support/deletion';
+import { waitForDeletion } from '../support/server/deletion';
 
 async function enterPassword({ t }, password) {
   await pressControl(t('deletion.continue'));

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { createMember, createPost, createSpace, renderApp, waitForDocument, waitUntil } from '../support/app';
-import { submitSignInForm } from '../support/accountsScreens';
-import { createLesson } from '../support/learnFactories';
+import { submitSignInForm } from '../support/screens/accounts';
+import { createLesson } from '../support/server/learn';
 
 async function createLinkedPost(fields) {
   const post = await createPost({ authorId: (await createMember()).uid, ...fields });

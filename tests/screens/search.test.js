@@ -9,8 +9,8 @@ import {
   renderApp,
   waitForDocument,
 } from '../support/app';
-import { createCourse, createLesson } from '../support/learnFactories';
-import { createListedPost } from '../support/posts';
+import { createCourse, createLesson } from '../support/server/learn';
+import { createListedPost } from '../support/server/posts';
 
 let author;
 

@@ -3,8 +3,8 @@ import { reloadAppAsync } from 'expo';
 import { Linking } from 'react-native';
 
 import { createI18n } from '../../i18n/createI18n';
-import { countResetLinks } from '../support/accounts';
-import { findTabBar, pressButtonOnceEnabled } from '../support/accountsScreens';
+import { countResetLinks } from '../support/server/accounts';
+import { findTabBar, pressButtonOnceEnabled } from '../support/screens/accounts';
 import { createMember, pressControl, pressText, renderApp, waitForDocument, waitUntil } from '../support/app';
 
 const { t } = createI18n('en');

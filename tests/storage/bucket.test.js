@@ -10,7 +10,7 @@ import {
   fakeDependencies,
   waitForTriggers,
 } from '../support';
-import { deleteAccountAndWait } from '../support/deletion';
+import { deleteAccountAndWait } from '../support/server/deletion';
 import { writeCacheFile } from '../support/fakes/expoFileSystem';
 import { describeMediaStoreContract } from '../support/mediaStoreContract';
 

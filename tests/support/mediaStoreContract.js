@@ -1,6 +1,6 @@
-import { createId } from './createId';
+import { createId } from './core/createId';
 import { File, writeCacheFile } from './fakes/expoFileSystem';
-import { waitUntil } from './waitUntil';
+import { waitUntil } from './core/waitUntil';
 
 /** The tests that every MediaStore passes. `readUrl(url)` resolves to the file's text, or to null. */
 export function describeMediaStoreContract({ createStore, readUrl }) {

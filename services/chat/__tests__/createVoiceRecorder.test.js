@@ -9,7 +9,7 @@ import {
   getStatus,
   settlePlayers,
   startMedium,
-} from '../../../tests/support/playbackController';
+} from '../../../tests/support/fakes/playbackController';
 import { createVoiceRecorder } from '../createVoiceRecorder';
 
 let playback;

@@ -8,7 +8,7 @@ import {
   getStatus,
   settlePlayers,
   startMedium,
-} from '../../../tests/support/playbackController';
+} from '../../../tests/support/fakes/playbackController';
 import { LOAD_TIMEOUT_MS } from '../createPlaybackChannel';
 
 let playback;

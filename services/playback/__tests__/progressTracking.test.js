@@ -1,6 +1,10 @@
 import { getVideoPlayer } from '../../../tests/support/fakes/expoVideo';
 import { setMediaResponse } from '../../../tests/support/fakes/FakeMediaPlayer';
-import { createMedium, createTestController, startMedium } from '../../../tests/support/playbackController';
+import {
+  createMedium,
+  createTestController,
+  startMedium,
+} from '../../../tests/support/fakes/playbackController';
 
 let playback;
 let onProgress;

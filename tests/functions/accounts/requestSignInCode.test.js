@@ -1,7 +1,7 @@
 import { hashText } from '../../../functions/accounts/hashText.js';
 import { requestSignInCode } from '../../../functions/accounts/requestSignInCode.js';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
-import { createEmail } from '../../support/accounts.js';
+import { createEmail } from '../../support/server/accounts.js';
 import {
   createDocument,
   createMember,
@@ -9,7 +9,7 @@ import {
   getDocument,
   getSentEmails,
 } from '../../support/index.js';
-import { getCodePath, receiveCode, requestCode, setResendTime } from '../../support/signInCodes.js';
+import { getCodePath, receiveCode, requestCode, setResendTime } from '../../support/server/signInCodes.js';
 
 jest.mock('firebase-functions/logger');
 

@@ -1,6 +1,6 @@
 import { createUserWithEmailAndPassword, signInWithEmailAndPassword } from 'firebase/auth';
 
-import { createEmail } from '../../support/accounts.js';
+import { createEmail } from '../../support/server/accounts.js';
 import {
   createAccount,
   createClient,
@@ -9,7 +9,7 @@ import {
   expectRefusal,
   findDocuments,
 } from '../../support/index.js';
-import { receiveCode, signInByCode } from '../../support/signInCodes.js';
+import { receiveCode, signInByCode } from '../../support/server/signInCodes.js';
 
 const REGISTRATION = { displayName: 'Layla', locale: 'en', acceptsTerms: true };
 

@@ -1,6 +1,6 @@
 import { signInWithCustomToken } from 'firebase/auth';
 
-import { createEmail, getSentCode, getIncorrectCode } from '../../support/accounts.js';
+import { createEmail, getSentCode, getIncorrectCode } from '../../support/server/accounts.js';
 import { adminAuth, adminFirestore, createClient, createMember, expectRefusal } from '../../support/index.js';
 import {
   getCodePath,
@@ -9,7 +9,7 @@ import {
   setResendTime,
   signInByCode,
   verifyCode,
-} from '../../support/signInCodes.js';
+} from '../../support/server/signInCodes.js';
 
 test('the right code creates a verified account for a new address', async () => {
   const email = createEmail();

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../../functions/shared/time.js';
-import { countUnreadAlerts, createAlert, createAlerts } from '../../support/alerts.js';
+import { countUnreadAlerts, createAlert, createAlerts } from '../../support/server/alerts.js';
 import { createMember, findDocuments } from '../../support/index.js';
 
 test.each([1000, 2001])('it clears %i unread alerts', async (alertCount) => {

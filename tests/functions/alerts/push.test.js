@@ -1,7 +1,7 @@
 import { sendAlertPush } from '../../../functions/alerts/sendAlertPush.js';
 import { setAlert } from '../../../functions/alerts/setAlert.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
-import { countUnreadAlerts, createAlert, createDeviceToken } from '../../support/alerts.js';
+import { countUnreadAlerts, createAlert, createDeviceToken } from '../../support/server/alerts.js';
 import {
   adminAuth,
   adminFirestore,

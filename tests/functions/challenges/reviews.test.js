@@ -1,6 +1,11 @@
 import { releaseExpiredClaims } from '../../../functions/challenges/releaseExpiredClaims.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
-import { buildClaim, claimSubmission, completeReview, createSubmission } from '../../support/challenges.js';
+import {
+  buildClaim,
+  claimSubmission,
+  completeReview,
+  createSubmission,
+} from '../../support/server/challenges.js';
 import { createMember, expectRefusal, findDocuments, getDocument } from '../../support/index.js';
 
 let member;

@@ -6,7 +6,7 @@ import {
   createChallenge,
   createSubmission,
   submitChallenge,
-} from '../../support/challenges.js';
+} from '../../support/server/challenges.js';
 import {
   buildImage,
   createMember,

@@ -11,7 +11,7 @@ import {
   getMessages,
   openDirectChat,
   sendMessage,
-} from '../../support/chatFactories.js';
+} from '../../support/server/chat.js';
 import {
   adminFirestore,
   createId,

@@ -9,7 +9,7 @@ import {
   openDirectChat,
   removeMessage,
   sendMessage,
-} from '../../support/chatFactories.js';
+} from '../../support/server/chat.js';
 import {
   adminFirestore,
   buildImage,

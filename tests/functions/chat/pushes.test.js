@@ -6,7 +6,7 @@ import {
   createProMembers,
   openDirectChat,
   sendMessage,
-} from '../../support/chatFactories.js';
+} from '../../support/server/chat.js';
 import {
   createDocument,
   createId,

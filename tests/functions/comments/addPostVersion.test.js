@@ -1,7 +1,7 @@
 import { getImages } from '../../../functions/shared/images.js';
 import { POST_VERSION_MAX_COUNT } from '../../../functions/shared/limits.js';
-import { blockMember } from '../../support/chatFactories.js';
-import { createComment, findPostAlerts } from '../../support/comments.js';
+import { blockMember } from '../../support/server/chat.js';
+import { createComment, findPostAlerts } from '../../support/server/comments.js';
 import { buildImage, createMember, createPost, expectRefusal, getDocument } from '../../support/index.js';
 
 let author;

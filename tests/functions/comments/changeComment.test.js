@@ -1,5 +1,5 @@
-import { blockMember } from '../../support/chatFactories.js';
-import { createComment, findPostAlerts, getCommentPath, saveComment } from '../../support/comments.js';
+import { blockMember } from '../../support/server/chat.js';
+import { createComment, findPostAlerts, getCommentPath, saveComment } from '../../support/server/comments.js';
 import { createMember, createPost, createSpace, expectRefusal, getDocument } from '../../support/index.js';
 
 const PIN = { imageIndex: 0, x: 0.5, y: 0.5, number: 1 };

@@ -1,5 +1,5 @@
 import { countComment } from '../../../functions/comments/countComment.js';
-import { createComment, getCommentPath } from '../../support/comments.js';
+import { createComment, getCommentPath } from '../../support/server/comments.js';
 import {
   adminFirestore,
   createId,

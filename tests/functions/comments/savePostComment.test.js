@@ -1,6 +1,6 @@
 import { VERSION_PIN_MAX_COUNT } from '../../../functions/shared/comments.js';
 import { COMMENT_MAX_LENGTH } from '../../../functions/shared/limits.js';
-import { blockMember } from '../../support/chatFactories.js';
+import { blockMember } from '../../support/server/chat.js';
 import {
   buildPin,
   createComment,
@@ -8,7 +8,7 @@ import {
   getCommentPath,
   replacePostImage,
   saveComment,
-} from '../../support/comments.js';
+} from '../../support/server/comments.js';
 import {
   buildImage,
   createId,

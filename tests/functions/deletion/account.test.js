@@ -5,15 +5,15 @@ import { deleteAccount } from '../../../functions/deletion/deleteAccount.js';
 import { DELETION_STEPS } from '../../../functions/deletion/deletionSteps.js';
 import { RECENT_SIGN_IN_MAX_AGE_MS } from '../../../functions/shared/safety.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
-import { getSentCode } from '../../support/accounts.js';
-import { getMessages } from '../../support/chatFactories.js';
-import { getCommentPath } from '../../support/comments.js';
+import { getSentCode } from '../../support/server/accounts.js';
+import { getMessages } from '../../support/server/chat.js';
+import { getCommentPath } from '../../support/server/comments.js';
 import {
   createActiveMember,
   deleteAccountAndWait,
   findDocumentPathsHolding,
   waitForDeletion,
-} from '../../support/deletion.js';
+} from '../../support/server/deletion.js';
 import {
   adminAuth,
   adminFirestore,
@@ -25,7 +25,7 @@ import {
   getDeletedFileUrls,
   getDocument,
 } from '../../support/index.js';
-import { findReports } from '../../support/safety.js';
+import { findReports } from '../../support/server/safety.js';
 
 async function hasAuthUser({ uid }) {
   return (await adminAuth.getUsers([{ uid }])).users.length > 0;

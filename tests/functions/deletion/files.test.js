@@ -2,7 +2,7 @@ import { accountDeletionJob } from '../../../functions/deletion/accountDeletionJ
 import { fileCleanupJob } from '../../../functions/deletion/fileCleanupJob.js';
 import { toImageFields } from '../../../functions/shared/images.js';
 import { IN_FILTER_MAX_COUNT } from '../../../functions/shared/limits.js';
-import { deleteAccountAndWait, waitForDeletion } from '../../support/deletion.js';
+import { deleteAccountAndWait, waitForDeletion } from '../../support/server/deletion.js';
 import {
   buildImage,
   createDocument,

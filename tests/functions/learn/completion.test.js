@@ -6,7 +6,7 @@ import {
   createProgress,
   createVideo,
   getProgressPath,
-} from '../../support/learnFactories.js';
+} from '../../support/server/learn.js';
 
 async function getUserXp(member) {
   return (await getDocument(`users/${member.uid}`)).xp;

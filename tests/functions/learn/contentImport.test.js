@@ -6,7 +6,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { importContent } from '../../../functions/content/importContent.js';
-import { createId } from '../../support/createId.js';
+import { createId } from '../../support/core/createId.js';
 
 const MEDIA_BASE_URL = 'https://media.example.com/art';
 

@@ -6,7 +6,7 @@ import {
   createMediaUrl,
   createModule,
   createVideo,
-} from '../../support/learnFactories.js';
+} from '../../support/server/learn.js';
 
 test('a lesson preview describes the lesson without its body or audio', async () => {
   const lesson = await createLesson({

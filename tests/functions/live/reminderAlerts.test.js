@@ -1,6 +1,6 @@
 import { queueReminderAlerts } from '../../../functions/live/reminderAlerts.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
-import { createDeviceToken } from '../../support/alerts.js';
+import { createDeviceToken } from '../../support/server/alerts.js';
 import {
   adminFirestore,
   createMember,
@@ -9,7 +9,7 @@ import {
   Timestamp,
   waitForTriggers,
 } from '../../support/index.js';
-import { createLiveSession, getRsvpPath, setRsvp, updateLiveSession } from '../../support/live.js';
+import { createLiveSession, getRsvpPath, setRsvp, updateLiveSession } from '../../support/server/live.js';
 
 let member;
 

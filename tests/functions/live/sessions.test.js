@@ -13,7 +13,7 @@ import {
   getRsvpPath,
   setRsvp,
   updateLiveSession,
-} from '../../support/live.js';
+} from '../../support/server/live.js';
 
 let member;
 

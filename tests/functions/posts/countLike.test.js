@@ -10,7 +10,7 @@ import {
   getDocument,
   waitForDocument,
 } from '../../support/index.js';
-import { createLike } from '../../support/posts.js';
+import { createLike } from '../../support/server/posts.js';
 
 let author;
 

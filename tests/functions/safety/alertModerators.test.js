@@ -1,5 +1,5 @@
 import { alertModerators } from '../../../functions/safety/alertModerators.js';
-import { createDeviceToken } from '../../support/alerts.js';
+import { createDeviceToken } from '../../support/server/alerts.js';
 import {
   adminFirestore,
   createId,
@@ -11,7 +11,7 @@ import {
   waitForDocument,
   waitForTriggers,
 } from '../../support/index.js';
-import { reportPost } from '../../support/safety.js';
+import { reportPost } from '../../support/server/safety.js';
 
 let reporter;
 let moderator;

@@ -1,5 +1,5 @@
-import { createAlert } from '../../support/alerts.js';
-import { blockMember } from '../../support/chatFactories.js';
+import { createAlert } from '../../support/server/alerts.js';
+import { blockMember } from '../../support/server/chat.js';
 import {
   adminFirestore,
   createMember,
@@ -7,7 +7,7 @@ import {
   waitForDocument,
   waitForTriggers,
 } from '../../support/index.js';
-import { sendReport } from '../../support/safety.js';
+import { sendReport } from '../../support/server/safety.js';
 
 let member;
 let peer;

@@ -1,7 +1,7 @@
 import { REPORT_NOTE_MAX_LENGTH } from '../../../functions/shared/limits.js';
-import { createAlert } from '../../support/alerts.js';
-import { blockMember, buildVoiceContent, createGroup, sendMessage } from '../../support/chatFactories.js';
-import { createComment } from '../../support/comments.js';
+import { createAlert } from '../../support/server/alerts.js';
+import { blockMember, buildVoiceContent, createGroup, sendMessage } from '../../support/server/chat.js';
+import { createComment } from '../../support/server/comments.js';
 import {
   buildImage,
   createMember,
@@ -12,7 +12,7 @@ import {
   getDocument,
   waitForDocument,
 } from '../../support/index.js';
-import { applyAction, findReports, reportPost, sendReport } from '../../support/safety.js';
+import { applyAction, findReports, reportPost, sendReport } from '../../support/server/safety.js';
 
 let reporter;
 let author;

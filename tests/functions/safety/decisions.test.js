@@ -11,7 +11,12 @@ import {
   getDocument,
   waitForTriggers,
 } from '../../support/index.js';
-import { applyAction, createPostReport, createReportedPost, findReports } from '../../support/safety.js';
+import {
+  applyAction,
+  createPostReport,
+  createReportedPost,
+  findReports,
+} from '../../support/server/safety.js';
 
 let moderator;
 

@@ -1,6 +1,6 @@
-import { createAlert } from '../../support/alerts.js';
-import { createGroup, getConversation, getMessages, sendMessage } from '../../support/chatFactories.js';
-import { createComment, getCommentPath } from '../../support/comments.js';
+import { createAlert } from '../../support/server/alerts.js';
+import { createGroup, getConversation, getMessages, sendMessage } from '../../support/server/chat.js';
+import { createComment, getCommentPath } from '../../support/server/comments.js';
 import {
   buildImage,
   createId,
@@ -12,7 +12,7 @@ import {
   waitForDocument,
   waitForTriggers,
 } from '../../support/index.js';
-import { applyAction, createReportedPost, sendReport } from '../../support/safety.js';
+import { applyAction, createReportedPost, sendReport } from '../../support/server/safety.js';
 
 let moderator;
 

@@ -1,6 +1,6 @@
 import { screenPost } from '../../../functions/safety/screenContent.js';
 import { TERM_LIST_PATH, TERM_MAX_COUNT } from '../../../functions/shared/safety.js';
-import { createComment } from '../../support/comments.js';
+import { createComment } from '../../support/server/comments.js';
 import {
   adminFirestore,
   createId,
@@ -10,7 +10,7 @@ import {
   getDocument,
   waitForTriggers,
 } from '../../support/index.js';
-import { applyAction, findReports } from '../../support/safety.js';
+import { applyAction, findReports } from '../../support/server/safety.js';
 
 const TERM = 'متابعين';
 const authorId = createId('author');

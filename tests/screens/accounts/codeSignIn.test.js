@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { hashText } from '../../../functions/accounts/hashText';
 import { SIGN_IN_CODE_RESEND_DELAY_MS } from '../../../functions/shared/accountFields';
 import { createI18n } from '../../../i18n/createI18n';
-import { countResetLinks, createEmail, getSentCode, getIncorrectCode } from '../../support/accounts';
-import { findTabBar } from '../../support/accountsScreens';
+import { countResetLinks, createEmail, getSentCode, getIncorrectCode } from '../../support/server/accounts';
+import { findTabBar } from '../../support/screens/accounts';
 import {
   adminFirestore,
   createMember,

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
-import { countResetLinks, createEmail } from '../../support/accounts';
-import { findTabBar, submitSignInForm } from '../../support/accountsScreens';
+import { countResetLinks, createEmail } from '../../support/server/accounts';
+import { findTabBar, submitSignInForm } from '../../support/screens/accounts';
 import { createAccount, createMember, fillField, pressControl, renderApp } from '../../support/app';
 
 const { t } = createI18n('en');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
-import { getSentCode } from '../../support/accounts';
+import { getSentCode } from '../../support/server/accounts';
 import { createMember, fillField, pressControl, renderApp } from '../../support/app';
 
 const { t } = createI18n('en');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
-import { findTabBar, submitSignInForm } from '../../support/accountsScreens';
+import { findTabBar, submitSignInForm } from '../../support/screens/accounts';
 import { createMember, pressControl, pressText, renderApp, waitForDocument } from '../../support/app';
 
 const { t } = createI18n('en');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
-import { createEmail } from '../../support/accounts';
-import { findTabBar } from '../../support/accountsScreens';
+import { createEmail } from '../../support/server/accounts';
+import { findTabBar } from '../../support/screens/accounts';
 import { adminAuth, createAccount, fillField, getDocument, pressControl, renderApp } from '../../support/app';
 
 const { t } = createI18n('en');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
-import { openOwnProfile } from '../../support/accountsScreens';
-import { createBadge, deleteCreatedBadges } from '../../support/achievements';
+import { openOwnProfile } from '../../support/screens/accounts';
+import { createBadge, deleteCreatedBadges } from '../../support/server/achievements';
 import { createDocument, createMember, pressControl, renderApp } from '../../support/app';
 
 const { t } = createI18n('en');

@@ -4,8 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { recordActivity } from '../../../functions/achievements/recordActivity';
 import { HOUR_MS } from '../../../functions/shared/time';
 import { CELEBRATION_DURATIONS_MS } from '../../../hooks/achievements/useCelebration';
-import { openOwnProfile } from '../../support/accountsScreens';
-import { createBadge, deleteCreatedBadges } from '../../support/achievements';
+import { openOwnProfile } from '../../support/screens/accounts';
+import { createBadge, deleteCreatedBadges } from '../../support/server/achievements';
 import { pressControl, waitUntil } from '../../support/app';
 
 async function completeLesson(memberFields) {

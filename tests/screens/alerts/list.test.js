@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../../functions/shared/time';
-import { createAlert, createAlerts } from '../../support/alerts';
+import { createAlert, createAlerts } from '../../support/server/alerts';
 import { createMember, createPost, pressText, renderApp, waitForDocument } from '../../support/app';
-import { createChallenge } from '../../support/challenges';
-import { createLike } from '../../support/posts';
+import { createChallenge } from '../../support/server/challenges';
+import { createLike } from '../../support/server/posts';
 
 function openAlerts(member) {
   return renderApp({ member, route: ['Alerts'] });

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, findDocuments, renderApp, waitUntil } from '../../support/app';
-import { createChallenge } from '../../support/challenges';
+import { createChallenge } from '../../support/server/challenges';
 import { createFakeNotifications } from '../../support/fakes/expoNotifications';
-import { signOutThroughSettings } from '../../support/practiceScreens';
+import { signOutThroughSettings } from '../../support/screens/practice';
 
 async function tapPush(notifications, data) {
   notifications.system.tapNotification(await notifications.system.deliverPush({ title: 'Mashq', data }));

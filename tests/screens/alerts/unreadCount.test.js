@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../../../functions/shared/time';
 import { formatUnreadCount } from '../../../utils/format';
-import { countUnreadAlerts, createAlert, createAlerts } from '../../support/alerts';
+import { countUnreadAlerts, createAlert, createAlerts } from '../../support/server/alerts';
 import { createDocument, createMember, pressControl, renderApp, waitUntil } from '../../support/app';
 
 function findBell(app, unreadCount) {

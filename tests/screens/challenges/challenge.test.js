@@ -1,8 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { adminFirestore, createMember, pressControl, renderApp } from '../../support/app';
-import { claimSubmission, closeChallenge, createChallenge, createSubmission } from '../../support/challenges';
-import { openChallenge, REVIEW_TEXT } from '../../support/challengesScreens';
+import {
+  claimSubmission,
+  closeChallenge,
+  createChallenge,
+  createSubmission,
+} from '../../support/server/challenges';
+import { openChallenge, REVIEW_TEXT } from '../../support/screens/challenges';
 
 let member;
 

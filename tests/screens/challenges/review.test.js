@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember, getDocument, pressControl, pressText, waitForDocument } from '../../support/app';
-import { buildClaim, claimSubmission, createQueuedSubmission } from '../../support/challenges';
+import { buildClaim, claimSubmission, createQueuedSubmission } from '../../support/server/challenges';
 import {
   addPinWithNote,
   fillReview,
   openQueuedSubmission,
   REVIEW_TEXT,
-} from '../../support/challengesScreens';
+} from '../../support/screens/challenges';
 
 let mentor;
 

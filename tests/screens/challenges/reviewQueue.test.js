@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { adminFirestore, createMember, createPost, pressControl, renderApp } from '../../support/app';
-import { createQueuedSubmission, createSubmission, getOldestQueueDate } from '../../support/challenges';
+import {
+  createQueuedSubmission,
+  createSubmission,
+  getOldestQueueDate,
+} from '../../support/server/challenges';
 
 let mentor;
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, pressControl, waitForDocument } from '../../support/app';
-import { closeChallenge, createChallenge, createSubmission } from '../../support/challenges';
-import { fillSubmission, openChallenge, SUBMISSION_NOTE } from '../../support/challengesScreens';
+import { closeChallenge, createChallenge, createSubmission } from '../../support/server/challenges';
+import { fillSubmission, openChallenge, SUBMISSION_NOTE } from '../../support/screens/challenges';
 
 let member;
 

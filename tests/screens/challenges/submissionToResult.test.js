@@ -10,8 +10,8 @@ import {
   renderApp,
   waitForDocument,
 } from '../../support/app';
-import { createChallenge, getOldestQueueDate } from '../../support/challenges';
-import { addPinWithNote, fillReview, fillSubmission, REVIEW_TEXT } from '../../support/challengesScreens';
+import { createChallenge, getOldestQueueDate } from '../../support/server/challenges';
+import { addPinWithNote, fillReview, fillSubmission, REVIEW_TEXT } from '../../support/screens/challenges';
 
 test("a submission goes from a member through a mentor's review to the alert and the XP", async () => {
   const member = await createMember({ tier: 'pro', xp: 0 });

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getSubmissionId } from '../../../functions/shared/challenges';
 import { createMember, pressControl, waitForDocument } from '../../support/app';
-import { closeChallenge, createChallenge } from '../../support/challenges';
-import { fillSubmission, openChallenge, SUBMISSION_NOTE } from '../../support/challengesScreens';
+import { closeChallenge, createChallenge } from '../../support/server/challenges';
+import { fillSubmission, openChallenge, SUBMISSION_NOTE } from '../../support/screens/challenges';
 
 let member;
 

@@ -11,8 +11,8 @@ import {
   waitForDocument,
   waitUntil,
 } from '../../support/app';
-import { blockMember, createGroup, createProMembers, getConversation } from '../../support/chatFactories';
-import { findNetworkError, waitForMessages } from '../../support/chatScreen';
+import { blockMember, createGroup, createProMembers, getConversation } from '../../support/server/chat';
+import { findNetworkError, waitForMessages } from '../../support/screens/chat';
 
 let member;
 let peer;

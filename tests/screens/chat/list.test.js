@@ -17,8 +17,8 @@ import {
   createProMembers,
   openDirectChat,
   sendMessage,
-} from '../../support/chatFactories';
-import { findNetworkError, waitForMessages } from '../../support/chatScreen';
+} from '../../support/server/chat';
+import { findNetworkError, waitForMessages } from '../../support/screens/chat';
 
 let member;
 let peer;

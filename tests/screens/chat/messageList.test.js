@@ -8,7 +8,7 @@ import {
   getMessages,
   removeMessage,
   sendMessage,
-} from '../../support/chatFactories';
+} from '../../support/server/chat';
 import {
   appendPeerMessages,
   createDirectChat,
@@ -16,7 +16,7 @@ import {
   loadEarlierMessagesUntil,
   renderConversation,
   scrollMessagesTo,
-} from '../../support/chatScreen';
+} from '../../support/screens/chat';
 
 let chat;
 

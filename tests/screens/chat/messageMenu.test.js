@@ -2,13 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { pressControl, pressText, waitUntil } from '../../support/app';
-import { createGroup, sendMessage } from '../../support/chatFactories';
+import { createGroup, sendMessage } from '../../support/server/chat';
 import {
   createDirectChat,
   findNetworkError,
   renderConversation,
   waitForStoredTexts,
-} from '../../support/chatScreen';
+} from '../../support/screens/chat';
 
 let chat;
 

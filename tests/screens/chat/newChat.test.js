@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createId, createMember, fillField, pressControl, pressText, renderApp } from '../../support/app';
-import { blockMember, createProMembers, openDirectChat } from '../../support/chatFactories';
-import { waitForMessages } from '../../support/chatScreen';
+import { blockMember, createProMembers, openDirectChat } from '../../support/server/chat';
+import { waitForMessages } from '../../support/screens/chat';
 
 let member;
 let peer;

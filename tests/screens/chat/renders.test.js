@@ -1,5 +1,5 @@
 import { pressText, renderApp } from '../../support/app';
-import { buildMessageTexts } from '../../support/chatFactories';
+import { buildMessageTexts } from '../../support/server/chat';
 import {
   appendPeerMessages,
   createDirectChat,
@@ -8,8 +8,8 @@ import {
   receiveAndReadMessage,
   typeMessage,
   waitForReadMark,
-} from '../../support/chatScreen';
-import { countRenders } from '../../support/countRenders';
+} from '../../support/screens/chat';
+import { countRenders } from '../../support/server/countRenders';
 
 const MESSAGE_COUNT = 50;
 

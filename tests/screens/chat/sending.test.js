@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MESSAGE_MAX_LENGTH } from '../../../functions/shared/limits';
 import { adminFirestore, queuePickedImages } from '../../support/app';
-import { getMessages } from '../../support/chatFactories';
+import { getMessages } from '../../support/server/chat';
 import {
   createDirectChat,
   pressSend,
@@ -11,7 +11,7 @@ import {
   sendText,
   typeMessage,
   waitForStoredTexts,
-} from '../../support/chatScreen';
+} from '../../support/screens/chat';
 
 let chat;
 

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { WAVEFORM_BAR_COUNT } from '../../../functions/shared/messages';
 import { adminFirestore, pressControl, waitUntil } from '../../support/app';
-import { buildVoiceContent, getMessages, sendMessage } from '../../support/chatFactories';
+import { buildVoiceContent, getMessages, sendMessage } from '../../support/server/chat';
 import {
   advanceRecording,
   createDirectChat,
@@ -15,7 +15,7 @@ import {
   restartInConversation,
   sendText,
   touchRecordButton,
-} from '../../support/chatScreen';
+} from '../../support/screens/chat';
 import { getAudioPlayer } from '../../support/fakes/expoAudio';
 import { getAudioRecorder, setMicrophonePermission } from '../../support/fakes/expoAudioRecorder';
 import { setMediaResponse } from '../../support/fakes/FakeMediaPlayer';

@@ -11,7 +11,7 @@ import {
   pressControl,
   waitForDocument,
 } from '../../support/app';
-import { createComment, getCommentPath, waitForComment } from '../../support/comments';
+import { createComment, getCommentPath, waitForComment } from '../../support/server/comments';
 import {
   findCommentRow,
   findComposer,
@@ -19,7 +19,7 @@ import {
   openPost,
   sendComment,
   waitForTextRemoval,
-} from '../../support/commentsScreen';
+} from '../../support/screens/comments';
 import { setConnected } from '../../support/fakes/netInfo';
 
 const BODY = 'Raise the date.';

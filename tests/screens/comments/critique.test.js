@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildImage, createMember, createPost, pressControl, waitForDocument } from '../../support/app';
-import { createComment, getCommentPath } from '../../support/comments';
-import { findCommentRow, findComposer, openPost } from '../../support/commentsScreen';
+import { createComment, getCommentPath } from '../../support/server/comments';
+import { findCommentRow, findComposer, openPost } from '../../support/screens/comments';
 
 let author;
 let critic;

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { PAGE_SIZE } from '../../../functions/shared/limits';
 import { buildImage, createMember, createPost } from '../../support/app';
-import { createComment, saveComment } from '../../support/comments';
-import { findCommentRow, getPinLabel, openPost } from '../../support/commentsScreen';
+import { createComment, saveComment } from '../../support/server/comments';
+import { findCommentRow, getPinLabel, openPost } from '../../support/screens/comments';
 
 const BODY = 'Raise the date.';
 

@@ -3,7 +3,7 @@ import { BackHandler } from 'react-native';
 
 import { VERSION_PIN_MAX_COUNT } from '../../../functions/shared/comments';
 import { buildImage, createMember, createPost, fillField, pressControl } from '../../support/app';
-import { createComment, replacePostImage, waitForComment } from '../../support/comments';
+import { createComment, replacePostImage, waitForComment } from '../../support/server/comments';
 import {
   findCommentRow,
   findComposer,
@@ -13,7 +13,7 @@ import {
   pressImagePoint,
   waitForTextRemoval,
   sendComment,
-} from '../../support/commentsScreen';
+} from '../../support/screens/comments';
 
 const BODY = 'Raise the date.';
 const POINT = { x: 0.25, y: 0.5 };

@@ -10,8 +10,8 @@ import {
   renderApp,
   waitForDocument,
 } from '../../support/app';
-import { createComment } from '../../support/comments';
-import { openPost } from '../../support/commentsScreen';
+import { createComment } from '../../support/server/comments';
+import { openPost } from '../../support/screens/comments';
 
 let author;
 let reader;

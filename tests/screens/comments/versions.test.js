@@ -11,8 +11,8 @@ import {
   queuePickedImages,
   renderApp,
 } from '../../support/app';
-import { createComment, waitForComment } from '../../support/comments';
-import { openPost, sendComment } from '../../support/commentsScreen';
+import { createComment, waitForComment } from '../../support/server/comments';
+import { openPost, sendComment } from '../../support/screens/comments';
 
 let author;
 let critic;

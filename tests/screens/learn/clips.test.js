@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createId, createMember, pressControl, renderApp, waitUntil } from '../../support/app';
-import { createClip, createCourse, createVideo } from '../../support/learnFactories';
-import { openSegment, playSeconds, waitForVideo } from '../../support/learnScreens';
+import { createClip, createCourse, createVideo } from '../../support/server/learn';
+import { openSegment, playSeconds, waitForVideo } from '../../support/screens/learn';
 
 async function pressClip(videoFields) {
   const [member, video] = await Promise.all([createMember(), createVideo(videoFields)]);

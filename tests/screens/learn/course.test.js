@@ -8,8 +8,8 @@ import {
   renderApp,
   waitUntil,
 } from '../../support/app';
-import { createCourse, createDeck, createVideo } from '../../support/learnFactories';
-import { getLayoutDirection, openSegment, waitForVideo } from '../../support/learnScreens';
+import { createCourse, createDeck, createVideo } from '../../support/server/learn';
+import { getLayoutDirection, openSegment, waitForVideo } from '../../support/screens/learn';
 
 test('a course opens from the Courses segment with its parts in order', async () => {
   const course = await createCourse();

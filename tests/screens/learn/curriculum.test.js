@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMember, pressControl, renderApp } from '../../support/app';
-import { createLesson, createModule, createProgress } from '../../support/learnFactories';
-import { openSegment } from '../../support/learnScreens';
+import { createLesson, createModule, createProgress } from '../../support/server/learn';
+import { openSegment } from '../../support/screens/learn';
 
 let curriculumModule;
 let firstLesson;

@@ -3,7 +3,7 @@ import { Image } from 'react-native';
 import ImageViewer from 'react-native-image-viewing';
 
 import { createMember, renderApp, waitForDocument } from '../../support/app';
-import { createDeck, createProgress, getProgressPath } from '../../support/learnFactories';
+import { createDeck, createProgress, getProgressPath } from '../../support/server/learn';
 
 describe('a deck of five slides, in Arabic', () => {
   beforeAll(() => {

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { createMember, pressControl, renderApp } from '../../support/app';
-import { createLesson, createMediaUrl, createVideo } from '../../support/learnFactories';
-import { openSegment, showVideoControls, startVoiceOver, waitForVideo } from '../../support/learnScreens';
+import { createLesson, createMediaUrl, createVideo } from '../../support/server/learn';
+import { openSegment, showVideoControls, startVoiceOver, waitForVideo } from '../../support/screens/learn';
 
 const BAR_LAYOUT = { nativeEvent: { layout: { height: 83 } } };
 const PRIMITIVE_NAMES = ['View', 'Text', 'PlayerText', 'DirectionView', 'ProgressBar'];

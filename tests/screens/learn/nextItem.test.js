@@ -3,8 +3,8 @@ import { OrientationLock, lockAsync } from 'expo-screen-orientation';
 
 import { createMember, pressControl, renderApp } from '../../support/app';
 import { setMediaResponse } from '../../support/fakes/FakeMediaPlayer';
-import { createDeck, createVideo } from '../../support/learnFactories';
-import { playSeconds, pressVideoControl, waitForVideo } from '../../support/learnScreens';
+import { createDeck, createVideo } from '../../support/server/learn';
+import { playSeconds, pressVideoControl, waitForVideo } from '../../support/screens/learn';
 
 const DURATION_SEC = 3;
 

@@ -12,8 +12,8 @@ import {
   waitUntil,
 } from '../../support/app';
 import { setMediaResponse } from '../../support/fakes/FakeMediaPlayer';
-import { createLesson, createMediaUrl, createProgress, getProgressPath } from '../../support/learnFactories';
-import { getLayoutDirection, playSeconds, startVoiceOver } from '../../support/learnScreens';
+import { createLesson, createMediaUrl, createProgress, getProgressPath } from '../../support/server/learn';
+import { getLayoutDirection, playSeconds, startVoiceOver } from '../../support/screens/learn';
 
 const LESSON_TEXT = /The lesson text/;
 

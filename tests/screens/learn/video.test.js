@@ -3,8 +3,8 @@ import { OrientationLock, lockAsync } from 'expo-screen-orientation';
 
 import { createMember, pressControl, renderApp, waitForDocument } from '../../support/app';
 import { setMediaResponse } from '../../support/fakes/FakeMediaPlayer';
-import { createProgress, createVideo, getProgressPath } from '../../support/learnFactories';
-import { playSeconds, pressVideoControl, waitForVideo } from '../../support/learnScreens';
+import { createProgress, createVideo, getProgressPath } from '../../support/server/learn';
+import { playSeconds, pressVideoControl, waitForVideo } from '../../support/screens/learn';
 
 async function openVideo(videoFields) {
   const [member, video] = await Promise.all([createMember({ tier: 'pro' }), createVideo(videoFields)]);

@@ -9,8 +9,8 @@ import {
   getRsvpPath,
   setRsvp,
   updateLiveSession,
-} from '../../support/live';
-import { openSession, signOutThroughSettings, waitForReminders } from '../../support/practiceScreens';
+} from '../../support/server/live';
+import { openSession, signOutThroughSettings, waitForReminders } from '../../support/screens/practice';
 
 /** The RSVP is made on another phone, so this one learns of it at launch. */
 async function launchWithReminder() {

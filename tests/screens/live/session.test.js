@@ -3,8 +3,8 @@ import { Share } from 'react-native';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/shared/time';
 import { createMember, pressControl, renderApp } from '../../support/app';
-import { createLiveSession, updateLiveSession } from '../../support/live';
-import { openSession, waitForReminders } from '../../support/practiceScreens';
+import { createLiveSession, updateLiveSession } from '../../support/server/live';
+import { openSession, waitForReminders } from '../../support/screens/practice';
 
 test.each([
   ['RSVP', 3 * HOUR_MS, 'live.rsvp'],

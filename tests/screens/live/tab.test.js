@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { DAY_MS, MINUTE_MS } from '../../../functions/shared/time';
 import { createMember, pressControl, pressText, renderApp, waitForDocument } from '../../support/app';
-import { createLiveSession, deleteAllLiveSessions } from '../../support/live';
+import { createLiveSession, deleteAllLiveSessions } from '../../support/server/live';
 
 beforeEach(deleteAllLiveSessions);
 

@@ -3,8 +3,8 @@ import { Share } from 'react-native';
 
 import { DAY_MS } from '../../../functions/shared/time';
 import { adminFirestore, buildImage, createMember, createSpace, pressText } from '../../support/app';
-import { createListedPost } from '../../support/posts';
-import { findCard, pressMenuAction, renderSpace } from '../../support/postsScreen';
+import { createListedPost } from '../../support/server/posts';
+import { findCard, pressMenuAction, renderSpace } from '../../support/screens/posts';
 
 let author;
 let space;

@@ -19,7 +19,7 @@ import {
   renderFilledForm,
   submitForm,
   waitForSentPosts,
-} from '../../support/postsScreen';
+} from '../../support/screens/posts';
 
 let member;
 let space;

@@ -10,14 +10,14 @@ import {
   renderApp,
   waitForDocument,
 } from '../../support/app';
-import { createListedPost } from '../../support/posts';
+import { createListedPost } from '../../support/server/posts';
 import {
   fillComposeForm,
   findCard,
   getCardIds,
   pressMenuAction,
   renderSpace,
-} from '../../support/postsScreen';
+} from '../../support/screens/posts';
 
 let member;
 let space;

@@ -13,8 +13,8 @@ import {
   waitForDocument,
   waitUntil,
 } from '../../support/app';
-import { createFollow, createListedPost, createPreviews } from '../../support/posts';
-import { findCard, getCardIds, renderSpace } from '../../support/postsScreen';
+import { createFollow, createListedPost, createPreviews } from '../../support/server/posts';
+import { findCard, getCardIds, renderSpace } from '../../support/screens/posts';
 
 let author;
 let space;

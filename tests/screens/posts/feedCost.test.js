@@ -20,12 +20,12 @@ import {
   createPreviews,
   createSave,
   deletePreviews,
-} from '../../support/posts';
-import { findCard, getCardIds, mockCardHeight } from '../../support/postsScreen';
-import { holdReads, readMeter, releaseHeldReads, resetReadMeter } from '../../support/readMeter';
+} from '../../support/server/posts';
+import { findCard, getCardIds, mockCardHeight } from '../../support/screens/posts';
+import { holdReads, readMeter, releaseHeldReads, resetReadMeter } from '../../support/app/readMeter';
 
 jest.mock('firebase/firestore', () =>
-  require('../../support/readMeter').meterFirestore(jest.requireActual('firebase/firestore')),
+  require('../../support/app/readMeter').meterFirestore(jest.requireActual('firebase/firestore')),
 );
 // The challenge card's countdown re-renders each minute, which a render count must not include.
 jest.mock('../../../hooks/useNow', () => ({ useNow: Date.now }));

@@ -13,7 +13,7 @@ import {
   queuePickedImages,
   waitUntil,
 } from '../../support/app';
-import { addImages, renderFilledForm, submitForm, waitForSentPosts } from '../../support/postsScreen';
+import { addImages, renderFilledForm, submitForm, waitForSentPosts } from '../../support/screens/posts';
 
 let member;
 let space;

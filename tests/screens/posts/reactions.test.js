@@ -10,8 +10,8 @@ import {
   waitForDocument,
   waitUntil,
 } from '../../support/app';
-import { createListedPost, createSave } from '../../support/posts';
-import { findCard, openSavedPosts, renderSpace } from '../../support/postsScreen';
+import { createListedPost, createSave } from '../../support/server/posts';
+import { findCard, openSavedPosts, renderSpace } from '../../support/screens/posts';
 
 let author;
 

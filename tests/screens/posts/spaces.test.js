@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FOLLOW_MAX_COUNT, INITIAL_SPACE_COUNT } from '../../../services/posts/spaces';
 import { createId, createMember, createSpace, pressText, renderApp } from '../../support/app';
-import { createFollow, createListedPost } from '../../support/posts';
+import { createFollow, createListedPost } from '../../support/server/posts';
 import {
   fillComposeForm,
   findCard,
   renderSpace,
   submitForm,
   waitForSentPosts,
-} from '../../support/postsScreen';
+} from '../../support/screens/posts';
 
 describe('a space after the initial ones', () => {
   let lastSpace;

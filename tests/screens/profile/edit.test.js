@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
-import { openOwnProfile, pressButtonOnceEnabled } from '../../support/accountsScreens';
+import { openOwnProfile, pressButtonOnceEnabled } from '../../support/screens/accounts';
 import {
   fillField,
   getDocument,

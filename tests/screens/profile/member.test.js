@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
-import { createBadge, deleteCreatedBadges } from '../../support/achievements';
+import { createBadge, deleteCreatedBadges } from '../../support/server/achievements';
 import {
   createDocument,
   createId,

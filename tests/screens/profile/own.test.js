@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getWeekIndex } from '../../../functions/shared/streak';
 import { createI18n } from '../../../i18n/createI18n';
-import { openOwnProfile } from '../../support/accountsScreens';
+import { openOwnProfile } from '../../support/screens/accounts';
 
 const { t } = createI18n('en');
 const THIS_WEEK = getWeekIndex(Date.now());

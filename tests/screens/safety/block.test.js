@@ -9,9 +9,9 @@ import {
   renderApp,
   waitForDocument,
 } from '../../support/app';
-import { blockMember, createGroup, createProMembers, sendMessage } from '../../support/chatFactories';
-import { findReports, sendReport } from '../../support/safety';
-import { confirmBlock, findHiddenPostNotice, openPostMenu } from '../../support/safetyScreens';
+import { blockMember, createGroup, createProMembers, sendMessage } from '../../support/server/chat';
+import { findReports, sendReport } from '../../support/server/safety';
+import { confirmBlock, findHiddenPostNotice, openPostMenu } from '../../support/screens/safety';
 
 let member;
 let peer;

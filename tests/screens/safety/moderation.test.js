@@ -10,14 +10,14 @@ import {
   pressControl,
   renderApp,
 } from '../../support/app';
-import { blockMember, buildVoiceContent, createGroup, sendMessage } from '../../support/chatFactories';
+import { blockMember, buildVoiceContent, createGroup, sendMessage } from '../../support/server/chat';
 import {
   applyAction,
   createPostReport,
   createReportedPost,
   deleteAllReports,
   sendReport,
-} from '../../support/safety';
+} from '../../support/server/safety';
 
 let moderator;
 

@@ -2,14 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { REPORT_NOTE_MAX_LENGTH } from '../../../functions/shared/limits';
 import { createPost, getDocument, pressControl, pressText, renderApp } from '../../support/app';
-import { createGroup, createProMembers, sendMessage } from '../../support/chatFactories';
-import { findReports, sendReport } from '../../support/safety';
+import { createGroup, createProMembers, sendMessage } from '../../support/server/chat';
+import { findReports, sendReport } from '../../support/server/safety';
 import {
   chooseReportReason,
   findHiddenPostNotice,
   openPostMenu,
   submitReport,
-} from '../../support/safetyScreens';
+} from '../../support/screens/safety';
 
 let member;
 let peer;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { adminFirestore, createPost, pressControl, renderApp } from '../../support/app';
-import { createProMembers } from '../../support/chatFactories';
+import { createProMembers } from '../../support/server/chat';
 
 let member;
 let peer;

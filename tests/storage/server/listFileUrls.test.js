@@ -1,5 +1,5 @@
 import { createReleaseBucket } from '../../../functions/adapters/releaseDependencies.js';
-import { createId } from '../../support/createId.js';
+import { createId } from '../../support/core/createId.js';
 
 const bucket = createReleaseBucket(process.env);
 const urlPrefix = bucket.getUrlPrefix(createId('owner'));

@@ -1,5 +1,5 @@
 import { getDeployedFunctionName } from '../../../functions/shared/functionGroup';
-import { EMULATOR_HOSTS } from '../clients';
+import { EMULATOR_HOSTS } from '../core/clients';
 import { createProxy } from './createProxy';
 
 /** One phone's connection to Auth and to the callables, with faults that a test can inject. */

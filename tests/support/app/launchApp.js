@@ -7,9 +7,9 @@ import { I18nManager } from 'react-native';
 import App from '../../../App';
 import { readJson } from '../../../services/storage/jsonStorage';
 import { PREFERENCES_KEY } from '../../../services/storage/storageKeys';
-import { createClient } from '../clients';
-import { createId } from '../createId';
-import { waitUntil } from '../waitUntil';
+import { createClient } from '../core/clients';
+import { createId } from '../core/createId';
+import { waitUntil } from '../core/waitUntil';
 
 /** Auth puts its app's name in the storage key, and each launch has another. */
 function createAuthPersistence(storage, appName) {

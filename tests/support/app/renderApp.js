@@ -8,7 +8,7 @@ import { createFakePush } from '../../../dev/fakes/push';
 import { createI18n } from '../../../i18n/createI18n';
 import { createDevice } from '../../../services/device/createDevice';
 import { PREFERENCES_KEY } from '../../../services/storage/storageKeys';
-import { createId } from '../createId';
+import { createId } from '../core/createId';
 import { setAppState } from '../fakes/appState';
 import { createMemoryStorage } from '../fakes/memoryStorage';
 import { resetImagePicker } from '../fakes/expoImagePicker';

@@ -1,4 +1,4 @@
-import { createId } from '../createId';
+import { createId } from '../core/createId';
 import { writeCacheFile } from './expoFileSystem';
 
 const queuedResults = [];

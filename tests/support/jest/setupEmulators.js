@@ -1,5 +1,5 @@
-import { closeAdmin } from '../admin.js';
-import { closeClients } from '../clients.js';
+import { closeAdmin } from '../core/admin.js';
+import { closeClients } from '../core/clients.js';
 
 afterAll(async () => {
   await closeClients();

@@ -1,6 +1,6 @@
 import { configure } from '@testing-library/react-native';
 
-import { WAIT_TIMEOUT_MS } from '../waitUntil';
+import { WAIT_TIMEOUT_MS } from '../core/waitUntil';
 
 // The app wraps names and lines in invisible direction marks, which no test should have to spell out.
 jest.mock('@testing-library/react-native/build/matches', () => {

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildConversation } from '../../functions/chat/buildConversation.js';
-import { toMessageFields } from '../../functions/chat/messageContent.js';
-import { toRecentMessage, trimRecentMessages } from '../../functions/chat/recentMessages.js';
-import { BLANK_MESSAGE_FIELDS, WAVEFORM_BAR_COUNT } from '../../functions/shared/messages.js';
-import { DAY_MS } from '../../functions/shared/time.js';
-import { adminFirestore, getDocument } from './admin.js';
-import { createId } from './createId.js';
-import { createDocument } from './factories.js';
-import { createMember } from './members.js';
+import { buildConversation } from '../../../functions/chat/buildConversation.js';
+import { toMessageFields } from '../../../functions/chat/messageContent.js';
+import { toRecentMessage, trimRecentMessages } from '../../../functions/chat/recentMessages.js';
+import { BLANK_MESSAGE_FIELDS, WAVEFORM_BAR_COUNT } from '../../../functions/shared/messages.js';
+import { DAY_MS } from '../../../functions/shared/time.js';
+import { adminFirestore, getDocument } from '../core/admin.js';
+import { createId } from '../core/createId.js';
+import { createDocument } from '../core/factories.js';
+import { createMember } from '../core/members.js';
 
 export function createProMembers(memberCount) {
   return Promise.all(Array.from({ length: memberCount }, () => createMember({ tier: 'pro' })));

@@ -1,4 +1,4 @@
-import { readRecords } from '../../dev/emulators/records.mjs';
+import { readRecords } from '../../../dev/emulators/records.mjs';
 import { waitUntil } from './waitUntil.js';
 
 function getRecords(kind) {

@@ -8,7 +8,7 @@ import { collection, doc, getDocs, query, setLogLevel, where } from 'firebase/fi
 import { buildUser } from '../../dev/seed/buildUser.mjs';
 import { buildPostFields } from '../../functions/shared/posts.js';
 import { DAY_MS } from '../../functions/shared/time.js';
-import { createId } from './createId.js';
+import { createId } from '../support/core/createId.js';
 
 const AUTH_TIME_SEC = 1_700_000_000;
 

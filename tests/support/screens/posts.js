@@ -1,6 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { createMember, fillField, findDocuments, pressControl, pressText, renderApp, waitUntil } from './app';
+import {
+  createMember,
+  fillField,
+  findDocuments,
+  pressControl,
+  pressText,
+  renderApp,
+  waitUntil,
+} from '../app';
 
 const CARD_ID_PREFIX = 'post-card-';
 

@@ -1,8 +1,8 @@
-import { toImageFields } from '../../functions/shared/images.js';
-import { adminFirestore, findDocuments } from './admin.js';
-import { createId } from './createId.js';
-import { buildImage, createDocument } from './factories.js';
-import { waitUntil } from './waitUntil.js';
+import { toImageFields } from '../../../functions/shared/images.js';
+import { adminFirestore, findDocuments } from '../core/admin.js';
+import { createId } from '../core/createId.js';
+import { buildImage, createDocument } from '../core/factories.js';
+import { waitUntil } from '../core/waitUntil.js';
 
 /** Writes a comment as savePostComment would, without its alerts. The counters follow through a trigger. */
 export function createComment(post, fields) {

@@ -1,4 +1,4 @@
-import { buildPostFields } from '../../functions/shared/posts.js';
+import { buildPostFields } from '../../../functions/shared/posts.js';
 import { adminFirestore } from './admin.js';
 import { createId } from './createId.js';
 

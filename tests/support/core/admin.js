@@ -2,8 +2,8 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { waitForTriggers as waitForSuiteTriggers } from '../../dev/emulators/waitForTriggers.mjs';
-import { toDocument } from '../../functions/core/documents.js';
+import { waitForTriggers as waitForSuiteTriggers } from '../../../dev/emulators/waitForTriggers.mjs';
+import { toDocument } from '../../../functions/core/documents.js';
 import { waitUntil } from './waitUntil.js';
 
 if (!process.env.FIRESTORE_EMULATOR_HOST) {

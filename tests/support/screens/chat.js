@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { REQUEST_TIMEOUT_MS } from '../../services/firebase/requestTimeout';
-import { buildImage, renderApp, waitUntil } from './app';
+import { REQUEST_TIMEOUT_MS } from '../../../services/firebase/requestTimeout';
+import { buildImage, renderApp, waitUntil } from '../app';
 import {
   appendMessages,
   buildVoiceContent,
@@ -10,8 +10,8 @@ import {
   getMessages,
   openDirectChat,
   sendMessage,
-} from './chatFactories';
-import { getAudioRecorder } from './fakes/expoAudioRecorder';
+} from '../server/chat';
+import { getAudioRecorder } from '../fakes/expoAudioRecorder';
 
 const PRESS_X = 350;
 

@@ -1,4 +1,4 @@
-import { createPlaybackController } from '../../services/playback/createPlaybackController';
+import { createPlaybackController } from '../../../services/playback/createPlaybackController';
 
 const SETTLE_MS = 500;
 let mediumCount = 0;

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from './app/controls';
-import { getAudioPlayer } from './fakes/expoAudio';
-import { getVideoPlayer } from './fakes/expoVideo';
-import { waitUntil } from './waitUntil';
+import { pressControl } from '../app/controls';
+import { getAudioPlayer } from '../fakes/expoAudio';
+import { getVideoPlayer } from '../fakes/expoVideo';
+import { waitUntil } from '../core/waitUntil';
 
 /** The controls of a playing video hide after a delay. */
 export function showVideoControls({ t }) {

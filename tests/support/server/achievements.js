@@ -1,6 +1,6 @@
-import { adminFirestore } from './admin.js';
-import { createId } from './createId.js';
-import { createDocument } from './factories.js';
+import { adminFirestore } from '../core/admin.js';
+import { createId } from '../core/createId.js';
+import { createDocument } from '../core/factories.js';
 
 const createdBadgeIds = [];
 

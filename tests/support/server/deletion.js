@@ -1,7 +1,7 @@
-import { hashText } from '../../functions/accounts/hashText.js';
-import { createFakeReceipt } from '../../dev/fakes/billing.js';
-import { DAY_MS } from '../../functions/shared/time.js';
-import { adminFirestore, getDocument, waitForTriggers } from './admin.js';
+import { hashText } from '../../../functions/accounts/hashText.js';
+import { createFakeReceipt } from '../../../dev/fakes/billing.js';
+import { DAY_MS } from '../../../functions/shared/time.js';
+import { adminFirestore, getDocument, waitForTriggers } from '../core/admin.js';
 import { createDeviceToken } from './alerts.js';
 import {
   createSubmission,
@@ -10,16 +10,16 @@ import {
   createChallenge,
   submitChallenge,
 } from './challenges.js';
-import { blockMember, buildVoiceContent, createGroup, openDirectChat, sendMessage } from './chatFactories.js';
+import { blockMember, buildVoiceContent, createGroup, openDirectChat, sendMessage } from './chat.js';
 import { saveComment } from './comments.js';
-import { createId } from './createId.js';
-import { buildImage, createDocument, createPost } from './factories.js';
-import { createLesson } from './learnFactories.js';
+import { createId } from '../core/createId.js';
+import { buildImage, createDocument, createPost } from '../core/factories.js';
+import { createLesson } from './learn.js';
 import { createLiveSession, setRsvp } from './live.js';
-import { createMember } from './members.js';
+import { createMember } from '../core/members.js';
 import { createLike } from './posts.js';
 import { applyAction, reportPost, sendReport } from './safety.js';
-import { waitUntil } from './waitUntil.js';
+import { waitUntil } from '../core/waitUntil.js';
 
 const SUBCOLLECTION_NAMES = ['comments', 'countedComments', 'messages', 'hiddenTargets'];
 

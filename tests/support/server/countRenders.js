@@ -1,7 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { MINUTE_MS } from '../../functions/shared/time';
-import { waitForTriggers, waitUntil } from './app';
+import { MINUTE_MS } from '../../../functions/shared/time';
+import { waitForTriggers, waitUntil } from '../app';
 
 const IDLE_PERIOD_MS = 1000;
 const MEASUREMENT_MAX_MS = 15_000;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl, pressText, queuePickedImages, renderApp } from './app';
+import { fillField, pressControl, pressText, queuePickedImages, renderApp } from '../app';
 
 export const SUBMISSION_NOTE = 'I wanted the pages to read as an open fan.';
 export const REVIEW_TEXT = 'The pages read at once.';

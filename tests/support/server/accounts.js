@@ -1,7 +1,7 @@
-import { PROJECT_ID } from '../../dev/emulators/suiteEnvironment.mjs';
-import { EMULATOR_HOSTS } from './clients.js';
-import { createId } from './createId.js';
-import { getSentEmails } from './records.js';
+import { PROJECT_ID } from '../../../dev/emulators/suiteEnvironment.mjs';
+import { EMULATOR_HOSTS } from '../core/clients.js';
+import { createId } from '../core/createId.js';
+import { getSentEmails } from '../core/records.js';
 
 export function createEmail() {
   return `${createId('visitor')}@mashq.test`;

@@ -1,4 +1,4 @@
-import { createMember, pressControl, renderApp, waitUntil } from './app';
+import { createMember, pressControl, renderApp, waitUntil } from '../app';
 
 export async function openSession(session, { member, ...options } = {}) {
   const route = ['LiveSession', { sessionId: session.id }];

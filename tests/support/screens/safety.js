@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl, pressText, renderApp } from './app';
+import { fillField, pressControl, pressText, renderApp } from '../app';
 
 /** Opens `post` as `member`, and its menu once the name of its `author` has loaded. */
 export async function openPostMenu({ member, post, author }) {

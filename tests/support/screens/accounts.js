@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMember, fillField, pressControl, renderApp } from './app';
+import { createMember, fillField, pressControl, renderApp } from '../app';
 
 export async function pressButtonOnceEnabled(name) {
   await screen.findByRole('button', { name, disabled: false });

@@ -1,7 +1,7 @@
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
-import { buildUser } from '../../dev/seed/buildUser.mjs';
-import { buildProfile } from '../../functions/accounts/profilePreview.js';
+import { buildUser } from '../../../dev/seed/buildUser.mjs';
+import { buildProfile } from '../../../functions/accounts/profilePreview.js';
 import { adminAuth, adminFirestore } from './admin.js';
 import { createClient } from './clients.js';
 import { createId } from './createId.js';

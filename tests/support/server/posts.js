@@ -1,9 +1,9 @@
-import { buildPostPreview } from '../../functions/posts/postPreview.js';
-import { buildPostFields } from '../../functions/shared/posts.js';
-import { MINUTE_MS } from '../../functions/shared/time.js';
-import { adminFirestore, waitForDocument, waitForTriggers } from './admin.js';
-import { createId } from './createId.js';
-import { createDocument, createPost } from './factories.js';
+import { buildPostPreview } from '../../../functions/posts/postPreview.js';
+import { buildPostFields } from '../../../functions/shared/posts.js';
+import { MINUTE_MS } from '../../../functions/shared/time.js';
+import { adminFirestore, waitForDocument, waitForTriggers } from '../core/admin.js';
+import { createId } from '../core/createId.js';
+import { createDocument, createPost } from '../core/factories.js';
 
 function createRelation(collectionName, userId, target) {
   const id = `${userId}_${target.postId ?? target.spaceId}`;

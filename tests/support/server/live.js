@@ -1,8 +1,8 @@
-import { getRsvpId } from '../../functions/shared/liveSessions.js';
-import { HOUR_MS } from '../../functions/shared/time.js';
-import { adminFirestore, waitForDocument, waitForTriggers } from './admin.js';
-import { createId } from './createId.js';
-import { createDocument } from './factories.js';
+import { getRsvpId } from '../../../functions/shared/liveSessions.js';
+import { HOUR_MS } from '../../../functions/shared/time.js';
+import { adminFirestore, waitForDocument, waitForTriggers } from '../core/admin.js';
+import { createId } from '../core/createId.js';
+import { createDocument } from '../core/factories.js';
 
 /** Creates a free session of one hour, and waits for its preview. */
 export async function createLiveSession({ startsInMs = 3 * HOUR_MS, ...fields } = {}) {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { fillField, pressControl, renderApp, waitUntil } from './app';
+import { fillField, pressControl, renderApp, waitUntil } from '../app';
 
 /** Opens `post` as `member` and waits until its composer shows. */
 export async function openPost(member, post, params) {

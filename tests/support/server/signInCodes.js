@@ -1,9 +1,9 @@
 import { signInWithCustomToken } from 'firebase/auth';
 
-import { hashText } from '../../functions/accounts/hashText.js';
+import { hashText } from '../../../functions/accounts/hashText.js';
 import { getSentCode } from './accounts.js';
-import { adminFirestore } from './admin.js';
-import { createClient } from './clients.js';
+import { adminFirestore } from '../core/admin.js';
+import { createClient } from '../core/clients.js';
 
 const signedOutClient = createClient();
 

@@ -3,8 +3,8 @@ import { connectAuthEmulator, initializeAuth, inMemoryPersistence } from 'fireba
 import { connectFirestoreEmulator, getFirestore, setLogLevel, terminate } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
-import { PROJECT_ID } from '../../dev/emulators/suiteEnvironment.mjs';
-import { getDeployedFunctionName } from '../../functions/shared/functionGroup.js';
+import { PROJECT_ID } from '../../../dev/emulators/suiteEnvironment.mjs';
+import { getDeployedFunctionName } from '../../../functions/shared/functionGroup.js';
 import { createId } from './createId.js';
 
 // Tests cause denied writes and dropped connections on purpose, and the SDK logs each one.

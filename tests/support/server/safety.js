@@ -1,8 +1,8 @@
-import { buildReport } from '../../functions/safety/buildReport.js';
-import { adminFirestore, findDocuments } from './admin.js';
-import { createId } from './createId.js';
-import { createDocument, createPost } from './factories.js';
-import { createMember } from './members.js';
+import { buildReport } from '../../../functions/safety/buildReport.js';
+import { adminFirestore, findDocuments } from '../core/admin.js';
+import { createId } from '../core/createId.js';
+import { createDocument, createPost } from '../core/factories.js';
+import { createMember } from '../core/members.js';
 
 /** Calls createReport as `member`, and returns the report's id. */
 export async function sendReport(member, input) {

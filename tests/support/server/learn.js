@@ -1,7 +1,7 @@
-import { getProgressId } from '../../functions/shared/learnDocuments.js';
-import { waitForDocument } from './admin.js';
-import { createId } from './createId.js';
-import { createDocument } from './factories.js';
+import { getProgressId } from '../../../functions/shared/learnDocuments.js';
+import { waitForDocument } from '../core/admin.js';
+import { createId } from '../core/createId.js';
+import { createDocument } from '../core/factories.js';
 
 // Newer documents sort first, so the first page of a list holds the current test's.
 function getLeadingOrder() {

@@ -1,10 +1,10 @@
-import { getSubmissionId } from '../../functions/shared/challenges.js';
-import { toImageFields } from '../../functions/shared/images.js';
-import { DAY_MS, SECOND_MS } from '../../functions/shared/time.js';
-import { adminFirestore } from './admin.js';
-import { createId } from './createId.js';
-import { buildImage, createDocument } from './factories.js';
-import { createMember } from './members.js';
+import { getSubmissionId } from '../../../functions/shared/challenges.js';
+import { toImageFields } from '../../../functions/shared/images.js';
+import { DAY_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { adminFirestore } from '../core/admin.js';
+import { createId } from '../core/createId.js';
+import { buildImage, createDocument } from '../core/factories.js';
+import { createMember } from '../core/members.js';
 
 /** The challenge is open and free. It opened last, so it is the one that Home shows. */
 export function createChallenge({ id = createId('challenge'), ...fields } = {}) {
