@@ -9,7 +9,7 @@ import {
   typeMessage,
   waitForReadMark,
 } from '../../support/screens/chat';
-import { countRenders } from '../../support/server/countRenders';
+import { countRenders } from '../../support/screens/countRenders';
 
 const MESSAGE_COUNT = 50;
 
