@@ -9,6 +9,8 @@ import { resolveFromRoot } from '../scripts/paths.mjs';
 import { isPageSettled } from './browserScripts.mjs';
 
 const SETTLE_TIMEOUT_MS = 10_000;
+// A listener reports an unreachable server only after the app's request timeout of 30 seconds.
+const ERROR_STATE_TIMEOUT_MS = 45_000;
 const QUIET_MS = 500;
 const EMAIL_POLL_INTERVAL_MS = 100;
 const BIDI_MARKS = '[\\u200e\\u200f\\u2066-\\u2069]*';
@@ -32,6 +34,7 @@ function toPattern(text) {
 
 /** Returns what a scene's `prepare` and `act` receive: the seed's context and these helpers. */
 export function createSceneContext({ page, suite, seedContext, locale, state }) {
+  const t = createTranslator(locale);
   // Screens under the top one stay in the document.
   const visibleElements = page.locator(':visible:not([aria-hidden="true"] *)');
 
@@ -66,10 +69,11 @@ export function createSceneContext({ page, suite, seedContext, locale, state }) 
     ...seedContext,
     page,
     locale,
-    t: createTranslator(locale),
+    t,
     findElement,
     interceptRequests,
     waitUntilSettled,
+    waitForErrorState: () => findElement(t('states.errorTitle')).waitFor({ timeout: ERROR_STATE_TIMEOUT_MS }),
     waitForTriggers: () => waitForTriggers(seedContext.firestore),
     pressElement: (text) => findElement(text).click(),
     fillField: (label, value) =>

@@ -105,6 +105,13 @@ export default [
   },
   { name: 'review-unclaimed', member: 'mentor', route: getReviewRoute('bookshop-logo_longName') },
   { name: 'review-loading', member: 'mentor', route: getReviewRoute('oud-poster_noor'), state: 'loading' },
+  {
+    name: 'review-error',
+    member: 'mentor',
+    route: getReviewRoute('oud-poster_noor'),
+    state: 'error',
+    act: ({ waitForErrorState }) => waitForErrorState(),
+  },
   { name: 'review-offline', member: 'mentor', route: getReviewRoute('oud-poster_noor'), state: 'offline' },
   { name: 'review-gone', member: 'mentor', route: getReviewRoute('deleted') },
   { name: 'review-taken', member: 'mentorEn', route: getReviewRoute('oud-poster_noor') },

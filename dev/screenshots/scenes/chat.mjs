@@ -4,7 +4,6 @@ const DIRECT_ROUTE = ['Conversation', { conversationId: 'direct-poster-feedback'
 const GROUP_PARAMS = { conversationId: 'group-type-club' };
 const GROUP_ROUTE = ['Conversation', GROUP_PARAMS];
 const LONG_PRESS_MS = 700;
-const LISTENER_ERROR_TIMEOUT_MS = 45_000;
 
 const DRAFT_BY_LOCALE = { ar: 'وما رأيك في اللون؟', en: 'And the colour?' };
 
@@ -19,18 +18,13 @@ async function holdRecordButton({ page, t, findElement }) {
   await page.getByRole('timer').filter({ hasText: '0:03' }).waitFor();
 }
 
-/** A listener reports an unreachable server only after the request timeout. */
-function waitForListenerTimeout({ t, findElement }) {
-  return findElement(t('states.errorTitle')).waitFor({ timeout: LISTENER_ERROR_TIMEOUT_MS });
-}
-
 export default [
   { name: 'list', route: 'Chat' },
   { name: 'list-empty', member: 'newcomer', route: 'Chat' },
   { name: 'list-locked', member: 'free', route: 'Chat' },
   { name: 'list-lapsed', member: 'lapsed', route: 'Chat' },
   { name: 'list-loading', route: 'Chat', state: 'loading' },
-  { name: 'list-error', route: 'Chat', state: 'error', act: waitForListenerTimeout },
+  { name: 'list-error', route: 'Chat', state: 'error', act: ({ waitForErrorState }) => waitForErrorState() },
   { name: 'list-offline', route: 'Chat', state: 'offline' },
   { name: 'list-offline-uncached', route: 'Chat', state: 'offlineUncached' },
 
@@ -38,7 +32,12 @@ export default [
   { name: 'conversation-english', route: ['Conversation', { conversationId: 'direct-wallet-review' }] },
   { name: 'conversation-group', route: GROUP_ROUTE },
   { name: 'conversation-loading', route: DIRECT_ROUTE, state: 'loading' },
-  { name: 'conversation-error', route: DIRECT_ROUTE, state: 'error', act: waitForListenerTimeout },
+  {
+    name: 'conversation-error',
+    route: DIRECT_ROUTE,
+    state: 'error',
+    act: ({ waitForErrorState }) => waitForErrorState(),
+  },
   { name: 'conversation-offline-uncached', route: DIRECT_ROUTE, state: 'offlineUncached' },
   { name: 'conversation-unavailable', member: 'newcomer', route: GROUP_ROUTE },
   {

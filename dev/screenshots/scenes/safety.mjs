@@ -43,6 +43,12 @@ export default [
   { name: 'blocked', member: 'huda', route: 'BlockedUsers', prepare: hideMembers },
   { name: 'blocked-empty', member: 'newcomer', route: 'BlockedUsers' },
   { name: 'blocked-loading', route: 'BlockedUsers', state: 'loading' },
+  {
+    name: 'blocked-error',
+    route: 'BlockedUsers',
+    state: 'error',
+    act: ({ waitForErrorState }) => waitForErrorState(),
+  },
   { name: 'blocked-offline', route: 'BlockedUsers', state: 'offlineUncached' },
 
   { name: 'moderation', ...MODERATION },

@@ -22,7 +22,7 @@ export default [
     state: 'error',
     async act(context) {
       await searchCommonWord(context);
-      await context.findElement(context.t('states.errorTitle')).waitFor({ timeout: 30_000 });
+      await context.waitForErrorState();
     },
   },
 ];
