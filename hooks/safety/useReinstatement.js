@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
-import { callModerationFunction } from '../../services/safety/moderation';
+import { reinstateMember } from '../../services/safety/moderation';
 import { mapPageItems } from '../../utils/pagedData';
 import { useAction } from '../useAction';
 import { useOverlays } from '../useOverlays';
@@ -15,7 +15,7 @@ export function useReinstatement(profile) {
   const { confirmAction, showToast } = useOverlays();
 
   const { runAction: reinstateMember, isRunning } = useAction(async () => {
-    await callModerationFunction(functions, 'reinstateMember', { userId: profile.id });
+    await reinstateMember(functions, profile.id);
     // The profile follows through a trigger, so a refetch now could still list the member.
     queryClient.setQueryData(MODERATION_QUERY_KEYS.suspended, (data) =>
       mapPageItems(data, (profiles) => profiles.filter(({ id }) => id !== profile.id)),

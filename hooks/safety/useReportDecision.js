@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { MODERATION_ACTIONS } from '../../functions/shared/safety';
 import { getErrorReason } from '../../services/firebase/errors';
-import { callModerationFunction } from '../../services/safety/moderation';
+import { applyModerationAction } from '../../services/safety/moderation';
 import { mapPageItems } from '../../utils/pagedData';
 import { useAction } from '../useAction';
 import { useOverlays } from '../useOverlays';
@@ -30,7 +30,7 @@ export function useReportDecision(report) {
 
   async function sendDecision(action) {
     setLatestAction(action);
-    await callModerationFunction(functions, 'applyModerationAction', { reportId: report.id, action });
+    await applyModerationAction(functions, { reportId: report.id, action });
     removeFromQueue();
     showToast(t(`moderation.outcomes.${action}`));
     // The moderator's own feed, threads and profiles may hold what was just removed.

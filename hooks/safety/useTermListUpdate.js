@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../../context/ServicesContext';
-import { callModerationFunction } from '../../services/safety/moderation';
+import { updateTermList } from '../../services/safety/moderation';
 import { MODERATION_QUERY_KEYS } from './useModerationQueries';
 
 /** Returns `updateTermList({ term, isListed })`, which resolves once the list on screen is the server's. */
@@ -10,7 +10,7 @@ export function useTermListUpdate() {
   const queryClient = useQueryClient();
 
   return async function updateTermList(change) {
-    const { terms } = await callModerationFunction(functions, 'updateTermList', change);
+    const { terms } = await updateTermList(functions, change);
     queryClient.setQueryData(MODERATION_QUERY_KEYS.terms, terms);
   };
 }

@@ -73,14 +73,14 @@ export function sendPasswordReset({ auth }, { email, locale }) {
 
 /** Resolves once a code is sent to `email`, and also when one was sent within the resend delay. */
 export function requestSignInCode({ functions }, { email, locale }) {
-  return sendAuthRequest(() => callFunction(functions, 'requestSignInCode', { email, locale })).catch(
+  return callFunction(functions, 'requestSignInCode', { email, locale }).catch(
     createIgnoringHandler('codeAlreadySent'),
   );
 }
 
 /** Resolves to `{ token, isPasswordRevoked }`. The code is then used up; `token` lasts an hour. */
 export function verifySignInCode({ functions }, { email, code }) {
-  return sendAuthRequest(() => callFunction(functions, 'verifySignInCode', { email, code }));
+  return callFunction(functions, 'verifySignInCode', { email, code });
 }
 
 export function signInWithToken({ auth }, token) {

@@ -1,12 +1,9 @@
 import { doc, updateDoc } from 'firebase/firestore';
 
 import { callFunction } from '../firebase/callFunction';
-import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 export function registerMember({ functions }, { displayName, locale, acceptsTerms }) {
-  return sendOnlineRequest(() =>
-    callFunction(functions, 'registerMember', { displayName, locale, acceptsTerms }),
-  );
+  return callFunction(functions, 'registerMember', { displayName, locale, acceptsTerms });
 }
 
 /** `changes` may hold displayName, avatarUrl, locale and `notificationSettings.<key>`. */

@@ -4,7 +4,6 @@ import { DAY_MS } from '../../functions/shared/time';
 import { openWebLink } from '../device/openWebLink';
 import { callFunction } from '../firebase/callFunction';
 import { createRefusal, getErrorReason, isRefusal } from '../firebase/errors';
-import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 const PENDING_RECEIPT_KEY = 'pendingReceipt';
 // The stores charge for the next period during the last day of the current one.
@@ -20,7 +19,7 @@ async function activateReceipt({ firebase }, account, receipt) {
   if (firebase.auth.currentUser?.uid !== account.uid) {
     throw createRefusal('unauthenticated', `uid ${account.uid} is no longer signed in`);
   }
-  await sendOnlineRequest(() => callFunction(firebase.functions, 'activateSubscription', { receipt }));
+  await callFunction(firebase.functions, 'activateSubscription', { receipt });
 }
 
 /** The member has paid, so the phone keeps `receipt` until the server gives its final answer. */

@@ -1,7 +1,7 @@
 import { collection, doc, query, where } from 'firebase/firestore';
 
+import { callFunction } from '../firebase/callFunction';
 import { fetchPage, subscribeToDocument, subscribeToPage } from '../firebase/documents';
-import { callOnlineFunction } from './callOnlineFunction';
 import { isUnsentMessageOf } from './messages';
 
 export const CONVERSATIONS_KEY = ['conversations'];
@@ -41,20 +41,20 @@ export function fetchMentorsPage(firestore, { cursor }) {
 
 /** Returns the id of the member's one direct conversation with `userId`. */
 export async function openDirectConversation(functions, userId) {
-  return (await callOnlineFunction(functions, 'openDirectConversation', { userId })).conversationId;
+  return (await callFunction(functions, 'openDirectConversation', { userId })).conversationId;
 }
 
 export function createGroup(functions, { conversationId, title, userIds }) {
-  return callOnlineFunction(functions, 'createGroupConversation', { conversationId, title, userIds });
+  return callFunction(functions, 'createGroupConversation', { conversationId, title, userIds });
 }
 
 export function addGroupMembers(functions, { conversationId, userIds }) {
-  return callOnlineFunction(functions, 'addGroupMembers', { conversationId, userIds });
+  return callFunction(functions, 'addGroupMembers', { conversationId, userIds });
 }
 
 /** Also drops the group's stored and unsent messages, which no screen can reach afterwards. */
 export async function leaveGroup(functions, { queryClient, outbox }, conversationId) {
-  await callOnlineFunction(functions, 'leaveGroup', { conversationId });
+  await callFunction(functions, 'leaveGroup', { conversationId });
 
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(conversationId) });
   outbox.store
@@ -64,5 +64,5 @@ export async function leaveGroup(functions, { queryClient, outbox }, conversatio
 }
 
 export function setConversationMuted(functions, { conversationId, isMuted }) {
-  return callOnlineFunction(functions, 'setConversationMuted', { conversationId, isMuted });
+  return callFunction(functions, 'setConversationMuted', { conversationId, isMuted });
 }

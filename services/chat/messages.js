@@ -1,7 +1,7 @@
 import { collection, orderBy, query, where } from 'firebase/firestore';
 
+import { callFunction } from '../firebase/callFunction';
 import { fetchPage, subscribeToDocuments, subscribeToPage } from '../firebase/documents';
-import { callOnlineFunction } from './callOnlineFunction';
 
 export const MESSAGE_ORDER_FIELD = 'sequence';
 export const MESSAGE_PAGE_SIZE = 30;
@@ -50,5 +50,5 @@ export function isUnsentMessageOf(outboxItem, conversationId) {
 }
 
 export function deleteMessage(functions, { conversationId, id }) {
-  return callOnlineFunction(functions, 'deleteChatMessage', { conversationId, messageId: id });
+  return callFunction(functions, 'deleteChatMessage', { conversationId, messageId: id });
 }

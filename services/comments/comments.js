@@ -3,7 +3,6 @@ import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import { VERSION_PIN_MAX_COUNT } from '../../functions/shared/comments';
 import { callFunction } from '../firebase/callFunction';
 import { fetchDocument, fetchDocuments, fetchPage } from '../firebase/documents';
-import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 function createVersionQuery(firestore, { postId, version }) {
   return query(collection(firestore, 'posts', postId, 'comments'), where('version', '==', version));
@@ -29,11 +28,9 @@ export async function fetchCommentWithParent(firestore, { postId, commentId }) {
 }
 
 export function updateComment(functions, { postId, id }, body) {
-  return sendOnlineRequest(() =>
-    callFunction(functions, 'updatePostComment', { postId, commentId: id, body }),
-  );
+  return callFunction(functions, 'updatePostComment', { postId, commentId: id, body });
 }
 
 export function deleteComment(functions, { postId, id }) {
-  return sendOnlineRequest(() => callFunction(functions, 'deletePostComment', { postId, commentId: id }));
+  return callFunction(functions, 'deletePostComment', { postId, commentId: id });
 }

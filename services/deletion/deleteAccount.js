@@ -1,7 +1,6 @@
 import { callFunction } from '../firebase/callFunction';
-import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 /** Resolves once the account is closed. The server then erases it without the app. */
 export function deleteAccount(functions, { deletesContent }) {
-  return sendOnlineRequest(() => callFunction(functions, 'deleteAccount', { deletesContent }));
+  return callFunction(functions, 'deleteAccount', { deletesContent });
 }

@@ -3,7 +3,6 @@ import { collection, getCountFromServer, limit, query, where } from 'firebase/fi
 import { getListedTerms, TERM_LIST_PATH } from '../../functions/shared/safety';
 import { callFunction } from '../firebase/callFunction';
 import { fetchDocument, fetchPage } from '../firebase/documents';
-import { sendOnlineRequest } from '../firebase/sendOnlineRequest';
 
 // Firestore bills one read per 1,000 counted documents.
 const COUNTED_REPORT_MAX_COUNT = 1000;
@@ -37,6 +36,14 @@ export async function fetchListedTerms(firestore) {
 }
 
 /** A decision is never queued: by the time it went out, another moderator might have made theirs. */
-export function callModerationFunction(functions, name, data) {
-  return sendOnlineRequest(() => callFunction(functions, name, data));
+export function applyModerationAction(functions, { reportId, action }) {
+  return callFunction(functions, 'applyModerationAction', { reportId, action });
+}
+
+export function reinstateMember(functions, userId) {
+  return callFunction(functions, 'reinstateMember', { userId });
+}
+
+export function updateTermList(functions, change) {
+  return callFunction(functions, 'updateTermList', change);
 }
