@@ -14,7 +14,7 @@ export function useReinstatement(profile) {
   const queryClient = useQueryClient();
   const { confirmAction, showToast } = useOverlays();
 
-  const { runAction: reinstateMember, isRunning } = useAction(async () => {
+  const { runAction: sendReinstatement, isRunning } = useAction(async () => {
     await reinstateMember(functions, profile.id);
     // The profile follows through a trigger, so a refetch now could still list the member.
     queryClient.setQueryData(MODERATION_QUERY_KEYS.suspended, (data) =>
@@ -29,7 +29,7 @@ export function useReinstatement(profile) {
       message: t('moderation.reinstate.message'),
       confirmLabel: t('moderation.reinstate.action'),
     });
-    if (isConfirmed) await reinstateMember();
+    if (isConfirmed) await sendReinstatement();
   }
 
   return { confirmReinstatement, isReinstating: isRunning };

@@ -9,7 +9,7 @@ export function useTermListUpdate() {
   const { functions } = useServices().firebase;
   const queryClient = useQueryClient();
 
-  return async function updateTermList(change) {
+  return async function changeTermList(change) {
     const { terms } = await updateTermList(functions, change);
     queryClient.setQueryData(MODERATION_QUERY_KEYS.terms, terms);
   };
