@@ -22,6 +22,7 @@ export default function ReviewCard({ submission, pins, onSelectPin }) {
     <Card isPadded>
       <MemberLine
         userId={submission.reviewerId}
+        hasTag={false}
         caption={formatAge(submission.reviewedAt)}
         trailing={<ScoreMarks score={submission.score} />}
       />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useProfile } from '../../hooks/useProfile';
@@ -28,6 +28,8 @@ export default function MemberLine({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile(userId);
+  // With enlarged text, a tag on the same line would leave the name only a few letters.
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   const openProfile = profile ? () => navigation.navigate('Member', { userId }) : null;
   const handlePress = onPress === undefined ? openProfile : onPress;
   const Container = handlePress ? Touchable : View;
@@ -37,7 +39,7 @@ export default function MemberLine({
       <Container style={styles.member} {...(handlePress && { onPress: handlePress })}>
         <Avatar profile={profile} size={avatarSize} />
         <View style={styles.text}>
-          <Row isWrapping>
+          <Row isWrapping={isTextEnlarged}>
             {profile === undefined ? (
               <Skeleton width={96} style={styles.nameSkeleton} />
             ) : (
