@@ -31,7 +31,7 @@ export default function LiveSessionScreen({ navigation, route }) {
       }
       footer={session && <SessionFooter session={session} phase={phase} />}
     >
-      <QueryBoundary query={query} skeleton={<DetailSkeleton />}>
+      <QueryBoundary query={query} skeleton={<DetailSkeleton isPictureFirst />}>
         {() =>
           session ? (
             <SessionDetails session={session} phase={phase} />
