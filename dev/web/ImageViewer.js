@@ -1,6 +1,9 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet } from 'react-native';
+
+import DirectionView from '../../components/ui/DirectionView';
+import { useLocale } from '../../context/LocaleContext';
 
 /** Stands in for react-native-image-viewing, which has no web build. A click shows the next image. */
 export default function ImageViewer({
@@ -11,6 +14,7 @@ export default function ImageViewer({
   backgroundColor,
   HeaderComponent,
 }) {
+  const { direction } = useLocale();
   const [currentIndex, setCurrentIndex] = useState(imageIndex);
 
   function showNextImage() {
@@ -24,9 +28,9 @@ export default function ImageViewer({
       <Pressable onPress={showNextImage} style={[styles.page, { backgroundColor }]}>
         <Image source={images[currentIndex]} contentFit="contain" style={styles.page} />
       </Pressable>
-      <View style={styles.header}>
+      <DirectionView direction={direction} style={styles.header}>
         <HeaderComponent imageIndex={currentIndex} />
-      </View>
+      </DirectionView>
     </Modal>
   );
 }
