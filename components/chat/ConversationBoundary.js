@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConversation } from '../../hooks/chat/useConversation';
-import EmptyState from '../ui/EmptyState';
 import QueryPlaceholder from '../ui/QueryPlaceholder';
 import Screen from '../ui/Screen';
+import UnavailableState from '../ui/UnavailableState';
 
 /** Renders the screen `children(conversation)`, or its loading, error, offline or unavailable state. */
 export default function ConversationBoundary({ conversationId, skeleton, children, ...screenProps }) {
@@ -14,7 +14,7 @@ export default function ConversationBoundary({ conversationId, skeleton, childre
   return (
     <Screen {...screenProps}>
       {query.data === null ? (
-        <EmptyState
+        <UnavailableState
           icon="chatbubbles-outline"
           title={t('chat.unavailableTitle')}
           message={t('chat.unavailableMessage')}

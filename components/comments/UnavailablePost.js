@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,10 +5,10 @@ import { SPACING } from '../../constants/theme';
 import { useUnsentComments } from '../../hooks/comments/useUnsentComments';
 import { useUnsentVersion } from '../../hooks/comments/useUnsentVersion';
 import { isolateText } from '../../utils/bidi';
-import EmptyState from '../ui/EmptyState';
 import LockedState from '../ui/LockedState';
 import QueryPlaceholder from '../ui/QueryPlaceholder';
 import ScrollContent from '../ui/ScrollContent';
+import UnavailableState from '../ui/UnavailableState';
 import PostSkeleton from './PostSkeleton';
 import UnsentCommentRow from './UnsentCommentRow';
 import UnsentVersionCard from './UnsentVersionCard';
@@ -23,7 +22,6 @@ const ICONS = {
 
 function ReasonState({ reason, postQuery }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   if (reason === 'loading') return <QueryPlaceholder query={postQuery} skeleton={<PostSkeleton />} />;
   if (reason === 'locked') {
@@ -32,12 +30,10 @@ function ReasonState({ reason, postQuery }) {
     );
   }
   return (
-    <EmptyState
+    <UnavailableState
       icon={ICONS[reason]}
-      color="muted"
       title={reason === 'removed' ? t('common.removedByModerators') : t('comments.post.unavailableTitle')}
       message={t(`comments.post.unavailable.${reason}`)}
-      action={{ variant: 'secondary', label: t('comments.post.back'), onPress: navigation.goBack }}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBlocking } from '../../hooks/safety/useBlocking';
 import EmptyState from '../ui/EmptyState';
+import UnavailableState from '../ui/UnavailableState';
 
 /** Replaces a hidden or deleted profile. It never tells the viewer that `userId` has blocked them. */
 export default function UnavailableProfile({ userId }) {
@@ -23,7 +24,7 @@ export default function UnavailableProfile({ userId }) {
     );
   }
   return (
-    <EmptyState
+    <UnavailableState
       icon="person-outline"
       title={t('profile.unavailable')}
       message={t('profile.unavailableMessage')}

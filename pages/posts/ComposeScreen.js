@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import ComposeForm from '../../components/posts/ComposeForm';
-import EmptyState from '../../components/ui/EmptyState';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
 import Screen from '../../components/ui/Screen';
 import Skeleton from '../../components/ui/Skeleton';
+import UnavailableState from '../../components/ui/UnavailableState';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { usePost } from '../../hooks/posts/usePost';
 import { useAllSpaces, useSpaces } from '../../hooks/posts/useSpaces';
@@ -37,7 +37,7 @@ function EditForm({ title, spaces, postId }) {
   if (post?.status === 'visible') return <ComposeForm title={title} spaces={spaces} post={post} />;
   return (
     <Screen isModal title={title}>
-      <EmptyState icon="document-outline" title={t('refusals.postUnavailable')} />
+      <UnavailableState icon="document-outline" title={t('comments.post.unavailableTitle')} />
     </Screen>
   );
 }

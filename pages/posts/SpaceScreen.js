@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import FollowButton from '../../components/posts/FollowButton';
 import PostFeedSkeleton from '../../components/posts/PostFeedSkeleton';
 import SpaceFeed from '../../components/posts/SpaceFeed';
-import EmptyState from '../../components/ui/EmptyState';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
 import Screen from '../../components/ui/Screen';
+import UnavailableState from '../../components/ui/UnavailableState';
 import UserText from '../../components/ui/UserText';
 import { SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
@@ -21,7 +21,7 @@ export default function SpaceScreen({ route }) {
     return (
       <Screen isCurved title="">
         {spacesQuery.data ? (
-          <EmptyState icon="compass-outline" title={t('refusals.notFound')} />
+          <UnavailableState icon="compass-outline" title={t('posts.space.unavailable')} />
         ) : (
           <QueryPlaceholder query={spacesQuery} skeleton={<PostFeedSkeleton />} />
         )}

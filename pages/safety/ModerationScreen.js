@@ -6,9 +6,9 @@ import SuspendedMemberList from '../../components/safety/SuspendedMemberList';
 import TermList from '../../components/safety/TermList';
 import Chip from '../../components/ui/Chip';
 import ChipRow from '../../components/ui/ChipRow';
-import EmptyState from '../../components/ui/EmptyState';
 import Screen from '../../components/ui/Screen';
 import Tag from '../../components/ui/Tag';
+import UnavailableState from '../../components/ui/UnavailableState';
 import { useMember } from '../../context/AccountContext';
 import { useOpenReportCount } from '../../hooks/safety/useModerationQueries';
 
@@ -25,7 +25,7 @@ function OpenReportCount() {
   return count > 0 && <Tag label={t('moderation.openCount', { count })} color="accent" />;
 }
 
-export default function ModerationScreen({ navigation }) {
+export default function ModerationScreen() {
   const { t } = useTranslation();
   const { role } = useMember();
   const [section, setSection] = useState('open');
@@ -34,11 +34,10 @@ export default function ModerationScreen({ navigation }) {
   if (role !== 'moderator') {
     return (
       <Screen title={t('moderation.title')}>
-        <EmptyState
+        <UnavailableState
           icon="shield-outline"
           title={t('moderation.forbiddenTitle')}
           message={t('moderation.forbiddenMessage')}
-          action={{ variant: 'secondary', label: t('comments.post.back'), onPress: navigation.goBack }}
         />
       </Screen>
     );
