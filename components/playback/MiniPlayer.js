@@ -9,11 +9,11 @@ import { useChannelState } from '../../hooks/playback/useMedium';
 import { MINI_PLAYER } from '../../hooks/playback/usePlayerFrames';
 import { useTimeline } from '../../hooks/playback/useTimeline';
 import { useBottomBarHeight } from '../../hooks/useBottomLayout';
-import { isolateText } from '../../utils/bidi';
 import { formatDuration } from '../../utils/format';
 import Artwork from '../ui/Artwork';
 import DirectionView from '../ui/DirectionView';
 import IconButton from '../ui/IconButton';
+import NameText from '../ui/NameText';
 import ProgressBar from '../ui/ProgressBar';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -64,9 +64,9 @@ export default function MiniPlayer({ channel, medium }) {
         >
           <Artwork url={medium.artworkUrl} style={styles.picture} />
           <View style={styles.labels}>
-            <Text variant="label" style={styles.title} {...textProps}>
-              {isolateText(medium.title)}
-            </Text>
+            <NameText variant="label" style={styles.title} {...textProps}>
+              {medium.title}
+            </NameText>
             {status === 'error' ? (
               <Text role="alert" variant="caption" color="danger" {...textProps}>
                 {t('playback.failed')}
