@@ -79,6 +79,8 @@ export const TYPOGRAPHY = {
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 20 },
 };
 export const MAX_FONT_SCALE = 2;
+/** For text that cannot scroll or wrap: in a fixed header, a segment, a tag or an overlay. */
+export const COMPACT_MAX_FONT_SCALE = 1.4;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { thumbnail: 12, field: 14, button: 16, card: 18, sheet: 24, pill: 999 };

@@ -2,15 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, ZoomIn } from 'react-native-reanimated';
 
-import { FLOATING_SHADOW, MOTION_DURATION_MS, RADIUS, SPACING, getTint } from '../../constants/theme';
+import {
+  COMPACT_MAX_FONT_SCALE,
+  FLOATING_SHADOW,
+  MOTION_DURATION_MS,
+  RADIUS,
+  SPACING,
+  getTint,
+} from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/achievements/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import Text from '../ui/Text';
 import Confetti from './Confetti';
-
-// The card has a fixed width and does not scroll.
-const CARD_MAX_FONT_SCALE = 1.4;
 
 /** `emblem` in a burst of confetti, over a scrim. A tap anywhere or Android's back button calls `onDismiss`. */
 export default function CelebrationCard({ emblem, title, caption, onDismiss }) {
@@ -37,10 +41,10 @@ export default function CelebrationCard({ emblem, title, caption, onDismiss }) {
           <Confetti />
           {emblem}
         </View>
-        <Text variant="title" align="center" maxFontSizeMultiplier={CARD_MAX_FONT_SCALE}>
+        <Text variant="title" align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {title}
         </Text>
-        <Text weight="semibold" color="accent" align="center" maxFontSizeMultiplier={CARD_MAX_FONT_SCALE}>
+        <Text weight="semibold" color="accent" align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {caption}
         </Text>
       </Animated.View>

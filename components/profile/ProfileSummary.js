@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { isStaff } from '../../functions/shared/entitlement';
 import LevelProgress from '../achievements/LevelProgress';
 import MemberTag from '../members/MemberTag';
@@ -10,8 +10,6 @@ import Row from '../ui/Row';
 import UserText from '../ui/UserText';
 
 const TITLE_NAME_MAX_LENGTH = 18;
-// The header does not scroll, so larger text would leave little room for the content under it.
-const HEADER_MAX_FONT_SCALE = 1.4;
 
 /** Picture, name and level, for the curved header. Only the member's own document has `isPro`. */
 export default function ProfileSummary({ profile }) {
@@ -24,14 +22,14 @@ export default function ProfileSummary({ profile }) {
             role="heading"
             variant={profile.displayName.length > TITLE_NAME_MAX_LENGTH ? 'heading' : 'title'}
             numberOfLines={3}
-            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             containerStyle={styles.name}
           >
             {profile.displayName}
           </UserText>
           {isStaff(profile) ? <MemberTag profile={profile} /> : profile.isPro && <ProTag isLocked={false} />}
         </Row>
-        <LevelProgress xp={profile.xp} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE} />
+        <LevelProgress xp={profile.xp} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} />
       </View>
     </Row>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { createThemedStyles } from '../../context/ThemeContext';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -30,6 +30,7 @@ export default function SegmentedControl({ segments, value, onChange, style }) {
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {segment.label}
               </Text>

@@ -1,12 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, getTint } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING, getTint } from '../../constants/theme';
 import { useTheme } from '../../context/ThemeContext';
 import Icon from './Icon';
 import Text from './Text';
-
-// A tag shares its line with a name, or covers artwork, so it grows less than other text.
-const MAX_FONT_SCALE = 1.4;
 
 /** A small label tinted with the palette key `color`. 'onMedia' gives the dark pill that sits on artwork. */
 export default function Tag({ label, icon, color = 'primary', style }) {
@@ -22,7 +19,7 @@ export default function Tag({ label, icon, color = 'primary', style }) {
         weight="semibold"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

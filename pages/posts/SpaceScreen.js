@@ -8,7 +8,7 @@ import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
 import Screen from '../../components/ui/Screen';
 import UnavailableState from '../../components/ui/UnavailableState';
 import UserText from '../../components/ui/UserText';
-import { SPACING } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useLocale } from '../../context/LocaleContext';
 import { useSpaceQuery } from '../../hooks/posts/useSpaces';
 
@@ -35,7 +35,12 @@ export default function SpaceScreen({ route }) {
       title={getLocalizedText(space, 'name')}
       actions={<FollowButton spaceId={space.id} />}
       headerContent={
-        <UserText color="secondary" numberOfLines={4} containerStyle={styles.description}>
+        <UserText
+          color="secondary"
+          numberOfLines={4}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          containerStyle={styles.description}
+        >
           {getLocalizedText(space, 'desc')}
         </UserText>
       }
