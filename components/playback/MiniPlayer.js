@@ -64,7 +64,7 @@ export default function MiniPlayer({ channel, medium }) {
         >
           <Artwork url={medium.artworkUrl} style={styles.picture} />
           <View style={styles.labels}>
-            <NameText variant="label" style={styles.title} {...textProps}>
+            <NameText variant="label" {...textProps}>
               {medium.title}
             </NameText>
             {status === 'error' ? (
@@ -114,7 +114,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.thumbnail,
   },
   labels: { flex: 1, alignItems: 'flex-start' },
-  title: { alignSelf: 'stretch' },
   buttons: { flexDirection: 'row' },
   progress: { position: 'absolute', start: SPACING.lg, end: SPACING.lg, bottom: 2 },
   progressBar: { height: 3 },

@@ -13,5 +13,5 @@ export default function NameText(props) {
 }
 
 const styles = StyleSheet.create({
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
 });
