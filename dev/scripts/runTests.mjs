@@ -3,6 +3,7 @@ import os from 'node:os';
 import jestConfig from '../../jest.config.js';
 import { checkIndexes, fetchUsedIndexes } from '../emulators/checkIndexes.mjs';
 import { getKeptSuite, stopKeptSuite } from '../emulators/keptSuite.mjs';
+import { saveSuiteLogs } from '../emulators/saveSuiteLogs.mjs';
 import { getLogPath, startSuite } from '../emulators/startSuite.mjs';
 import { listTestPaths, runJest } from './jestCli.mjs';
 import { runScript } from './processes.mjs';
@@ -38,6 +39,7 @@ async function getSerialSuites(testFileCount) {
 /** Runs the selected tests outside `ignoredProjects` on `suites`, then stops those that are not kept. */
 async function runProjects(suites, ignoredProjects) {
   const exitCode = await runJest([...jestArguments, '--ignoreProjects', ...ignoredProjects], suites);
+  if (exitCode !== 0) saveSuiteLogs(suites);
   const usedIndexes = (await Promise.all(suites.map(fetchUsedIndexes))).flat();
   await Promise.all(suites.map((suite) => suite.stopSuite?.()));
   return { exitCode, usedIndexes };
