@@ -1,7 +1,7 @@
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { getSubmissionId } from '../../functions/shared/challenges';
-import { subscribeToSubmission } from '../../services/challenges/submissions';
+import { getSubmissionQueryKey, subscribeToSubmission } from '../../services/challenges/submissions';
 import { useLiveQuery } from '../useLiveQuery';
 import { useOutboxItems } from '../useOutbox';
 
@@ -14,7 +14,7 @@ export function useSubmission(submissionId, queryOptions) {
   const { firestore } = useServices().firebase;
 
   return useLiveQuery({
-    queryKey: ['submission', submissionId],
+    queryKey: getSubmissionQueryKey(submissionId),
     subscribe: (onData, onError) => subscribeToSubmission(firestore, submissionId, onData, onError),
     ...queryOptions,
   });
@@ -24,7 +24,7 @@ export function useSubmission(submissionId, queryOptions) {
 export function useOwnSubmission(challengeId) {
   const { uid } = useAccount();
   const query = useSubmission(getSubmissionId(challengeId, uid));
-  // The listener reports a stored request before its call returns, and also when the response is lost.
+  // The listener can report a stored request before its call returns, and when the response is lost.
   const isStored = (item) => item.status === 'pending' && item.id === query.data?.requestId;
   const [unsentItem] = useOutboxItems(
     (item) => item.targetKey === getSubmissionKey(challengeId) && !isStored(item),

@@ -5,6 +5,10 @@ import { fetchPage, subscribeToDocument } from '../firebase/documents';
 
 const OLDEST_FIRST = { orderField: 'submittedAt', direction: 'asc' };
 
+export function getSubmissionQueryKey(submissionId) {
+  return ['submission', submissionId];
+}
+
 export function subscribeToSubmission(firestore, submissionId, onData, onError) {
   return subscribeToDocument(doc(firestore, 'submissions', submissionId), onData, onError);
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 
 import { getSubmissionId } from '../../../functions/shared/challenges';
 import { createMember, pressControl, waitForDocument } from '../../support/app';
@@ -65,4 +66,15 @@ test('a submission that is stored but whose response is lost shows once, as subm
 
   await screen.findByText(app.t('challenges.editableHint'));
   expect(screen.getAllByText(SUBMISSION_NOTE).length).toBe(1);
+});
+
+test('a sent submission shows as submitted while its listener is disconnected', async () => {
+  const app = await openChallenge(member, (await createChallenge()).id);
+  await fillSubmission(app);
+  await disableNetwork(app.getFirebase().firestore);
+
+  await pressControl(app.t('challenges.send'));
+
+  await screen.findByText(app.t('challenges.editableHint'));
+  expect(screen.getByText(SUBMISSION_NOTE)).toBeOnTheScreen();
 });
