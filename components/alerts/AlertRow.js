@@ -34,7 +34,7 @@ function AlertRow({ alert }) {
   const age = formatAge(alert.createdAt);
 
   function openAlert() {
-    if (!alert.read) markAlertRead(alert).catch(showError);
+    if (!alert.read) markAlertRead(alert.id, alert.createdAt).catch(showError);
     const { routeName, params } = getAlertRoute(alert);
     navigation.navigate(routeName, params);
   }

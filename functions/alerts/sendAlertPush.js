@@ -19,7 +19,7 @@ async function pushAlert(alert, dependencies) {
     actorId: alert.actorId,
     settingKey: alert.type,
     buildMessage: (locale) => buildAlertMessage({ alert, actorName: actor?.displayName, locale }),
-    data: getAlertRoute(alert),
+    data: { ...getAlertRoute(alert), alertId: alert.id },
     dependencies,
   });
 }

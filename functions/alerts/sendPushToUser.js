@@ -42,7 +42,7 @@ async function countUnreadAlerts({ id, hiddenUserIds = [] }) {
 /**
  * Sends `buildMessage(locale)`, a `{ title, body }`, to the phones of `userId`, unless the account is not
  * active, `notificationSettings[settingKey]` is off or the member hides `actorId`. A tap opens `data`, a
- * `{ routeName, params }`.
+ * `{ routeName, params }`, and marks the alert `data.alertId` read if there is one.
  */
 export async function sendPushToUser({ userId, actorId, settingKey, buildMessage, data, dependencies }) {
   const tokens = await fetchDeviceTokens(userId);

@@ -13,7 +13,7 @@ export function useMarkAlertsRead() {
   }
 
   return {
-    markAlertRead: (alert) => enqueueReadMark(alert.id, alert.createdAt),
+    markAlertRead: enqueueReadMark,
 
     async markAllAlertsRead(newestAlert) {
       await enqueueReadMark(null, newestAlert.createdAt);

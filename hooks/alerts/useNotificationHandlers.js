@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/ServicesContext';
 import { showForegroundNotifications } from '../../services/alerts/foregroundNotifications';
 import { subscribeToNotificationTaps } from '../../services/alerts/notificationTaps';
+import { useMarkAlertsRead } from './useMarkAlertsRead';
 
 /** Marks the cached results whose key holds an id of the notification's target as out of date. */
 function invalidateTargetQueries(queryClient, data) {
@@ -19,6 +20,7 @@ export function useNotificationHandlers() {
   const { push, storage, device } = useServices();
   const { queryClient } = useAccount();
   const navigation = useNavigation();
+  const { markAlertRead } = useMarkAlertsRead();
   const { notifications } = device;
 
   useEffect(
@@ -31,14 +33,16 @@ export function useNotificationHandlers() {
     [push, queryClient],
   );
 
-  useEffect(() => {
-    function openTarget(data) {
-      invalidateTargetQueries(queryClient, data);
-      // A newer server can name a screen that this version of the app lacks.
-      const isKnownRoute = navigation.getRootState()?.routeNames.includes(data?.routeName);
-      if (isKnownRoute) navigation.navigate(data.routeName, data.params);
-      else navigation.navigate('Alerts');
-    }
-    return subscribeToNotificationTaps({ notifications, storage, onTap: openTarget });
-  }, [notifications, storage, navigation, queryClient]);
+  const handleTap = useEffectEvent((data) => {
+    if (data?.alertId) markAlertRead(data.alertId, Date.now()).catch(console.warn);
+    invalidateTargetQueries(queryClient, data);
+    // A newer server can name a screen that this version of the app lacks.
+    const isKnownRoute = navigation.getRootState()?.routeNames.includes(data?.routeName);
+    if (isKnownRoute) navigation.navigate(data.routeName, data.params);
+    else navigation.navigate('Alerts');
+  });
+  useEffect(
+    () => subscribeToNotificationTaps({ notifications, storage, onTap: handleTap }),
+    [notifications, storage],
+  );
 }

@@ -11,6 +11,7 @@ import {
 
 import { UNREAD_ALERT_MAX_COUNT } from '../../functions/shared/alerts';
 import { fetchPage, subscribeToDocuments } from '../firebase/documents';
+import { getErrorReason } from '../firebase/errors';
 
 const NEWEST_UNREAD_COUNT = 8;
 
@@ -52,6 +53,11 @@ export async function countUnreadAlerts(firestore, uid) {
   return snapshot.data().count;
 }
 
-export function markAlertRead(firestore, alertId) {
-  return updateDoc(doc(firestore, 'alerts', alertId), { read: true });
+export async function markAlertRead(firestore, alertId) {
+  try {
+    await updateDoc(doc(firestore, 'alerts', alertId), { read: true });
+  } catch (error) {
+    // The rules deny the update of an alert that was deleted with its post or comment.
+    if (getErrorReason(error) !== 'forbidden') throw error;
+  }
 }

@@ -52,6 +52,14 @@ test('an alert is pushed with the route of its target', async () => {
   ]);
 });
 
+test('a push names its alert', async () => {
+  const { member, getPushes } = await createRecipient();
+
+  const alertId = await raiseAlert(member);
+
+  expect(getPushes()).toMatchObject([{ data: { alertId } }]);
+});
+
 test.each([
   ['ar', 'نقد جديد من \u2068Omar\u2069'],
   ['en', 'New critique from \u2068Omar\u2069'],

@@ -1,6 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createMember, findDocuments, renderApp, waitUntil } from '../../support/app';
+import {
+  createMember,
+  findDocuments,
+  renderApp,
+  waitForDocument,
+  waitForTriggers,
+  waitUntil,
+} from '../../support/app';
+import { createAlert } from '../../support/server/alerts';
 import { createChallenge } from '../../support/server/challenges';
 import { createFakeNotifications } from '../../support/fakes/expoNotifications';
 import { signOutThroughSettings } from '../../support/screens/practice';
@@ -42,6 +50,28 @@ test('a tap that launches the app opens its target', async () => {
   await renderApp({ member: await createMember(), services: { notifications } });
 
   expect(await screen.findByRole('heading', { name: challenge.titleEn })).toBeOnTheScreen();
+});
+
+test('a tap on a push marks its alert read', async () => {
+  const member = await createMember();
+  const alert = await createAlert(member);
+  const notifications = createFakeNotifications({ permission: 'granted' });
+  await renderApp({ member, services: { notifications } });
+
+  await tapPush(notifications, { routeName: 'Alerts', alertId: alert.id });
+
+  await waitForDocument(`alerts/${alert.id}`, { read: true });
+});
+
+test('a tap on the push of a deleted alert shows no error', async () => {
+  const notifications = createFakeNotifications({ permission: 'granted' });
+  const app = await renderApp({ member: await createMember(), services: { notifications } });
+
+  await tapPush(notifications, { routeName: 'Alerts', alertId: 'deleted' });
+  await screen.findByText(app.t('alerts.emptyTitle'));
+  await waitForTriggers();
+
+  expect(screen.queryAllByText(app.t('refusals.forbidden')).length).toBe(0);
 });
 
 test('a tap on a push for a screen that the app lacks opens Alerts', async () => {
