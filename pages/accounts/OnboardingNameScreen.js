@@ -9,6 +9,7 @@ import TermsAgreement from '../../components/accounts/TermsAgreement';
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { useFormRequests } from '../../hooks/accounts/useFormRequests';
+import { useLeaveConfirmation } from '../../hooks/accounts/useLeaveConfirmation';
 import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValidatedInput';
 import { registerMember } from '../../services/accounts/member';
 import { getDisplayNameError, getTermsError } from '../../utils/accounts/validation';
@@ -31,6 +32,7 @@ export default function OnboardingNameScreen() {
       });
     },
   });
+  useLeaveConfirmation(nameInput.value.trim() !== '');
 
   return (
     <OnboardingStep

@@ -10,6 +10,7 @@ import Button from '../../components/ui/Button';
 import { useServices } from '../../context/ServicesContext';
 import { PASSWORD_MIN_LENGTH } from '../../functions/shared/limits';
 import { useFormRequests } from '../../hooks/accounts/useFormRequests';
+import { useLeaveConfirmation } from '../../hooks/accounts/useLeaveConfirmation';
 import { useSignInCodeRequest } from '../../hooks/accounts/useSignInCodeRequest';
 import { useValidatedInput, validateInputs } from '../../hooks/accounts/useValidatedInput';
 import { signUpWithPassword } from '../../services/accounts/authentication';
@@ -18,7 +19,8 @@ import { getEmailError, getNewPasswordError } from '../../utils/accounts/validat
 export default function SignUpScreen({ route }) {
   const { t } = useTranslation();
   const { firebase } = useServices();
-  const emailInput = useValidatedInput(getEmailError, route.params?.email);
+  const initialEmail = route.params?.email ?? '';
+  const emailInput = useValidatedInput(getEmailError, initialEmail);
   const passwordInput = useValidatedInput(getNewPasswordError);
   const form = useFormRequests({
     async signUp() {
@@ -28,6 +30,7 @@ export default function SignUpScreen({ route }) {
     requestCode: useSignInCodeRequest(emailInput),
   });
   const submitForm = () => form.runRequest('signUp');
+  useLeaveConfirmation(emailInput.value !== initialEmail || passwordInput.value !== '');
 
   return (
     <FormScreen title={t('accounts.signUp.title')} message={t('accounts.signUp.message')}>

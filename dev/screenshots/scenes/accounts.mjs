@@ -26,6 +26,15 @@ export default [
   { name: 'sign-in-offline', member: null, state: 'offline', act: submitCredentials },
   { name: 'sign-up', member: null, route: 'SignUp' },
   {
+    name: 'sign-up-leaving',
+    member: null,
+    route: 'SignUp',
+    async act({ t, fillField, pressElement }) {
+      await fillField(t('accounts.email'), 'layla@example.com');
+      await pressElement(t('common.back'));
+    },
+  },
+  {
     name: 'code',
     member: null,
     async act(context) {

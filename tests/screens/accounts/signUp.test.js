@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createI18n } from '../../../i18n/createI18n';
 import { createEmail } from '../../support/server/accounts';
@@ -49,6 +49,25 @@ describe('signing up', () => {
 
     expect(await screen.findByText(t('refusals.emailInUse'))).toBeOnTheScreen();
   });
+
+  test('going back with a typed address asks first', async () => {
+    const app = await renderApp({ route: ['SignUp'] });
+    await fillField(t('accounts.email'), 'layla@example.com');
+
+    app.goBack();
+
+    await screen.findByText(t('accounts.leaveForm.title'));
+    expect(app.getCurrentRoute().name).toBe('SignUp');
+  });
+
+  test('going back with only the address from sign-in does not ask', async () => {
+    const app = await renderApp({ route: ['SignUp', { email: 'layla@example.com' }] });
+    await screen.findByDisplayValue('layla@example.com');
+
+    app.goBack();
+
+    await waitFor(() => expect(app.getCurrentRoute().name).toBe('SignIn'));
+  });
 });
 
 describe('onboarding', () => {
@@ -66,6 +85,16 @@ describe('onboarding', () => {
     await pressControl(t('legal.terms.title'));
 
     expect(await screen.findByText(/no tolerance for abuse or objectionable content/)).toBeOnTheScreen();
+  });
+
+  test('a typed name is discarded only after a confirmation', async () => {
+    const app = await renderApp({ member: await createAccount(), route: ['OnboardingName'] });
+    await fillField(t('accounts.displayName'), 'Layla');
+
+    app.goBack();
+    await pressControl(t('accounts.leaveForm.confirm'));
+
+    await waitFor(() => expect(app.getCurrentRoute().name).toBe('OnboardingLanguage'));
   });
 
   test('it resumes in the chosen language after the reload', async () => {
