@@ -17,6 +17,8 @@ import UserText from '../ui/UserText';
 import GroupAvatar from './GroupAvatar';
 import GroupMemberRow from './GroupMemberRow';
 
+export const GROUP_PICTURE_SIZE = 84;
+
 export default function GroupDetails({ conversation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +35,7 @@ export default function GroupDetails({ conversation }) {
   return (
     <ScrollContent>
       <View style={styles.identity}>
-        <GroupAvatar conversationId={conversation.id} size={84} />
+        <GroupAvatar conversationId={conversation.id} size={GROUP_PICTURE_SIZE} />
         <UserText role="heading" variant="title" align="center" containerStyle={styles.title}>
           {conversation.title}
         </UserText>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/theme';
 import Row from '../ui/Row';
 import Skeleton from '../ui/Skeleton';
-import SkeletonRows from '../ui/SkeletonRows';
 
 const GRID_ROW_COUNT = 3;
 
@@ -13,22 +12,22 @@ function TileSkeleton() {
 
 export default function ProfileSkeleton() {
   return (
-    <>
-      <SkeletonRows rowCount={1} pictureSize={68} />
-      <View style={styles.body}>
-        <Skeleton height={50} radius={RADIUS.card} />
-        {Array.from({ length: GRID_ROW_COUNT }, (_, index) => (
-          <Row key={index}>
-            <TileSkeleton />
-            <TileSkeleton />
-          </Row>
-        ))}
-      </View>
-    </>
+    <View style={styles.body}>
+      <Skeleton height={48} radius={RADIUS.card} />
+      <Skeleton height={64} radius={RADIUS.card} />
+      <Skeleton width="20%" style={styles.title} />
+      {Array.from({ length: GRID_ROW_COUNT }, (_, index) => (
+        <Row key={index}>
+          <TileSkeleton />
+          <TileSkeleton />
+        </Row>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.sm, padding: SPACING.lg },
+  title: { marginVertical: SPACING.md },
   tile: { flex: 1 },
 });

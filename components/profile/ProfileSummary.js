@@ -9,13 +9,14 @@ import ProTag from '../ui/ProTag';
 import Row from '../ui/Row';
 import UserText from '../ui/UserText';
 
+export const PROFILE_PICTURE_SIZE = 68;
 const TITLE_NAME_MAX_LENGTH = 18;
 
 /** Picture, name and level, for the curved header. Only the member's own document has `isPro`. */
 export default function ProfileSummary({ profile }) {
   return (
     <Row gap="lg" style={styles.summary}>
-      <Avatar profile={profile} size={68} />
+      <Avatar profile={profile} size={PROFILE_PICTURE_SIZE} />
       <View style={styles.details}>
         <Row>
           <UserText

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import MemberProfile from '../../components/profile/MemberProfile';
 import ProfileSkeleton from '../../components/profile/ProfileSkeleton';
+import ProfileSummarySkeleton from '../../components/profile/ProfileSummarySkeleton';
 import UnavailableProfile from '../../components/profile/UnavailableProfile';
 import QueryPlaceholder from '../../components/ui/QueryPlaceholder';
 import Screen from '../../components/ui/Screen';
@@ -19,8 +20,9 @@ export default function MemberScreen({ route }) {
 
   if (profileQuery.data && !isUnavailable) return <MemberProfile key={userId} profile={profileQuery.data} />;
 
+  const isLoading = profileQuery.isLoading && !isUnavailable;
   return (
-    <Screen>
+    <Screen isCurved={isLoading} headerContent={isLoading && <ProfileSummarySkeleton />}>
       {isUnavailable ? (
         <UnavailableProfile userId={userId} />
       ) : (
