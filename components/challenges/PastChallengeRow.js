@@ -31,7 +31,7 @@ export default function PastChallengeRow({ challenge }) {
       <Text variant="label" numberOfLines={2}>
         {isolateText(getLocalizedText(challenge, 'title'))}
       </Text>
-      <Row isSpread isWrapping>
+      <Row isWrapping>
         <Text variant="caption" color="muted">
           {formatDate(challenge.closesAt)}
         </Text>
