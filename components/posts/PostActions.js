@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minWidth: TOUCH_TARGET_SIZE + SPACING.xs,
     minHeight: TOUCH_TARGET_SIZE,
+    paddingEnd: SPACING.sm,
   },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   // Aligns the icon, rather than its touch target, with the edge of the content.
