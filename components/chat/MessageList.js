@@ -58,6 +58,14 @@ export default function MessageList({ conversationId, isGroup }) {
     return <QueryPlaceholder query={pendingQuery} skeleton={<MessageSkeleton />} />;
   }
 
+  const header = hasNextPage ? (
+    <EarlierMessagesButton
+      hasFailed={query.isFetchNextPageError}
+      isLoading={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  ) : null;
+
   return (
     <>
       <StaleDataBanner query={query} style={styles.banner} />
@@ -70,7 +78,7 @@ export default function MessageList({ conversationId, isGroup }) {
           renderItem={renderRow}
           keyExtractor={getRowId}
           getItemType={getRowType}
-          ListHeaderComponent={hasNextPage ? <EarlierMessagesButton query={query} /> : null}
+          ListHeaderComponent={header}
           onStartReached={query.fetchNextPage}
           onStartReachedThreshold={0.5}
           keyboardShouldPersistTaps="handled"

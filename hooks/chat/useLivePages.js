@@ -28,7 +28,7 @@ export function useLivePages({ subscribe, fetchPage, orderField, ...queryOptions
   );
   const cursor = loadedList?.nextCursor;
 
-  async function fetchNextPage() {
+  const fetchNextPage = useCallback(async () => {
     if (!cursor || isFetchingRef.current) return;
 
     isFetchingRef.current = true;
@@ -43,7 +43,7 @@ export function useLivePages({ subscribe, fetchPage, orderField, ...queryOptions
     } finally {
       isFetchingRef.current = false;
     }
-  }
+  }, [cursor, fetchPage]);
 
   /** Applies changes from another listener, since `subscribe` reports none beyond the first page. */
   const updateItems = useCallback((changedItems) => {

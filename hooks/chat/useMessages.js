@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -19,11 +19,15 @@ export function useMessages(conversationId) {
   const { firestore } = useServices().firebase;
   const isHidden = useHiddenFilter();
   const unsentMessages = useUnsentMessages(conversationId);
+  const fetchPage = useCallback(
+    (cursor) => fetchMessagesPage(firestore, { conversationId, cursor }),
+    [firestore, conversationId],
+  );
   const query = useLivePages({
     queryKey: getMessagesKey(conversationId),
     orderField: MESSAGE_ORDER_FIELD,
     subscribe: (onData, onError) => subscribeToNewestMessages(firestore, conversationId, onData, onError),
-    fetchPage: (cursor) => fetchMessagesPage(firestore, { conversationId, cursor }),
+    fetchPage,
   });
 
   const { data: storedMessages, updateItems } = query;
